@@ -1,0 +1,1 @@
+export const bagStrings = {} as const;

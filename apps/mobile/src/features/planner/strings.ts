@@ -1,0 +1,1 @@
+export const plannerStrings = {} as const;

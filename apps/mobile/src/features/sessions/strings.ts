@@ -1,0 +1,1 @@
+export const sessionsStrings = {} as const;

@@ -1,0 +1,4 @@
+export type CrashReporter = {
+  /** Never throws. */
+  reportError: (error: unknown) => void;
+};

@@ -1,0 +1,5 @@
+export type NetworkService = {
+  fetch: (request: Request, options: { signal: AbortSignal }) => Promise<Response>;
+  /** Calls `listener` with the current state and on each change. Returns the unsubscribe function. */
+  subscribe: (listener: (isConnected: boolean) => void) => () => void;
+};

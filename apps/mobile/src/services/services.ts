@@ -1,0 +1,22 @@
+import type { CrashReporter } from "./crashReporter";
+import type { CredentialStore } from "./credentials";
+import type { HapticsService } from "./haptics";
+import type { NetworkService } from "./network";
+import type { PreferenceStore } from "./preferences";
+import type { SqliteService } from "./sqlite";
+
+export type Clock = { getTime: () => number };
+
+/** Everything the app needs from the device and from vendors. An entry point supplies it. */
+export type Services = {
+  apiUrl: string;
+  clock: Clock;
+  /** Returns a UUIDv7. */
+  createId: () => string;
+  crashReporter: CrashReporter;
+  credentials: CredentialStore;
+  haptics: HapticsService;
+  network: NetworkService;
+  preferences: PreferenceStore;
+  sqlite: SqliteService;
+};

@@ -1,0 +1,3 @@
+export * from "./bag/bag";
+export * from "./bag/level";
+export * from "./types";

@@ -1,0 +1,3 @@
+export { listDeckTricks } from "./buildDecks";
+export * from "./catalog";
+export * from "./search";

@@ -6,4 +6,5 @@ export * from "./format/parseDecimal";
 export * from "./progression/prerequisites";
 export * from "./progression/trickState";
 export * from "./progression/upNext";
+export * from "./track";
 export * from "./types";

@@ -1,0 +1,100 @@
+import path from "node:path";
+
+import type { ExpoConfig } from "expo/config";
+
+const APPLICATION_ID = "app.spindrift";
+const NAVY = "#07202E";
+const TEAL = "#12B5A5";
+
+const LOCATION_REASON =
+  "Spindrift uses your location to record your route, pin your tricks and show conditions where you are.";
+const BACKGROUND_LOCATION_REASON =
+  "Spindrift keeps recording your session while your phone is locked or in a pouch.";
+
+// Absolute, because dev/device extends this configuration from another directory.
+function getAssetPath(fileName: string): string {
+  return path.join(__dirname, "assets", fileName);
+}
+
+const config: ExpoConfig = {
+  name: "Spindrift",
+  slug: "spindrift",
+  scheme: "spindrift",
+  version: "1.0.0",
+  platforms: ["ios", "android"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: getAssetPath("icon.png"),
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    usesAppleSignIn: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false } },
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: { foregroundImage: getAssetPath("adaptive-icon.png"), backgroundColor: NAVY },
+    // Push tokens need it. Without it, chat works while the app is open.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+    // Tracks are private, and the server restores them on a new phone.
+    allowBackup: false,
+    // expo-task-manager persists its job across reboots and crashes without this permission.
+    permissions: ["android.permission.RECEIVE_BOOT_COMPLETED"],
+    // The system photo picker needs no storage permission.
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.USE_BIOMETRIC",
+      "android.permission.USE_FINGERPRINT",
+    ],
+  },
+  plugins: [
+    [
+      "expo-splash-screen",
+      { image: getAssetPath("splash-icon.png"), imageWidth: 180, backgroundColor: NAVY },
+    ],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission: LOCATION_REASON,
+        locationAlwaysAndWhenInUsePermission: BACKGROUND_LOCATION_REASON,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: getAssetPath("notification-icon.png"),
+      },
+    ],
+    [
+      "react-native-ble-plx",
+      {
+        modes: ["central"],
+        neverForLocation: true,
+        bluetoothAlwaysPermission:
+          "Spindrift uses Bluetooth to sync your watch and read your heart-rate sensor.",
+      },
+    ],
+    [
+      "expo-image-picker",
+      {
+        photosPermission: "Spindrift opens your library so you can pick a clip or a profile photo.",
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    ["expo-notifications", { icon: getAssetPath("notification-icon.png"), color: TEAL }],
+    ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
+    "@react-native-community/datetimepicker",
+    "@rnmapbox/maps",
+    "expo-apple-authentication",
+    "expo-localization",
+    "expo-sqlite",
+    "expo-video",
+    "expo-web-browser",
+    "react-native-compressor",
+  ],
+};
+
+export default config;

@@ -1,0 +1,25 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+import type { Services } from "../services/services";
+import { createCrashReporter } from "./crashReporter";
+import { createId } from "./createId";
+import { credentialStore } from "./credentials";
+import { hapticsService } from "./haptics";
+import { createNetworkService } from "./network";
+import { readSettings } from "./settings";
+import { sqliteService } from "./sqlite";
+
+export function createNativeServices(): Services {
+  const settings = readSettings();
+  return {
+    apiUrl: settings.apiUrl,
+    clock: { getTime: () => Date.now() },
+    crashReporter: createCrashReporter(settings.sentryDsn),
+    createId,
+    credentials: credentialStore,
+    haptics: hapticsService,
+    network: createNetworkService(),
+    preferences: AsyncStorage,
+    sqlite: sqliteService,
+  };
+}

@@ -1,0 +1,14 @@
+import { registerRootComponent } from "expo";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+
+import { App } from "../App";
+import type { Services } from "../services/services";
+
+/** Starts the app on a phone. The production and development entry points share it. */
+export function registerApp(services: Services): void {
+  registerRootComponent(() => (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <App services={services} />
+    </SafeAreaProvider>
+  ));
+}

@@ -1,0 +1,54 @@
+import type { NetworkService } from "@spindrift/mobile/src/services/network";
+import type { Services } from "@spindrift/mobile/src/services/services";
+import type { SqliteService } from "@spindrift/mobile/src/services/sqlite";
+
+import { createFakeClock, type FakeClock } from "./clock";
+import { createFakeCrashReporter, type FakeCrashReporter } from "./crashReporter";
+import { createFakeCredentialStore } from "./credentials";
+import { createFakeHaptics, type FakeHaptics } from "./haptics";
+import { createFakeNetwork, type FakeNetwork } from "./network";
+import { createFakePreferenceStore } from "./preferences";
+import type { KeyValueStorage } from "./storage";
+
+/** What differs between the browser preview and Jest. */
+export type FakeServicesOptions = {
+  apiUrl: string;
+  createId: () => string;
+  fetch: NetworkService["fetch"];
+  sqlite: SqliteService;
+  storage: KeyValueStorage;
+};
+
+/** The stand-ins that tests and the control panel drive or inspect. */
+export type FakeControls = {
+  clock: FakeClock;
+  crashReporter: FakeCrashReporter;
+  haptics: FakeHaptics;
+  network: FakeNetwork;
+};
+
+export function createFakeServices(options: FakeServicesOptions): {
+  services: Services;
+  controls: FakeControls;
+} {
+  const clock = createFakeClock();
+  const network = createFakeNetwork(options.fetch);
+
+  const controls: FakeControls = {
+    clock,
+    crashReporter: createFakeCrashReporter(),
+    haptics: createFakeHaptics(),
+    network,
+  };
+
+  const services: Services = {
+    ...controls,
+    apiUrl: options.apiUrl,
+    createId: options.createId,
+    credentials: createFakeCredentialStore(options.storage),
+    preferences: createFakePreferenceStore(options.storage),
+    sqlite: options.sqlite,
+  };
+
+  return { services, controls };
+}

@@ -1,0 +1,31 @@
+import { createNavigationContainerRef } from "@react-navigation/native";
+import { createFakeServices } from "@spindrift/fakes/src/createFakeServices";
+import { App } from "@spindrift/mobile/src/App";
+import { createId } from "@spindrift/mobile/src/adapters/createId";
+import { sqliteService } from "@spindrift/mobile/src/adapters/sqlite";
+import type { RootStackParams } from "@spindrift/mobile/src/navigation/params";
+import type { ReactElement } from "react";
+
+import { apiUrl } from "../pageOptions";
+import { persistControls } from "./persistControls";
+import { SimulatedDevice } from "./SimulatedDevice";
+
+const { services, controls } = createFakeServices({
+  apiUrl,
+  createId,
+  fetch: (request, options) => fetch(request, options),
+  sqlite: sqliteService,
+  storage: localStorage,
+});
+const navigation = createNavigationContainerRef<RootStackParams>();
+
+persistControls(controls);
+window.spindrift = { ...controls, navigation };
+
+export function PhoneView(): ReactElement {
+  return (
+    <SimulatedDevice>
+      <App services={services} navigationRef={navigation} />
+    </SimulatedDevice>
+  );
+}

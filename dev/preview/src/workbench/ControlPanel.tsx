@@ -1,0 +1,17 @@
+import type { ReactElement } from "react";
+
+import type { SectionProps } from "./Section";
+import { ClockSection } from "./sections/ClockSection";
+import { LoginSection } from "./sections/LoginSection";
+import { NetworkSection } from "./sections/NetworkSection";
+
+export function ControlPanel({ phone }: SectionProps): ReactElement {
+  return (
+    <aside className="workbench-panel">
+      <h1>Spindrift preview</h1>
+      <LoginSection />
+      <NetworkSection phone={phone} />
+      <ClockSection phone={phone} />
+    </aside>
+  );
+}

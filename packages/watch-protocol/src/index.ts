@@ -1,0 +1,19 @@
+export {
+  MAX_ATTEMPT_COUNT,
+  type WatchAttempt,
+  type WatchCatalog,
+  type WatchPlan,
+  type WatchRider,
+  type WatchSession,
+  type WatchStatus,
+  type WatchTrick,
+} from "./documents";
+export { downloadSession } from "./downloadSession";
+export { LinkError, VersionError } from "./errors";
+export { computeRevision } from "./messageCodec";
+export type { PhoneMessage, RefusalReason, WatchResponse } from "./messages";
+export { acceptPhoneConnection, type PhoneConnection } from "./phoneConnection";
+export { Reassembler } from "./reassembler";
+export { decodeTrack, encodeTrack, MAX_POINT_COUNT } from "./trackCodec";
+export { GATT_UUIDS, getMaxFrameSize, type Transport, type TransportListener } from "./transport";
+export { RefusedError, WatchClient } from "./watchClient";

@@ -1,0 +1,109 @@
+import { Channel } from "./channel";
+import type { WatchStatus } from "./documents";
+import { DecodeError, LinkError } from "./errors";
+import { decodeMessage, encodeMessage } from "./messageCodec";
+import {
+  type PhoneMessage,
+  type RefusalReason,
+  type WatchMessage,
+  type WatchResponse,
+  watchMessageSchema,
+} from "./messages";
+import type { Reassembler } from "./reassembler";
+import { TaskQueue } from "./taskQueue";
+import type { Transport } from "./transport";
+
+const IDLE_TIMEOUT_MS = 30_000;
+
+export class RefusedError extends Error {
+  constructor(readonly reason: RefusalReason) {
+    super(`The watch refused the request: ${reason}.`);
+  }
+}
+
+type WatchClientListener = { onStatusChange?: (status: WatchStatus) => void; onClose?: () => void };
+
+type RequestOptions = { onProgress?: (fraction: number) => void; idleTimeoutMs?: number };
+
+type PendingRequest = {
+  resolve: (response: WatchResponse) => void;
+  reject: (error: unknown) => void;
+  reportProgress: (fraction: number) => void;
+};
+
+/** The phone's end of one connection. Requests run one at a time, so responses need no id. */
+export class WatchClient {
+  private readonly channel: Channel;
+  private readonly requestQueue = new TaskQueue();
+  private pending: PendingRequest | null = null;
+
+  constructor(
+    transport: Transport,
+    reassembler: Reassembler,
+    private readonly listener: WatchClientListener = {},
+  ) {
+    this.channel = new Channel(transport, reassembler, {
+      onMessage: (bytes) => this.receiveMessage(bytes),
+      onProgress: (fraction) => this.pending?.reportProgress(fraction),
+      onClose: () => {
+        this.pending?.reject(new LinkError("The connection closed before the response."));
+        listener.onClose?.();
+      },
+    });
+  }
+
+  /** Rejects with RefusedError, DecodeError or LinkError. */
+  async request<Type extends WatchResponse["type"]>(
+    message: PhoneMessage,
+    expectedType: Type,
+    options: RequestOptions = {},
+  ): Promise<Extract<WatchResponse, { type: Type }>> {
+    const response = await this.requestQueue.enqueue(() => this.exchange(message, options));
+    if (response.type === "refused") throw new RefusedError(response.reason);
+    if (response.type !== expectedType) {
+      throw new DecodeError(`Expected a ${expectedType} response, got ${response.type}.`);
+    }
+    return response as Extract<WatchResponse, { type: Type }>;
+  }
+
+  close(): void {
+    this.channel.close();
+  }
+
+  private async exchange(message: PhoneMessage, options: RequestOptions): Promise<WatchResponse> {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const restartTimer = (): void => {
+      clearTimeout(timer);
+      timer = setTimeout(() => this.close(), options.idleTimeoutMs ?? IDLE_TIMEOUT_MS);
+    };
+    const reportProgress = (fraction: number): void => {
+      restartTimer();
+      options.onProgress?.(fraction);
+    };
+    const response = new Promise<WatchResponse>((resolve, reject) => {
+      this.pending = { resolve, reject, reportProgress };
+    });
+    const delivery = this.channel.send(encodeMessage(message)).then(restartTimer);
+
+    try {
+      // The response can arrive before the request's last acknowledgement, and proves delivery.
+      return await Promise.race([response, delivery.then(() => response)]);
+    } finally {
+      this.pending = null;
+      await delivery.catch(() => undefined);
+      clearTimeout(timer);
+    }
+  }
+
+  private receiveMessage(bytes: Uint8Array): void {
+    let message: WatchMessage;
+    try {
+      message = decodeMessage(bytes, watchMessageSchema);
+    } catch (error) {
+      this.pending?.reject(error);
+      return;
+    }
+    if (message.type === "statusChanged") this.listener.onStatusChange?.(message.status);
+    else this.pending?.resolve(message);
+  }
+}

@@ -1,6 +1,32 @@
+import { Barlow_500Medium } from "@expo-google-fonts/barlow/500Medium";
+import { Barlow_600SemiBold } from "@expo-google-fonts/barlow/600SemiBold";
+import { Barlow_700Bold } from "@expo-google-fonts/barlow/700Bold";
+import { BarlowCondensed_700Bold } from "@expo-google-fonts/barlow-condensed/700Bold";
+import { BarlowCondensed_800ExtraBold_Italic } from "@expo-google-fonts/barlow-condensed/800ExtraBold_Italic";
+import { useFonts } from "expo-font";
+import { StatusBar } from "expo-status-bar";
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+
+import { ToastHost } from "../components/Toast";
+import { ThemeScope } from "./ThemeScope";
+
+const FONT_FILES = {
+  Barlow_500Medium,
+  Barlow_600SemiBold,
+  Barlow_700Bold,
+  BarlowCondensed_700Bold,
+  BarlowCondensed_800ExtraBold_Italic,
+};
 
 export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
-  return <View className="flex-1">{children}</View>;
+  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  // After a font error the app renders in the system font.
+  const isReady = areFontsLoaded || fontError !== null;
+  return (
+    <ThemeScope className="flex-1 bg-background">
+      <StatusBar style="auto" />
+      {isReady && children}
+      <ToastHost />
+    </ThemeScope>
+  );
 }

@@ -1,0 +1,102 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import { type ReactElement, type ReactNode, use } from "react";
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { HERO_GRADIENT } from "../theme";
+import { LightStatusBar } from "./Hero";
+import { IconButton } from "./IconButton";
+import { Text } from "./Text";
+
+type ScreenHeaderProps = { title?: string; onBack?: () => void; actions?: ReactNode };
+
+function ScreenHeader({ title, onBack, actions }: ScreenHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="min-h-[64px] flex-row items-center gap-2 px-4 pb-3 pt-2">
+      {onBack && <IconButton icon={ChevronLeft} label={t("action.back")} onPress={onBack} />}
+      <View className={`flex-1 ${onBack ? "pl-1" : ""}`}>
+        {!!title && (
+          <Text variant={onBack ? "titleSmall" : "title"} role="heading" numberOfLines={2}>
+            {title}
+          </Text>
+        )}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+type ScreenProps = ScreenHeaderProps & {
+  children: ReactNode;
+  /** `scroll` and `fixed` pad the content by 16 with a gap of 12; `bare` is fixed and unpadded. */
+  layout?: "scroll" | "fixed" | "bare";
+  /** A Hero that replaces the header and scrolls with the content. */
+  hero?: ReactNode;
+  /** The colour behind the status bar above `hero`. */
+  heroColor?: string;
+  /** Stays above the keyboard and the home indicator. */
+  footer?: ReactNode;
+  refreshControl?: ScrollViewProps["refreshControl"];
+};
+
+export function Screen({
+  children,
+  layout = "scroll",
+  hero,
+  heroColor = HERO_GRADIENT[0],
+  footer,
+  refreshControl,
+  ...headerProps
+}: ScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  // The tab bar already covers the bottom inset.
+  const bottomInset = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
+  const contentInset = footer ? 0 : bottomInset;
+  const hasHeader = Boolean(headerProps.title || headerProps.onBack);
+  return (
+    <View className="flex-1 bg-background">
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <View style={{ height: insets.top, backgroundColor: hero ? heroColor : undefined }} />
+        {!!hero && <LightStatusBar />}
+        {hasHeader && <ScreenHeader {...headerProps} />}
+        {layout === "scroll" ? (
+          <ScrollView
+            className="flex-1"
+            contentContainerClassName="grow"
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+          >
+            {hero}
+            <View
+              className={`grow gap-3 px-4 ${hasHeader ? "" : "pt-3"}`}
+              style={{ paddingBottom: contentInset + 16 }}
+            >
+              {children}
+            </View>
+          </ScrollView>
+        ) : (
+          <>
+            {hero}
+            <View
+              className={layout === "fixed" ? "flex-1 gap-3 px-4" : "flex-1"}
+              style={{ paddingBottom: contentInset }}
+            >
+              {children}
+            </View>
+          </>
+        )}
+        {!!footer && (
+          <View
+            className="gap-2 border-t border-border bg-surface px-4 pt-3"
+            style={{ paddingBottom: Math.max(bottomInset, 12) }}
+          >
+            {footer}
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}

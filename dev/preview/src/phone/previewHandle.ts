@@ -8,6 +8,7 @@ export type PreviewHandle = FakeControls & {
 };
 
 declare global {
+  // biome-ignore lint/style/useConsistentTypeDefinitions: declaration merging needs an interface.
   interface Window {
     spindrift: PreviewHandle;
   }

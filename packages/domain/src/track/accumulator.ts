@@ -1,5 +1,6 @@
 import type { Position, TrackPoint, TrackStats } from "../types";
-import { isUsableFix, KMH_PER_MPS, MAX_SAMPLE_INTERVAL_S } from "./fix";
+import { hasGoodAccuracy, isUsableFix, KMH_PER_MPS, MAX_SAMPLE_INTERVAL_S } from "./fix";
+import { GapBridge } from "./gapBridge";
 import { isValidHeartRate, MAX_HEART_RATE_AGE_MS } from "./heartRate";
 import { hasValidPosition } from "./position";
 import { type PositionEstimate, PositionFilter } from "./positionFilter";
@@ -8,8 +9,6 @@ import { TopSpeedTracker } from "./topSpeed";
 
 /** An attempt gets no pin from a fix that is further from it in time. */
 export const MAX_PIN_AGE_MS = 15_000;
-
-const MAX_GOOD_ACCURACY_M = 15;
 
 export type GpsQuality = "searching" | "weak" | "good";
 
@@ -26,12 +25,13 @@ export class TrackAccumulator {
   private readonly speedFilter = new SpeedFilter();
   private readonly positionFilter = new PositionFilter();
   private readonly topSpeedTracker = new TopSpeedTracker();
+  private readonly gapBridge = new GapBridge();
   private distanceM = 0;
   private heartRateSum = 0;
   private heartRateCount = 0;
   private lastHeartRate: { t: number; hr: number } | null = null;
   private lastSpeed: { t: number; speed: number } | null = null;
-  private lastSignal: { t: number; accuracyM: number } | null = null;
+  private lastSignal: TrackPoint | null = null;
 
   /**
    * Returns what `point` adds to the route, or null. A position that is not later than the
@@ -45,13 +45,14 @@ export class TrackAccumulator {
       this.lastHeartRate = { t, hr };
     }
     if (!hasValidPosition(point) || (this.lastSignal && t <= this.lastSignal.t)) return null;
-    this.lastSignal = { t, accuracyM: point.accuracyM ?? 0 };
+    this.lastSignal = point;
     if (!isUsableFix(point)) return null;
 
     const speedEstimate = this.speedFilter.addFix(point);
     const positionEstimate = this.positionFilter.addFix(point, speedEstimate);
     this.topSpeedTracker.addEstimate(speedEstimate);
-    this.distanceM += speedEstimate.distanceM + (positionEstimate?.gapDistanceM ?? 0);
+    this.distanceM += speedEstimate.distanceM;
+    this.distanceM += this.gapBridge.addFix(point, speedEstimate, positionEstimate);
     this.lastSpeed = { t, speed: speedEstimate.speed };
     return positionEstimate;
   }
@@ -72,7 +73,7 @@ export class TrackAccumulator {
       speedKmh: speed && speed.speed * KMH_PER_MPS,
       hr: getIfRecent(this.lastHeartRate, now, MAX_HEART_RATE_AGE_MS)?.hr ?? null,
       position: routePoint && { lat: routePoint.lat, lon: routePoint.lon },
-      gpsQuality: signal ? getSignalQuality(signal.accuracyM) : "searching",
+      gpsQuality: getGpsQuality(signal),
     };
   }
 }
@@ -85,8 +86,9 @@ function getIfRecent<Value extends { t: number }>(
   return value && now - value.t <= maxAgeMs ? value : null;
 }
 
-function getSignalQuality(accuracyM: number): GpsQuality {
-  return accuracyM <= MAX_GOOD_ACCURACY_M ? "good" : "weak";
+function getGpsQuality(signal: TrackPoint | null): GpsQuality {
+  if (!signal) return "searching";
+  return hasGoodAccuracy(signal) ? "good" : "weak";
 }
 
 export function computeTrackStats(track: readonly TrackPoint[]): TrackStats {

@@ -16,9 +16,14 @@ export const MAX_SAMPLE_INTERVAL_S = 10;
 export const MAX_SPEED = 35;
 
 const MAX_ACCURACY_M = 50;
+const MAX_GOOD_ACCURACY_M = 15;
 
 export function isUsableFix(point: TrackPoint): point is Fix {
   return hasValidPosition(point) && (point.accuracyM ?? 0) <= MAX_ACCURACY_M;
+}
+
+export function hasGoodAccuracy(point: TrackPoint): boolean {
+  return (point.accuracyM ?? 0) <= MAX_GOOD_ACCURACY_M;
 }
 
 export function getStep(from: Position & { t: number }, to: Position & { t: number }): Step {

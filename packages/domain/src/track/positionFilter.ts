@@ -16,59 +16,51 @@ const MAX_OUTLIER_COUNT = 8;
 
 export type PositionEstimate = {
   routePoint: RoutePoint;
-  /** The straight line across the gap that this fix ends, or 0. */
-  gapDistanceM: number;
-  /** The previous route point was a lone fix that nothing confirmed, such as a cached one. */
-  replacesPrevious: boolean;
+  /**
+   * `continues`: the rider moved here from the previous route point. `restarts`: the route jumps.
+   * `replaces`: the previous point was a lone fix that nothing confirmed, such as a cached one.
+   */
+  link: "continues" | "restarts" | "replaces";
 };
 
-/** Drops the positions that the rider cannot have reached, and bridges gaps. */
+/** Drops the positions that the rider cannot have reached. */
 export class PositionFilter {
   lastRoutePoint: RoutePoint | null = null;
   /** Whether two fixes have agreed with each other yet. */
   private isConfirmed = false;
   private outlierCount = 0;
   private distanceSinceLastM = 0;
-  private isGapOpen = false;
+  private hasGapSinceLast = false;
 
   /** Returns null for an outlier. */
   addFix(fix: Fix, estimate: SpeedEstimate): PositionEstimate | null {
     this.distanceSinceLastM += estimate.distanceM;
-    this.isGapOpen ||= estimate.durationS === 0;
-    if (estimate.isSpike) return null;
+    this.hasGapSinceLast ||= estimate.isAfterGap;
+    const link = estimate.isSpike ? null : this.findLink(fix, estimate);
+    if (!link) return null;
 
-    const last = this.lastRoutePoint;
-    if (!last) return this.acceptFix(fix, estimate, 0, false);
-
-    const step = getStep(last, fix);
-    const isReachable = this.isGapOpen
-      ? step.speed <= Math.max(MAX_GAP_SPEED, last.speedKmh / KMH_PER_MPS, estimate.speed)
-      : step.distanceM <= this.distanceSinceLastM + POSITION_TOLERANCE_M;
-
-    if (!this.isConfirmed) {
-      this.isConfirmed = isReachable && step.durationS <= MAX_SAMPLE_INTERVAL_S;
-      return this.acceptFix(fix, estimate, 0, !this.isConfirmed);
-    }
-    if (isReachable) {
-      const gapDistanceM = this.isGapOpen
-        ? Math.max(0, step.distanceM - this.distanceSinceLastM)
-        : 0;
-      return this.acceptFix(fix, estimate, gapDistanceM, false);
-    }
-    this.outlierCount += 1;
-    return this.outlierCount > MAX_OUTLIER_COUNT ? this.acceptFix(fix, estimate, 0, false) : null;
-  }
-
-  private acceptFix(
-    { t, lat, lon }: Fix,
-    { speed }: SpeedEstimate,
-    gapDistanceM: number,
-    replacesPrevious: boolean,
-  ): PositionEstimate {
-    this.lastRoutePoint = { t, lat, lon, speedKmh: speed * KMH_PER_MPS };
+    const { t, lat, lon } = fix;
+    this.lastRoutePoint = { t, lat, lon, speedKmh: estimate.speed * KMH_PER_MPS };
+    this.isConfirmed ||= link === "continues";
     this.outlierCount = 0;
     this.distanceSinceLastM = 0;
-    this.isGapOpen = false;
-    return { routePoint: this.lastRoutePoint, gapDistanceM, replacesPrevious };
+    this.hasGapSinceLast = false;
+    return { routePoint: this.lastRoutePoint, link };
+  }
+
+  private findLink(fix: Fix, estimate: SpeedEstimate): PositionEstimate["link"] | null {
+    const last = this.lastRoutePoint;
+    if (!last) return "restarts";
+
+    const step = getStep(last, fix);
+    const isReachable = this.hasGapSinceLast
+      ? step.speed <= Math.max(MAX_GAP_SPEED, last.speedKmh / KMH_PER_MPS, estimate.speed)
+      : step.distanceM <= this.distanceSinceLastM + POSITION_TOLERANCE_M;
+    if (!this.isConfirmed) {
+      return isReachable && step.durationS <= MAX_SAMPLE_INTERVAL_S ? "continues" : "replaces";
+    }
+    if (isReachable) return "continues";
+    this.outlierCount += 1;
+    return this.outlierCount > MAX_OUTLIER_COUNT ? "restarts" : null;
   }
 }

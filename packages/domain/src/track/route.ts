@@ -17,7 +17,7 @@ export function computeRoute(track: readonly TrackPoint[]): RoutePoint[] {
   const route: RoutePoint[] = [];
   for (const point of track) {
     const estimate = accumulator.addPoint(point);
-    if (estimate?.replacesPrevious) route.pop();
+    if (estimate?.link === "replaces") route.pop();
     if (estimate) route.push(estimate.routePoint);
   }
   return route;

@@ -1,4 +1,11 @@
-import { type Fix, getStep, MAX_SAMPLE_INTERVAL_S, MAX_SPEED, type Step } from "./fix";
+import {
+  type Fix,
+  getStep,
+  hasGoodAccuracy,
+  MAX_SAMPLE_INTERVAL_S,
+  MAX_SPEED,
+  type Step,
+} from "./fix";
 
 /** In m/s². Only increases are limited, because a crash stops a rider at once. */
 const MAX_ACCELERATION = 4;
@@ -9,21 +16,25 @@ const SETTLING_TIME_MS = 5000;
 const MEDIAN_STEP_COUNT = 5;
 const MIN_MEDIAN_STEP_COUNT = 3;
 
-/** In m/s. Android reports an unknown speed as 0; positions that move faster than this reveal it. */
+/** In m/s. Android reports an unknown speed as 0; positions that move faster reveal it. */
 const MAX_STATIONARY_SPEED = 2;
 
 /** Doppler speed counts for top speed only up to this multiple of the speed between positions. */
 const MAX_DOPPLER_RATIO = 1.5;
 
-export type SpeedEstimate = {
+type Motion = {
   /** In m/s. */
   speed: number;
-  /** The distance since the previous fix; 0 after a gap, which the caller bridges. */
+  /** The distance since the previous fix; 0 after a gap. */
   distanceM: number;
+  countsForTopSpeed: boolean;
+};
+
+export type SpeedEstimate = Motion & {
   durationS: number;
+  isAfterGap: boolean;
   /** The measurement was implausible, and `speed` is the last plausible one. */
   isSpike: boolean;
-  countsForTopSpeed: boolean;
 };
 
 function getLowerMedian(values: number[]): number {
@@ -45,17 +56,18 @@ export class SpeedFilter {
 
     this.recentFixes = [...this.recentFixes.slice(-MEDIAN_STEP_COUNT), fix];
     const dopplerSpeed = this.getDopplerSpeed(fix);
-    if (!this.isPlausible(fix.t, dopplerSpeed ?? step.speed)) return this.rejectSpike(fix, step);
-
-    this.recentStepSpeeds = [...this.recentStepSpeeds.slice(1 - MEDIAN_STEP_COUNT), step.speed];
-    const estimate =
-      dopplerSpeed === null
-        ? this.estimateFromStep(step)
-        : this.estimateFromDoppler(dopplerSpeed, step);
-    this.lastPlausible = { t: fix.t, speed: dopplerSpeed ?? step.speed };
+    const measuredSpeed = dopplerSpeed ?? step.speed;
+    const isSpike = !this.isPlausible(fix.t, measuredSpeed);
+    const motion = isSpike ? this.holdLastSpeed(step) : this.measureMotion(step, dopplerSpeed);
+    if (isSpike) this.settledAt = fix.t + SETTLING_TIME_MS;
+    else this.lastPlausible = { t: fix.t, speed: measuredSpeed };
     return {
-      ...estimate,
-      countsForTopSpeed: estimate.countsForTopSpeed && fix.t >= this.settledAt,
+      speed: motion.speed,
+      distanceM: motion.distanceM,
+      countsForTopSpeed: motion.countsForTopSpeed && fix.t >= this.settledAt,
+      durationS: step.durationS,
+      isAfterGap: false,
+      isSpike,
     };
   }
 
@@ -70,23 +82,26 @@ export class SpeedFilter {
     return {
       speed: this.lastPlausible?.speed ?? 0,
       distanceM: 0,
-      durationS: 0,
-      isSpike,
       countsForTopSpeed: false,
+      durationS: 0,
+      isAfterGap,
+      isSpike,
     };
   }
 
   private getDopplerSpeed(fix: Fix): number | null {
     if (fix.speed === null || !(fix.speed >= 0)) return null;
-    return fix.speed === 0 && this.isMovingByPosition() ? null : fix.speed;
+    return fix.speed === 0 && this.isMovingByPosition(fix) ? null : fix.speed;
   }
 
   /** Jitter gives long steps but no net displacement; a jump gives displacement in one step. */
-  private isMovingByPosition(): boolean {
-    const [first, last] = [this.recentFixes[0], this.recentFixes.at(-1)];
-    if (!first || !last || this.recentStepSpeeds.length < MIN_MEDIAN_STEP_COUNT) return false;
-    const speed = Math.min(getStep(first, last).speed, getLowerMedian(this.recentStepSpeeds));
-    return speed > MAX_STATIONARY_SPEED;
+  private isMovingByPosition(fix: Fix): boolean {
+    const [oldestFix] = this.recentFixes;
+    if (!oldestFix || !hasGoodAccuracy(fix)) return false;
+    if (this.recentStepSpeeds.length < MIN_MEDIAN_STEP_COUNT) return false;
+    const netSpeed = getStep(oldestFix, fix).speed;
+    const medianSpeed = getLowerMedian(this.recentStepSpeeds);
+    return Math.min(netSpeed, medianSpeed) > MAX_STATIONARY_SPEED;
   }
 
   private isPlausible(t: number, speed: number): boolean {
@@ -97,36 +112,25 @@ export class SpeedFilter {
     return speed - this.lastPlausible.speed <= MAX_ACCELERATION * elapsedS;
   }
 
-  private rejectSpike(fix: Fix, { durationS }: Step): SpeedEstimate {
-    this.settledAt = fix.t + SETTLING_TIME_MS;
+  private holdLastSpeed(step: Step): Motion {
     const speed = this.lastPlausible?.speed ?? 0;
-    return {
-      speed,
-      distanceM: speed * durationS,
-      durationS,
-      isSpike: true,
-      countsForTopSpeed: false,
-    };
+    return { speed, distanceM: speed * step.durationS, countsForTopSpeed: false };
   }
 
-  private estimateFromDoppler(speed: number, step: Step): SpeedEstimate {
-    const meanSpeed = ((this.lastPlausible?.speed ?? speed) + speed) / 2;
+  private measureMotion(step: Step, dopplerSpeed: number | null): Motion {
+    this.recentStepSpeeds = [...this.recentStepSpeeds.slice(1 - MEDIAN_STEP_COUNT), step.speed];
+    if (dopplerSpeed === null) {
+      return {
+        speed: getLowerMedian(this.recentStepSpeeds),
+        distanceM: step.distanceM,
+        countsForTopSpeed: this.recentStepSpeeds.length >= MIN_MEDIAN_STEP_COUNT,
+      };
+    }
+    const meanSpeed = ((this.lastPlausible?.speed ?? dopplerSpeed) + dopplerSpeed) / 2;
     return {
-      speed,
+      speed: dopplerSpeed,
       distanceM: meanSpeed * step.durationS,
-      durationS: step.durationS,
-      isSpike: false,
-      countsForTopSpeed: speed <= MAX_DOPPLER_RATIO * step.speed,
-    };
-  }
-
-  private estimateFromStep({ distanceM, durationS }: Step): SpeedEstimate {
-    return {
-      speed: getLowerMedian(this.recentStepSpeeds),
-      distanceM,
-      durationS,
-      isSpike: false,
-      countsForTopSpeed: this.recentStepSpeeds.length >= MIN_MEDIAN_STEP_COUNT,
+      countsForTopSpeed: dopplerSpeed <= MAX_DOPPLER_RATIO * step.speed,
     };
   }
 }

@@ -1,1 +1,3 @@
-export const recordingStrings = {} as const;
+export const recordingStrings = {
+  map: { zoomIn: "Zoom in", zoomOut: "Zoom out", attribution: "© Mapbox © Maxar" },
+} as const;

@@ -1,0 +1,3 @@
+export type BluetoothState = "ready" | "poweredOff" | "unauthorized" | "unsupported";
+
+export type BluetoothDevice = { id: string; name: string | null };

@@ -6,6 +6,10 @@ import { createFakeClock, type FakeClock } from "./clock";
 import { createFakeCrashReporter, type FakeCrashReporter } from "./crashReporter";
 import { createFakeCredentialStore } from "./credentials";
 import { createFakeHaptics, type FakeHaptics } from "./haptics";
+import { createFakeHeartRate, type FakeHeartRate } from "./heartRate";
+import { createFakeKeepAwake, type FakeKeepAwake } from "./keepAwake";
+import { createFakeLocation, type FakeLocation } from "./location";
+import { createFakeMap, type FakeMap } from "./map";
 import { createFakeNetwork, type FakeNetwork } from "./network";
 import { createFakePreferenceStore } from "./preferences";
 import type { KeyValueStorage } from "./storage";
@@ -24,6 +28,10 @@ export type FakeControls = {
   clock: FakeClock;
   crashReporter: FakeCrashReporter;
   haptics: FakeHaptics;
+  heartRate: FakeHeartRate;
+  keepAwake: FakeKeepAwake;
+  location: FakeLocation;
+  map: FakeMap;
   network: FakeNetwork;
 };
 
@@ -32,12 +40,17 @@ export function createFakeServices(options: FakeServicesOptions): {
   controls: FakeControls;
 } {
   const clock = createFakeClock();
+  const location = createFakeLocation(clock, options.storage);
   const network = createFakeNetwork(options.fetch);
 
   const controls: FakeControls = {
     clock,
     crashReporter: createFakeCrashReporter(),
     haptics: createFakeHaptics(),
+    heartRate: createFakeHeartRate(clock, location),
+    keepAwake: createFakeKeepAwake(),
+    location,
+    map: createFakeMap(network),
     network,
   };
 

@@ -4,12 +4,13 @@ import type {
   LocationPermission,
   LocationService,
 } from "@spindrift/mobile/src/services/location";
-import { createJSONStorage, persist } from "zustand/middleware";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { FakeClock } from "./clock";
 import { advanceRide, getRidePosition, RIDE_START, type RideState } from "./ride";
 import type { KeyValueStorage } from "./storage";
+
+const STORAGE_KEY = "spindrift.location";
 
 /** Los Lances, Tarifa. */
 export const DEFAULT_POSITION: Position = { lat: 36.0265, lon: -5.6335 };
@@ -70,12 +71,11 @@ function toPermission(state: FakeLocationState): LocationPermission {
 }
 
 export function createFakeLocation(clock: FakeClock, storage: KeyValueStorage): FakeLocation {
-  const store = createStore(
-    persist(() => INITIAL_STATE, {
-      name: "spindrift.location",
-      storage: createJSONStorage(() => storage),
-    }),
+  const savedState = storage.getItem(STORAGE_KEY);
+  const store = createStore<FakeLocationState>(() =>
+    savedState ? JSON.parse(savedState) : INITIAL_STATE,
   );
+  store.subscribe((state) => storage.setItem(STORAGE_KEY, JSON.stringify(state)));
   const secondListeners = new Set<() => void>();
   let handleFixes: (fixes: LocationFix[]) => Promise<void> = async () => undefined;
   let replayTimer: ReturnType<typeof setInterval> | undefined;

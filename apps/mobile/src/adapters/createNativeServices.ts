@@ -5,6 +5,10 @@ import { createCrashReporter } from "./crashReporter";
 import { createId } from "./createId";
 import { credentialStore } from "./credentials";
 import { hapticsService } from "./haptics";
+import { heartRateService } from "./heartRate";
+import { keepAwakeService } from "./keepAwake";
+import { locationService } from "./location";
+import { createMapService } from "./map";
 import { createNetworkService } from "./network";
 import { readSettings } from "./settings";
 import { sqliteService } from "./sqlite";
@@ -18,6 +22,10 @@ export function createNativeServices(): Services {
     createId,
     credentials: credentialStore,
     haptics: hapticsService,
+    heartRate: heartRateService,
+    keepAwake: keepAwakeService,
+    location: locationService,
+    map: createMapService(settings.mapboxToken),
     network: createNetworkService(),
     preferences: AsyncStorage,
     sqlite: sqliteService,

@@ -1,6 +1,10 @@
 import type { CrashReporter } from "./crashReporter";
 import type { CredentialStore } from "./credentials";
 import type { HapticsService } from "./haptics";
+import type { HeartRateService } from "./heartRate";
+import type { KeepAwakeService } from "./keepAwake";
+import type { LocationService } from "./location";
+import type { MapService } from "./map";
 import type { NetworkService } from "./network";
 import type { PreferenceStore } from "./preferences";
 import type { SqliteService } from "./sqlite";
@@ -16,6 +20,10 @@ export type Services = {
   crashReporter: CrashReporter;
   credentials: CredentialStore;
   haptics: HapticsService;
+  heartRate: HeartRateService;
+  keepAwake: KeepAwakeService;
+  location: LocationService;
+  map: MapService;
   network: NetworkService;
   preferences: PreferenceStore;
   sqlite: SqliteService;

@@ -2,6 +2,8 @@ import type { ReactElement } from "react";
 
 import type { SectionProps } from "./Section";
 import { ClockSection } from "./sections/ClockSection";
+import { HeartRateSection } from "./sections/HeartRateSection";
+import { LocationSection } from "./sections/LocationSection";
 import { LoginSection } from "./sections/LoginSection";
 import { NetworkSection } from "./sections/NetworkSection";
 
@@ -12,6 +14,8 @@ export function ControlPanel({ phone }: SectionProps): ReactElement {
       <LoginSection />
       <NetworkSection phone={phone} />
       <ClockSection phone={phone} />
+      <LocationSection phone={phone} />
+      <HeartRateSection phone={phone} />
     </aside>
   );
 }

@@ -52,7 +52,7 @@ export function MapCaption({ text }: { text: string }): ReactElement {
   return (
     <Text
       numberOfLines={1}
-      className="overflow-hidden rounded-full px-2 py-0.5 font-semibold text-[12px]"
+      className="overflow-hidden rounded-full px-2 py-0.5 font-strong text-[12px]"
       style={{ color: MAP_COLORS.outline, backgroundColor: MAP_COLORS.scrim }}
     >
       {text}

@@ -8,7 +8,7 @@ import { View } from "react-native";
 
 import { useThemeColors } from "../theme";
 import { Badge } from "./Badge";
-import type { CardTrick } from "./card/CardArt";
+import type { CardTrick } from "./card/art/poses";
 import { TrickCard } from "./card/TrickCard";
 import { ListRow } from "./ListRow";
 

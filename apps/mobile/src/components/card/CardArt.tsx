@@ -1,42 +1,61 @@
-import type { Trick, TrickState } from "@spindrift/domain";
-import { type ReactElement, useId } from "react";
-import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from "react-native-svg";
+import type { TrickState } from "@spindrift/domain";
+import { type ReactElement, useId, useMemo } from "react";
+import Svg, { Defs, G, LinearGradient, Path, Rect, Stop, Text } from "react-native-svg";
 
-import { getCardPalette } from "./cardPalette";
-import { createRandom } from "./random";
+import { FONTS } from "../../theme";
+import { CANVAS_HEIGHT, CANVAS_WIDTH } from "./art/geometry";
+import type { CardTrick } from "./art/poses";
+import { createScene } from "./art/scene";
 
-export type CardTrick = Pick<Trick, "id" | "name" | "sport" | "band" | "motion">;
+const MIRROR_TRANSFORM = `matrix(-1 0 0 1 ${CANVAS_WIDTH} 0)`;
+const IDENTITY_TRANSFORM = "matrix(1 0 0 1 0 0)";
 
 type CardArtProps = { trick: CardTrick; state?: TrickState };
 
 /** The artwork alone. It fills its parent and is cropped to it. */
 export function CardArt({ trick, state = "landed" }: CardArtProps): ReactElement {
   const gradientId = useId();
-  const random = createRandom(trick.id);
-  const { sky, water } = getCardPalette(trick.sport, trick.band, state);
+  const { sky, shapes, isMirrored, numeral } = useMemo(
+    () => createScene(trick, state),
+    [trick, state],
+  );
   return (
-    <Svg width="100%" height="100%" viewBox="0 0 200 280" preserveAspectRatio="xMidYMid slice">
+    <Svg
+      aria-hidden
+      width="100%"
+      height="100%"
+      viewBox={`0 0 ${CANVAS_WIDTH} ${CANVAS_HEIGHT}`}
+      preserveAspectRatio="xMidYMid slice"
+    >
       <Defs>
         <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
           <Stop offset="0" stopColor={sky.top} />
-          <Stop offset="0.66" stopColor={sky.bottom} />
+          <Stop offset="0.62" stopColor={sky.bottom} />
         </LinearGradient>
       </Defs>
-      <Rect width={200} height={280} fill={`url(#${gradientId})`} />
-      <Circle cx={random(50, 150)} cy={130} r={random(26, 38)} fill={sky.sun} />
-      <Path
-        d={`M16 176Q86 ${random(0, 60)} 156 176`}
-        fill="none"
-        stroke={sky.line}
-        strokeWidth={3}
-      />
-      {Object.values(water).map((color, index) => (
-        <Path
-          key={color}
-          d={`M0 ${176 + 16 * index}q50 ${random(-16, 16)} 100 0t100 0V280H0Z`}
-          fill={color}
-        />
-      ))}
+      <Rect width={CANVAS_WIDTH} height={CANVAS_HEIGHT} fill={`url(#${gradientId})`} />
+      <G
+        transform={isMirrored ? MIRROR_TRANSFORM : IDENTITY_TRANSFORM}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      >
+        {shapes.map(({ name, fill = "none", ...pathProps }) => (
+          <Path key={name} fill={fill} {...pathProps} />
+        ))}
+      </G>
+      {numeral !== "" && (
+        <Text
+          x={isMirrored ? CANVAS_WIDTH - 12 : 9}
+          y={46}
+          textAnchor={isMirrored ? "end" : "start"}
+          fontFamily={FONTS.title}
+          fontSize={46}
+          fill={sky.line}
+          opacity={0.3}
+        >
+          {numeral}
+        </Text>
+      )}
     </Svg>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { CardArt, type CardTrick } from "./CardArt";
+import type { CardTrick } from "./art/poses";
+import { CardArt } from "./CardArt";
 import { CardFrame } from "./CardFrame";
 
 type FanCard = { trick: CardTrick; offsetX: number; angleDeg: number };

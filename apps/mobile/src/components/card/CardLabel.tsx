@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 
-import type { CardTrick } from "./CardArt";
+import type { CardTrick } from "./art/poses";
 import { fitCardName } from "./fitCardName";
 
 const MIN_CAPTION_WIDTH = 140;

@@ -3,7 +3,8 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
-import { CardArt, type CardTrick } from "./CardArt";
+import type { CardTrick } from "./art/poses";
+import { CardArt } from "./CardArt";
 import { CardFrame } from "./CardFrame";
 import { CardLabel } from "./CardLabel";
 import { GoldSheen } from "./GoldSheen";

@@ -1,0 +1,47 @@
+// Command server is the production entry point.
+package main
+
+import (
+	"context"
+	"log/slog"
+	"os"
+
+	"github.com/caarlos0/env/v11"
+
+	"spindrift/server/internal/app"
+	"spindrift/server/internal/clock"
+	"spindrift/server/internal/config"
+	"spindrift/server/internal/database"
+	"spindrift/server/internal/mail"
+)
+
+func main() {
+	if err := runServer(context.Background()); err != nil {
+		slog.Error("server failed", "error", err)
+		os.Exit(1)
+	}
+}
+
+func runServer(ctx context.Context) error {
+	settings, err := config.Parse(env.ToMap(os.Environ()))
+	if err != nil {
+		return err
+	}
+	logger := slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel}))
+	mailer, err := mail.NewSMTPSender(settings.SMTP, nil)
+	if err != nil {
+		return err
+	}
+
+	p, err := app.New(settings, clock.System{}, logger, app.Adapters{
+		Mailer: mailer,
+	})
+	if err != nil {
+		return err
+	}
+	defer p.Close()
+	if err := database.Migrate(ctx, p.Pool); err != nil {
+		return err
+	}
+	return app.ServeUntilSignal(ctx, p)
+}

@@ -1,0 +1,33 @@
+package app
+
+import (
+	"spindrift/server/internal/bag"
+	"spindrift/server/internal/changefeed"
+	"spindrift/server/internal/goals"
+	"spindrift/server/internal/health"
+	"spindrift/server/internal/mail"
+	"spindrift/server/internal/plans"
+	"spindrift/server/internal/platform"
+	"spindrift/server/internal/profile"
+	"spindrift/server/internal/sessions"
+	"spindrift/server/internal/signin"
+	"spindrift/server/internal/spots"
+)
+
+// Adapters are the external services. Each entry point supplies its own implementations.
+type Adapters struct {
+	Mailer mail.Sender
+}
+
+// registerFeatures must do no I/O, because cmd/openapi calls it with no database and zero Adapters.
+func registerFeatures(p *platform.Platform, adapters Adapters) {
+	health.Register(p)
+	signin.Register(p, adapters.Mailer)
+	profile.Register(p)
+	changefeed.Register(p)
+	bag.Register(p)
+	goals.Register(p)
+	spots.Register(p, sessions.DetachSpot)
+	plans.Register(p)
+	sessions.Register(p)
+}

@@ -1,0 +1,160 @@
+// Package auth issues, verifies, renews and revokes bearer tokens.
+package auth
+
+import (
+	"context"
+	"database/sql"
+	"encoding/json"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/golang-jwt/jwt/v5"
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"spindrift/server/internal/apierror"
+	"spindrift/server/internal/clock"
+	"spindrift/server/internal/user"
+)
+
+const (
+	// TokenLifetime outlasts an off-season, during which a rider may not open the app.
+	TokenLifetime = 365 * 24 * time.Hour
+	// RenewalAge is the age from which a token in use is renewed.
+	RenewalAge = 7 * 24 * time.Hour
+)
+
+var errInvalidToken = apierror.New(apierror.Unauthorized, "bearer token is missing, invalid, expired or revoked")
+
+// Principal is the authenticated caller.
+type Principal struct {
+	User user.User
+	// AuthSessionID is the auth_sessions row of the device. It stays the same across renewals.
+	AuthSessionID uuid.UUID
+
+	expiresAt time.Time
+}
+
+// SignInResult is the response to a successful sign-in.
+type SignInResult struct {
+	Token   string       `json:"token"`
+	Profile user.Profile `json:"profile"`
+}
+
+type authSession struct {
+	ID        uuid.UUID
+	UserID    uuid.UUID
+	ExpiresAt time.Time
+}
+
+// Tokens manages bearer tokens.
+type Tokens struct {
+	db     *gorm.DB
+	users  *user.Store
+	clock  clock.Clock
+	key    []byte
+	parser *jwt.Parser
+}
+
+// NewTokens returns Tokens that signs with key.
+func NewTokens(db *gorm.DB, users *user.Store, clock clock.Clock, key []byte) *Tokens {
+	// Authenticate checks the expiry itself, so that an expired token still reports account_deleted.
+	parser := jwt.NewParser(jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}), jwt.WithoutClaimsValidation())
+	return &Tokens{db: db, users: users, clock: clock, key: key, parser: parser}
+}
+
+// IssueToken signs the user in on a new device.
+func (t *Tokens) IssueToken(ctx context.Context, userID uuid.UUID) (SignInResult, error) {
+	session := authSession{ID: uuid.New(), UserID: userID, ExpiresAt: t.clock.Now().Add(TokenLifetime)}
+	token, err := t.signToken(session)
+	if err != nil {
+		return SignInResult{}, err
+	}
+	result := SignInResult{Token: token}
+	err = t.users.RunWrite(ctx, userID, func(tx *user.Tx) error {
+		result.Profile = t.users.BuildProfile(tx.User)
+		return tx.DB.Create(&session).Error
+	})
+	return result, err
+}
+
+// Authenticate verifies token and loads its user in one query, so revocation is immediate.
+func (t *Tokens) Authenticate(ctx context.Context, token string) (*Principal, error) {
+	principal, err := t.parseToken(token)
+	if err != nil {
+		return nil, errInvalidToken
+	}
+
+	// Every request runs this query, so it scans without GORM's reflection.
+	const query = `
+		SELECT email, display_name, avatar_key, sports, home_spot_id, travel_mode, units, is_onboarded,
+			notify_crew_messages, show_message_previews, is_moderator, paid_until, points, change_version,
+			created_at, EXISTS (SELECT FROM auth_sessions WHERE id = $2)
+		FROM users WHERE id = $1 AND deleted_at IS NULL`
+	var sports []byte
+	var hasAuthSession bool
+	u := &principal.User
+	err = t.db.ConnPool.QueryRowContext(ctx, query, u.ID, principal.AuthSessionID).Scan(
+		&u.Email, &u.DisplayName, &u.AvatarKey, &sports, &u.HomeSpotID, &u.TravelMode, &u.Units, &u.IsOnboarded,
+		&u.NotifyCrewMessages, &u.ShowMessagePreviews, &u.IsModerator, &u.PaidUntil, &u.Points, &u.ChangeVersion,
+		&u.CreatedAt, &hasAuthSession)
+	switch {
+	case errors.Is(err, sql.ErrNoRows):
+		return nil, user.ErrDeleted
+	case err != nil:
+		return nil, fmt.Errorf("load token user: %w", err)
+	case !hasAuthSession || !t.clock.Now().Before(principal.expiresAt):
+		return nil, errInvalidToken
+	}
+	if err := json.Unmarshal(sports, &u.Sports); err != nil {
+		return nil, fmt.Errorf("decode users.sports: %w", err)
+	}
+	return principal, nil
+}
+
+// RevokeTokens revokes every token of one device.
+func (t *Tokens) RevokeTokens(ctx context.Context, authSessionID uuid.UUID) error {
+	return t.db.WithContext(ctx).Delete(&authSession{}, "id = ?", authSessionID).Error
+}
+
+// DeleteExpiredSessions removes the auth sessions whose newest token has expired.
+func (t *Tokens) DeleteExpiredSessions(ctx context.Context) error {
+	return t.db.WithContext(ctx).Delete(&authSession{}, "expires_at <= ?", t.clock.Now()).Error
+}
+
+func (t *Tokens) isRenewalDue(principal *Principal) bool {
+	return principal.expiresAt.Sub(t.clock.Now()) <= TokenLifetime-RenewalAge
+}
+
+// renewToken leaves the previous token valid until it expires, because the response can be lost.
+func (t *Tokens) renewToken(ctx context.Context, principal *Principal) (string, error) {
+	session := authSession{ID: principal.AuthSessionID, UserID: principal.User.ID, ExpiresAt: t.clock.Now().Add(TokenLifetime)}
+	if err := t.db.WithContext(ctx).Model(&session).Update("expires_at", session.ExpiresAt).Error; err != nil {
+		return "", fmt.Errorf("extend auth session: %w", err)
+	}
+	return t.signToken(session)
+}
+
+func (t *Tokens) signToken(session authSession) (string, error) {
+	return jwt.NewWithClaims(jwt.SigningMethodHS256, jwt.RegisteredClaims{
+		ID:        session.ID.String(),
+		Subject:   session.UserID.String(),
+		ExpiresAt: jwt.NewNumericDate(session.ExpiresAt),
+	}).SignedString(t.key)
+}
+
+// parseToken verifies the signature and returns a Principal that holds only the token's claims.
+func (t *Tokens) parseToken(token string) (*Principal, error) {
+	var claims jwt.RegisteredClaims
+	if _, err := t.parser.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return t.key, nil }); err != nil {
+		return nil, err
+	}
+	if claims.ExpiresAt == nil {
+		return nil, jwt.ErrTokenRequiredClaimMissing
+	}
+	userID, userIDErr := uuid.Parse(claims.Subject)
+	sessionID, sessionIDErr := uuid.Parse(claims.ID)
+	principal := &Principal{User: user.User{ID: userID}, AuthSessionID: sessionID, expiresAt: claims.ExpiresAt.Time}
+	return principal, errors.Join(userIDErr, sessionIDErr)
+}

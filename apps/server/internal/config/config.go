@@ -1,0 +1,68 @@
+// Package config reads the server's settings from environment variables.
+package config
+
+import (
+	"fmt"
+	"log/slog"
+
+	"github.com/caarlos0/env/v11"
+)
+
+const (
+	minSecretLength        = 32
+	minSecretDistinctBytes = 12
+)
+
+// Config holds every setting. docs/operating.md describes them.
+type Config struct {
+	Port           int        `env:"PORT" envDefault:"8080"`
+	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+	TrustedProxies []string   `env:"TRUSTED_PROXIES"`
+	SecretKey      string     `env:"SECRET_KEY,notEmpty"`
+
+	DatabaseURL      string `env:"DATABASE_URL,notEmpty"`
+	DatabasePoolSize int    `env:"DATABASE_POOL_SIZE" envDefault:"16"`
+
+	RedisURL       string `env:"REDIS_URL,notEmpty"`
+	RedisNamespace string `env:"REDIS_NAMESPACE" envDefault:"spindrift"`
+
+	SignInCodesPerEmail int `env:"SIGN_IN_CODES_PER_EMAIL" envDefault:"10"`
+	SignInCodesPerIP    int `env:"SIGN_IN_CODES_PER_IP" envDefault:"100"`
+	WritesPerUser       int `env:"WRITES_PER_USER" envDefault:"3000"`
+
+	SMTP SMTP `envPrefix:"SMTP_"`
+}
+
+// SMTP holds the settings of the mail relay. mail.NewSMTPSender validates them.
+type SMTP struct {
+	Host     string `env:"HOST"`
+	Port     int    `env:"PORT" envDefault:"587"`
+	Username string `env:"USERNAME"`
+	Password string `env:"PASSWORD"`
+	From     string `env:"FROM"`
+}
+
+// Parse builds a Config from environment variables and validates it.
+func Parse(environment map[string]string) (Config, error) {
+	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
+	if err != nil {
+		return Config{}, fmt.Errorf("parse configuration: %w", err)
+	}
+	if isWeakSecret(config.SecretKey) {
+		return Config{}, fmt.Errorf(
+			"SECRET_KEY must have at least %d random characters; generate it with `openssl rand -base64 48`",
+			minSecretLength)
+	}
+	if config.DatabasePoolSize < 2 {
+		return Config{}, fmt.Errorf("DATABASE_POOL_SIZE must be at least 2, but is %d", config.DatabasePoolSize)
+	}
+	return config, nil
+}
+
+func isWeakSecret(secret string) bool {
+	distinctBytes := map[byte]bool{}
+	for index := range len(secret) {
+		distinctBytes[secret[index]] = true
+	}
+	return len(secret) < minSecretLength || len(distinctBytes) < minSecretDistinctBytes
+}

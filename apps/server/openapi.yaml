@@ -1,0 +1,1648 @@
+components:
+  schemas:
+    Attempt:
+      additionalProperties: false
+      properties:
+        at:
+          format: int64
+          type: integer
+        edited:
+          type: boolean
+        id:
+          format: uuid
+          type: string
+        lat:
+          format: double
+          maximum: 90
+          minimum: -90
+          type:
+            - number
+            - "null"
+        lon:
+          format: double
+          maximum: 180
+          minimum: -180
+          type:
+            - number
+            - "null"
+        result:
+          enum:
+            - landed
+            - bailed
+          type: string
+        sessionId:
+          format: uuid
+          type: string
+        trickId:
+          type: string
+      required:
+        - id
+        - sessionId
+        - trickId
+        - result
+        - at
+        - lat
+        - lon
+        - edited
+      type: object
+    AttemptChange:
+      properties:
+        data:
+          description: Null for a tombstone.
+          oneOf:
+            - $ref: "#/components/schemas/Attempt"
+            - type: "null"
+        id:
+          type: string
+        kind:
+          enum:
+            - attempt
+          type: string
+        version:
+          format: int64
+          type: integer
+      required:
+        - kind
+        - id
+        - version
+        - data
+      type: object
+    AttemptFields:
+      additionalProperties: false
+      properties:
+        at:
+          format: int64
+          type: integer
+        edited:
+          type: boolean
+        lat:
+          format: double
+          maximum: 90
+          minimum: -90
+          type:
+            - number
+            - "null"
+        lon:
+          format: double
+          maximum: 180
+          minimum: -180
+          type:
+            - number
+            - "null"
+        result:
+          enum:
+            - landed
+            - bailed
+          type: string
+        trickId:
+          type: string
+      required:
+        - trickId
+        - result
+        - at
+        - lat
+        - lon
+        - edited
+      type: object
+    AttemptUpload:
+      additionalProperties: false
+      properties:
+        at:
+          format: int64
+          type: integer
+        edited:
+          type: boolean
+        id:
+          format: uuid
+          type: string
+        lat:
+          format: double
+          maximum: 90
+          minimum: -90
+          type:
+            - number
+            - "null"
+        lon:
+          format: double
+          maximum: 180
+          minimum: -180
+          type:
+            - number
+            - "null"
+        result:
+          enum:
+            - landed
+            - bailed
+          type: string
+        trickId:
+          type: string
+      required:
+        - id
+        - trickId
+        - result
+        - at
+        - lat
+        - lon
+        - edited
+      type: object
+    Bag:
+      additionalProperties: false
+      properties:
+        entries:
+          items:
+            $ref: "#/components/schemas/BagEntry"
+          type: array
+        level:
+          format: int64
+          type: integer
+        points:
+          format: double
+          type: number
+      required:
+        - entries
+        - points
+        - level
+      type: object
+    BagEntry:
+      additionalProperties: false
+      properties:
+        firstLandedAt:
+          format: int64
+          type: integer
+        landCount:
+          format: int64
+          type: integer
+        sessionCount:
+          format: int64
+          type: integer
+        source:
+          enum:
+            - onboarding
+            - session
+            - manual
+          type: string
+        state:
+          enum:
+            - landed
+            - mastered
+          type: string
+        trickId:
+          type: string
+      required:
+        - trickId
+        - state
+        - firstLandedAt
+        - landCount
+        - sessionCount
+        - source
+      type: object
+    Change:
+      oneOf:
+        - $ref: "#/components/schemas/ProfileChange"
+        - $ref: "#/components/schemas/MarkChange"
+        - $ref: "#/components/schemas/GoalChange"
+        - $ref: "#/components/schemas/SpotChange"
+        - $ref: "#/components/schemas/PlanChange"
+        - $ref: "#/components/schemas/SessionChange"
+        - $ref: "#/components/schemas/AttemptChange"
+    ChangePage:
+      properties:
+        changes:
+          items:
+            $ref: "#/components/schemas/Change"
+          type: array
+        cursor:
+          format: int64
+          type: integer
+        hasMore:
+          type: boolean
+      required:
+        - changes
+        - cursor
+        - hasMore
+      type: object
+    Error:
+      additionalProperties: false
+      properties:
+        code:
+          enum:
+            - account_deleted
+            - code_expired
+            - forbidden
+            - free_limit_reached
+            - internal
+            - invalid_code
+            - invalid_request
+            - not_found
+            - payload_too_large
+            - rate_limited
+            - subscription_required
+            - too_many_attempts
+            - unauthorized
+            - unavailable
+            - unknown_trick
+          type: string
+        details:
+          items:
+            $ref: "#/components/schemas/ErrorDetail"
+          type: array
+        message:
+          type: string
+      required:
+        - code
+        - message
+      type: object
+    ErrorDetail:
+      additionalProperties: false
+      properties:
+        location:
+          examples:
+            - body.name
+          type: string
+        message:
+          type: string
+      required:
+        - location
+        - message
+      type: object
+    Goal:
+      additionalProperties: false
+      properties:
+        sport:
+          enum:
+            - wake
+            - kite
+            - wing
+            - surf
+          type: string
+        trickId:
+          type: string
+      required:
+        - sport
+        - trickId
+      type: object
+    GoalChange:
+      properties:
+        data:
+          description: Null for a tombstone.
+          oneOf:
+            - $ref: "#/components/schemas/Goal"
+            - type: "null"
+        id:
+          type: string
+        kind:
+          enum:
+            - goal
+          type: string
+        version:
+          format: int64
+          type: integer
+      required:
+        - kind
+        - id
+        - version
+        - data
+      type: object
+    MarkChange:
+      properties:
+        data:
+          description: Null for a tombstone.
+          oneOf:
+            - $ref: "#/components/schemas/TrickMark"
+            - type: "null"
+        id:
+          type: string
+        kind:
+          enum:
+            - mark
+          type: string
+        version:
+          format: int64
+          type: integer
+      required:
+        - kind
+        - id
+        - version
+        - data
+      type: object
+    MarkFields:
+      additionalProperties: false
+      properties:
+        markedAt:
+          format: int64
+          maximum: 9999999999999
+          minimum: 0
+          type: integer
+        source:
+          enum:
+            - onboarding
+            - manual
+          type: string
+      required:
+        - source
+        - markedAt
+      type: object
+    Plan:
+      additionalProperties: false
+      properties:
+        createdAt:
+          format: int64
+          maximum: 9999999999999
+          minimum: 0
+          type: integer
+        id:
+          format: uuid
+          type: string
+        name:
+          description: At most 60 characters after trimming.
+          type: string
+        plannedAt:
+          format: int64
+          maximum: 9999999999999
+          minimum: 0
+          type:
+            - integer
+            - "null"
+        sentToWatchAt:
+          format: int64
+          maximum: 9999999999999
+          minimum: 0
+          type:
+            - integer
+            - "null"
+        sport:
+          enum:
+            - wake
+            - kite
+            - wing
+            - surf
+          type: string
+        trickIds:
+          items:
+            type: string
+          maxItems: 8
+          minItems: 1
+          type: array
+          uniqueItems: true
+      required:
+        - id
+        - name
+        - sport
+        - trickIds
+        - createdAt
+        - plannedAt
+        - sentToWatchAt
+      type: object
+    PlanChange:
+      properties:
+        data:
+          description: Null for a tombstone.
+          oneOf:
+            - $ref: "#/components/schemas/Plan"
+            - type: "null"
+        id:
+          type: string
+        kind:
+          enum:
+            - plan
+          type: string
+        version:
+          format: int64
+          type: integer
+      required:
+        - kind
+        - id
+        - version
+        - data
+      type: object
+    PlanFields:
+      additionalProperties: false
+      properties:
+        createdAt:
+          format: int64
+          maximum: 9999999999999
+          minimum: 0
+          type: integer
+        name:
+          description: At most 60 characters after trimming.
+          type: string
+        plannedAt:
+          format: int64
+          maximum: 9999999999999
+          minimum: 0
+          type:
+            - integer
+            - "null"
+        sentToWatchAt:
+          format: int64
+          maximum: 9999999999999
+          minimum: 0
+          type:
+            - integer
+            - "null"
+        sport:
+          enum:
+            - wake
+            - kite
+            - wing
+            - surf
+          type: string
+        trickIds:
+          items:
+            type: string
+          maxItems: 8
+          minItems: 1
+          type: array
+          uniqueItems: true
+      required:
+        - name
+        - sport
+        - trickIds
+        - createdAt
+        - plannedAt
+        - sentToWatchAt
+      type: object
+    Profile:
+      additionalProperties: false
+      properties:
+        avatarUrl:
+          type:
+            - string
+            - "null"
+        createdAt:
+          format: int64
+          type: integer
+        displayName:
+          type: string
+        email:
+          type: string
+        homeSpotId:
+          format: uuid
+          type:
+            - string
+            - "null"
+        id:
+          format: uuid
+          type: string
+        isOnboarded:
+          type: boolean
+        isPaid:
+          type: boolean
+        notifyCrewMessages:
+          type: boolean
+        paidUntil:
+          format: int64
+          type:
+            - integer
+            - "null"
+        showMessagePreviews:
+          type: boolean
+        sports:
+          items:
+            enum:
+              - wake
+              - kite
+              - wing
+              - surf
+            type: string
+          type: array
+        travelMode:
+          type: boolean
+        units:
+          enum:
+            - metric
+            - imperial
+          type: string
+      required:
+        - id
+        - email
+        - displayName
+        - avatarUrl
+        - sports
+        - homeSpotId
+        - travelMode
+        - units
+        - isOnboarded
+        - notifyCrewMessages
+        - showMessagePreviews
+        - isPaid
+        - paidUntil
+        - createdAt
+      type: object
+    ProfileChange:
+      properties:
+        data:
+          description: Null for a tombstone.
+          oneOf:
+            - $ref: "#/components/schemas/Profile"
+            - type: "null"
+        id:
+          type: string
+        kind:
+          enum:
+            - profile
+          type: string
+        version:
+          format: int64
+          type: integer
+      required:
+        - kind
+        - id
+        - version
+        - data
+      type: object
+    ProfileUpdate:
+      additionalProperties: false
+      properties:
+        displayName:
+          description: 2 to 30 characters after trimming.
+          type: string
+        homeSpotId:
+          format: uuid
+          type:
+            - string
+            - "null"
+        isOnboarded:
+          type: boolean
+        notifyCrewMessages:
+          type: boolean
+        showMessagePreviews:
+          type: boolean
+        sports:
+          description: In the rider's order.
+          items:
+            enum:
+              - wake
+              - kite
+              - wing
+              - surf
+            type: string
+          maxItems: 4
+          type: array
+          uniqueItems: true
+        travelMode:
+          type: boolean
+        units:
+          enum:
+            - metric
+            - imperial
+          type: string
+      type: object
+    Readiness:
+      additionalProperties: false
+      properties:
+        isRedisAvailable:
+          description: Sync and session upload work without Redis.
+          type: boolean
+      required:
+        - isRedisAvailable
+      type: object
+    SaveGoalInputBody:
+      additionalProperties: false
+      properties:
+        trickId:
+          type: string
+      required:
+        - trickId
+      type: object
+    SendCodeInputBody:
+      additionalProperties: false
+      properties:
+        email:
+          maxLength: 320
+          type: string
+      required:
+        - email
+      type: object
+    Session:
+      additionalProperties: false
+      properties:
+        avgHr:
+          format: int64
+          maximum: 300
+          minimum: 0
+          type:
+            - integer
+            - "null"
+        conditions:
+          $ref: "#/components/schemas/SessionConditions"
+        distanceM:
+          format: double
+          maximum: 10000000
+          minimum: 0
+          type: number
+        endedAt:
+          description: At most 48 hours after startedAt.
+          format: int64
+          type: integer
+        id:
+          format: uuid
+          type: string
+        maxSpeedKmh:
+          format: double
+          maximum: 300
+          minimum: 0
+          type: number
+        name:
+          description: At most 60 characters after trimming.
+          type: string
+        pointCount:
+          format: int64
+          type: integer
+        routePreview:
+          description: An encoded polyline, or empty.
+          maxLength: 1000
+          type: string
+        source:
+          enum:
+            - phone
+            - watch
+            - manual
+          type: string
+        sport:
+          enum:
+            - wake
+            - kite
+            - wing
+            - surf
+          type: string
+        spotId:
+          format: uuid
+          type:
+            - string
+            - "null"
+        startedAt:
+          format: int64
+          type: integer
+        state:
+          enum:
+            - ended
+            - reviewed
+          type: string
+        timeZone:
+          examples:
+            - Europe/Madrid
+          pattern: ^[A-Za-z0-9_+:/-]{1,64}$
+          type: string
+      required:
+        - pointCount
+        - id
+        - sport
+        - spotId
+        - name
+        - source
+        - state
+        - startedAt
+        - endedAt
+        - timeZone
+        - distanceM
+        - maxSpeedKmh
+        - avgHr
+        - conditions
+        - routePreview
+      type: object
+    SessionChange:
+      properties:
+        data:
+          description: Null for a tombstone.
+          oneOf:
+            - $ref: "#/components/schemas/Session"
+            - type: "null"
+        id:
+          type: string
+        kind:
+          enum:
+            - session
+          type: string
+        version:
+          format: int64
+          type: integer
+      required:
+        - kind
+        - id
+        - version
+        - data
+      type: object
+    SessionConditions:
+      additionalProperties: false
+      properties:
+        gustKt:
+          format: double
+          maximum: 300
+          minimum: 0
+          type: number
+        periodS:
+          format: double
+          maximum: 60
+          minimum: 0
+          type:
+            - number
+            - "null"
+        tideM:
+          format: double
+          maximum: 30
+          minimum: -30
+          type:
+            - number
+            - "null"
+        waveM:
+          format: double
+          maximum: 50
+          minimum: 0
+          type:
+            - number
+            - "null"
+        windDir:
+          format: double
+          maximum: 360
+          minimum: 0
+          type: number
+        windKt:
+          format: double
+          maximum: 300
+          minimum: 0
+          type: number
+      required:
+        - windKt
+        - gustKt
+        - windDir
+        - waveM
+        - periodS
+        - tideM
+      type:
+        - object
+        - "null"
+    SessionUpdate:
+      additionalProperties: false
+      properties:
+        name:
+          description: At most 60 characters after trimming.
+          type: string
+        spotId:
+          format: uuid
+          type:
+            - string
+            - "null"
+        state:
+          enum:
+            - ended
+            - reviewed
+          type: string
+      type: object
+    SessionUpload:
+      additionalProperties: false
+      properties:
+        attempts:
+          items:
+            $ref: "#/components/schemas/AttemptUpload"
+          maxItems: 2000
+          type: array
+        avgHr:
+          format: int64
+          maximum: 300
+          minimum: 0
+          type:
+            - integer
+            - "null"
+        conditions:
+          $ref: "#/components/schemas/SessionConditions"
+        distanceM:
+          format: double
+          maximum: 10000000
+          minimum: 0
+          type: number
+        endedAt:
+          description: At most 48 hours after startedAt.
+          format: int64
+          type: integer
+        id:
+          format: uuid
+          type: string
+        maxSpeedKmh:
+          format: double
+          maximum: 300
+          minimum: 0
+          type: number
+        name:
+          description: At most 60 characters after trimming.
+          type: string
+        routePreview:
+          description: An encoded polyline, or empty.
+          maxLength: 1000
+          type: string
+        source:
+          enum:
+            - phone
+            - watch
+            - manual
+          type: string
+        sport:
+          enum:
+            - wake
+            - kite
+            - wing
+            - surf
+          type: string
+        spotId:
+          format: uuid
+          type:
+            - string
+            - "null"
+        startedAt:
+          format: int64
+          type: integer
+        state:
+          enum:
+            - ended
+            - reviewed
+          type: string
+        timeZone:
+          examples:
+            - Europe/Madrid
+          pattern: ^[A-Za-z0-9_+:/-]{1,64}$
+          type: string
+        track:
+          items:
+            $ref: "#/components/schemas/TrackPoint"
+          maxItems: 100000
+          type: array
+      required:
+        - track
+        - attempts
+        - id
+        - sport
+        - spotId
+        - name
+        - source
+        - state
+        - startedAt
+        - endedAt
+        - timeZone
+        - distanceM
+        - maxSpeedKmh
+        - avgHr
+        - conditions
+        - routePreview
+      type: object
+    SignInResult:
+      additionalProperties: false
+      properties:
+        profile:
+          $ref: "#/components/schemas/Profile"
+        token:
+          type: string
+      required:
+        - token
+        - profile
+      type: object
+    SportRange:
+      additionalProperties: false
+      properties:
+        goodDirs:
+          description: Degrees from 0 to 360. An empty list accepts any direction.
+          items:
+            format: double
+            type: number
+          maxItems: 36
+          type: array
+        maxKt:
+          format: double
+          maximum: 100
+          minimum: 0
+          type: number
+        minKt:
+          format: double
+          maximum: 100
+          minimum: 0
+          type: number
+        sport:
+          enum:
+            - wake
+            - kite
+            - wing
+            - surf
+          type: string
+      required:
+        - sport
+        - minKt
+        - maxKt
+        - goodDirs
+      type: object
+    Spot:
+      additionalProperties: false
+      properties:
+        id:
+          format: uuid
+          type: string
+        lat:
+          format: double
+          maximum: 90
+          minimum: -90
+          type: number
+        lon:
+          format: double
+          maximum: 180
+          minimum: -180
+          type: number
+        name:
+          description: 1 to 40 characters after trimming.
+          type: string
+        sportRanges:
+          items:
+            $ref: "#/components/schemas/SportRange"
+          maxItems: 4
+          type: array
+        tideStationId:
+          maxLength: 64
+          type:
+            - string
+            - "null"
+      required:
+        - id
+        - name
+        - lat
+        - lon
+        - tideStationId
+        - sportRanges
+      type: object
+    SpotChange:
+      properties:
+        data:
+          description: Null for a tombstone.
+          oneOf:
+            - $ref: "#/components/schemas/Spot"
+            - type: "null"
+        id:
+          type: string
+        kind:
+          enum:
+            - spot
+          type: string
+        version:
+          format: int64
+          type: integer
+      required:
+        - kind
+        - id
+        - version
+        - data
+      type: object
+    SpotFields:
+      additionalProperties: false
+      properties:
+        lat:
+          format: double
+          maximum: 90
+          minimum: -90
+          type: number
+        lon:
+          format: double
+          maximum: 180
+          minimum: -180
+          type: number
+        name:
+          description: 1 to 40 characters after trimming.
+          type: string
+        sportRanges:
+          items:
+            $ref: "#/components/schemas/SportRange"
+          maxItems: 4
+          type: array
+        tideStationId:
+          maxLength: 64
+          type:
+            - string
+            - "null"
+      required:
+        - name
+        - lat
+        - lon
+        - tideStationId
+        - sportRanges
+      type: object
+    Track:
+      additionalProperties: false
+      properties:
+        points:
+          items:
+            $ref: "#/components/schemas/TrackPoint"
+          type: array
+      required:
+        - points
+      type: object
+    TrackPoint:
+      additionalProperties: false
+      properties:
+        accuracyM:
+          description: Rounded to 0.1 m.
+          format: double
+          maximum: 100000000
+          minimum: 0
+          type:
+            - number
+            - "null"
+        hr:
+          description: Unfiltered, rounded to 1 bpm.
+          format: double
+          maximum: 65535
+          minimum: 0
+          type:
+            - number
+            - "null"
+        lat:
+          description: Rounded to 1e-6 degrees.
+          format: double
+          maximum: 90
+          minimum: -90
+          type:
+            - number
+            - "null"
+        lon:
+          description: Rounded to 1e-6 degrees.
+          format: double
+          maximum: 180
+          minimum: -180
+          type:
+            - number
+            - "null"
+        speed:
+          description: Unfiltered, rounded to 0.01 m/s.
+          format: double
+          maximum: 10000
+          minimum: 0
+          type:
+            - number
+            - "null"
+        t:
+          description: Rounded to 1 ms.
+          format: double
+          type: number
+      required:
+        - t
+        - lat
+        - lon
+        - speed
+        - accuracyM
+        - hr
+      type: object
+    TrickMark:
+      additionalProperties: false
+      properties:
+        markedAt:
+          format: int64
+          maximum: 9999999999999
+          minimum: 0
+          type: integer
+        source:
+          enum:
+            - onboarding
+            - manual
+          type: string
+        trickId:
+          type: string
+      required:
+        - trickId
+        - source
+        - markedAt
+      type: object
+    VerifyCodeInputBody:
+      additionalProperties: false
+      properties:
+        code:
+          description: Six digits. Spaces and hyphens are ignored.
+          maxLength: 32
+          type: string
+        email:
+          maxLength: 320
+          type: string
+      required:
+        - email
+        - code
+      type: object
+  securitySchemes:
+    bearer:
+      bearerFormat: JWT
+      scheme: bearer
+      type: http
+info:
+  description: Times are epoch milliseconds. A renewed token is returned in the X-Renewed-Token header.
+  title: Spindrift API
+  version: 1.0.0
+openapi: 3.1.0
+paths:
+  /auth/code:
+    post:
+      operationId: sendCode
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SendCodeInputBody"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      security: []
+      summary: Send a sign-in code by email
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Revoke this device's tokens
+  /auth/verify:
+    post:
+      operationId: verifyCode
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/VerifyCodeInputBody"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SignInResult"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      security: []
+      summary: Exchange a sign-in code for a token
+  /bag:
+    get:
+      operationId: getBag
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Bag"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Get the caller's bag, points and level
+  /goals/{sport}:
+    delete:
+      operationId: deleteGoal
+      parameters:
+        - in: path
+          name: sport
+          required: true
+          schema:
+            enum:
+              - wake
+              - kite
+              - wing
+              - surf
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Unpin a sport's goal trick
+    put:
+      operationId: saveGoal
+      parameters:
+        - in: path
+          name: sport
+          required: true
+          schema:
+            enum:
+              - wake
+              - kite
+              - wing
+              - surf
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SaveGoalInputBody"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Pin a sport's goal trick
+  /health:
+    get:
+      operationId: getHealth
+      responses:
+        "200":
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      security: []
+      summary: Check that the process is running
+  /marks/{trickId}:
+    delete:
+      operationId: deleteMark
+      parameters:
+        - in: path
+          name: trickId
+          required: true
+          schema:
+            pattern: ^[a-z0-9-]+$
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Remove a trick's mark
+    put:
+      operationId: saveMark
+      parameters:
+        - in: path
+          name: trickId
+          required: true
+          schema:
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MarkFields"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Mark a trick as landed
+  /me:
+    get:
+      operationId: getProfile
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Profile"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Get the caller's profile
+    put:
+      operationId: updateProfile
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ProfileUpdate"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Profile"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Change the given fields of the caller's profile
+  /plans/{id}:
+    delete:
+      operationId: deletePlan
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Delete a plan
+    put:
+      operationId: savePlan
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PlanFields"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Create or replace a plan
+  /ready:
+    get:
+      operationId: getReadiness
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Readiness"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      security: []
+      summary: Check that the server can reach PostgreSQL
+  /sessions:
+    post:
+      operationId: createSession
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SessionUpload"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Upload a session; a stored or deleted id is ignored
+  /sessions/{id}:
+    delete:
+      operationId: deleteSession
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Delete a session with its track and attempts
+    patch:
+      operationId: updateSession
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SessionUpdate"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Change the given fields of a session
+  /sessions/{id}/attempts/{attemptId}:
+    delete:
+      operationId: deleteAttempt
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - in: path
+          name: attemptId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Delete an attempt
+    put:
+      operationId: saveAttempt
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - in: path
+          name: attemptId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AttemptFields"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Add or correct an attempt
+  /sessions/{id}/track:
+    get:
+      operationId: getTrack
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Track"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Get a session's track
+  /spots/{id}:
+    delete:
+      operationId: deleteSpot
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Delete a spot, and clear it from the profile and from sessions
+    put:
+      operationId: saveSpot
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SpotFields"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Create or replace a spot
+  /sync:
+    get:
+      description: Each entity appears once, at its latest version, so an attempt can precede its session. A session's tombstone implies those of its attempts.
+      operationId: listChanges
+      parameters:
+        - description: The cursor of the previous page, or 0.
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: The cursor of the previous page, or 0.
+            format: int64
+            minimum: 0
+            type: integer
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 500
+            format: int64
+            maximum: 1000
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ChangePage"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: List the changes after a cursor
+security:
+  - bearer: []

@@ -1,0 +1,19 @@
+export type TextFile = {
+  /** A base name with its extension. `createFileName` in the domain package makes a safe one. */
+  fileName: string;
+  mimeType: "application/gpx+xml" | "application/json";
+  content: string;
+};
+
+/**
+ * Opens the system share sheet. Each promise also resolves when the rider cancels the sheet, so a
+ * caller must not report that something was shared.
+ */
+export type SharingService = {
+  shareText: (text: string) => Promise<void>;
+  shareTextFile: (file: TextFile) => Promise<void>;
+  /** Takes ownership of the JPEG file at `uri`, which `imageCapture.captureView` returned. */
+  shareImage: (uri: string, fileName: string) => Promise<void>;
+  /** Deletes the files of earlier shares. They outlive the sheet, as the receiver reads them late. */
+  clearTemporaryFiles: () => Promise<void>;
+};

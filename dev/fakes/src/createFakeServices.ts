@@ -5,13 +5,16 @@ import type { SqliteService } from "@spindrift/mobile/src/services/sqlite";
 import { createFakeClock, type FakeClock } from "./clock";
 import { createFakeCrashReporter, type FakeCrashReporter } from "./crashReporter";
 import { createFakeCredentialStore } from "./credentials";
+import { fakeDateTimePicker } from "./dateTimePicker";
 import { createFakeHaptics, type FakeHaptics } from "./haptics";
 import { createFakeHeartRate, type FakeHeartRate } from "./heartRate";
+import { fakeImageCapture } from "./imageCapture";
 import { createFakeKeepAwake, type FakeKeepAwake } from "./keepAwake";
 import { createFakeLocation, type FakeLocation } from "./location";
 import { createFakeMap, type FakeMap } from "./map";
 import { createFakeNetwork, type FakeNetwork } from "./network";
 import { createFakePreferenceStore } from "./preferences";
+import { createFakeSharing, type FakeSharing } from "./sharing";
 import type { KeyValueStorage } from "./storage";
 
 /** What differs between the browser preview and Jest. */
@@ -33,6 +36,7 @@ export type FakeControls = {
   location: FakeLocation;
   map: FakeMap;
   network: FakeNetwork;
+  sharing: FakeSharing;
 };
 
 export function createFakeServices(options: FakeServicesOptions): {
@@ -52,6 +56,7 @@ export function createFakeServices(options: FakeServicesOptions): {
     location,
     map: createFakeMap(network),
     network,
+    sharing: createFakeSharing(),
   };
 
   const services: Services = {
@@ -59,6 +64,8 @@ export function createFakeServices(options: FakeServicesOptions): {
     apiUrl: options.apiUrl,
     createId: options.createId,
     credentials: createFakeCredentialStore(options.storage),
+    dateTimePicker: fakeDateTimePicker,
+    imageCapture: fakeImageCapture,
     preferences: createFakePreferenceStore(options.storage),
     sqlite: options.sqlite,
   };

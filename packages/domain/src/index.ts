@@ -6,6 +6,7 @@ export * from "./format/parseDecimal";
 export * from "./progression/prerequisites";
 export * from "./progression/trickState";
 export * from "./progression/upNext";
+export * from "./session";
 export * from "./suggestion/suggestion";
 export * from "./track";
 export * from "./types";

@@ -4,13 +4,16 @@ import type { Services } from "../services/services";
 import { createCrashReporter } from "./crashReporter";
 import { createId } from "./createId";
 import { credentialStore } from "./credentials";
+import { dateTimePickerService } from "./dateTimePicker";
 import { hapticsService } from "./haptics";
 import { heartRateService } from "./heartRate";
+import { imageCaptureService } from "./imageCapture";
 import { keepAwakeService } from "./keepAwake";
 import { locationService } from "./location";
 import { createMapService } from "./map";
 import { createNetworkService } from "./network";
 import { readSettings } from "./settings";
+import { sharingService } from "./sharing";
 import { sqliteService } from "./sqlite";
 
 export function createNativeServices(): Services {
@@ -21,13 +24,16 @@ export function createNativeServices(): Services {
     crashReporter: createCrashReporter(settings.sentryDsn),
     createId,
     credentials: credentialStore,
+    dateTimePicker: dateTimePickerService,
     haptics: hapticsService,
     heartRate: heartRateService,
+    imageCapture: imageCaptureService,
     keepAwake: keepAwakeService,
     location: locationService,
     map: createMapService(settings.mapboxToken),
     network: createNetworkService(),
     preferences: AsyncStorage,
+    sharing: sharingService,
     sqlite: sqliteService,
   };
 }

@@ -11,6 +11,8 @@ type ChipProps = {
   isSelected?: boolean;
   icon?: IconComponent;
   role?: "button" | "tab" | "checkbox" | "radio";
+  /** Replaces `label` for screen readers. */
+  accessibilityLabel?: string;
   className?: string;
 };
 
@@ -20,6 +22,7 @@ export function Chip({
   isSelected = false,
   icon: Icon,
   role = "button",
+  accessibilityLabel = label,
   className = "",
 }: ChipProps): ReactElement {
   const colors = useThemeColors();
@@ -27,7 +30,7 @@ export function Chip({
   return (
     <Pressable
       role={role}
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-selected={isCheckable ? undefined : isSelected}
       aria-checked={isCheckable ? isSelected : undefined}
       onPress={() => onPress()}

@@ -1,12 +1,15 @@
 import type { CrashReporter } from "./crashReporter";
 import type { CredentialStore } from "./credentials";
+import type { DateTimePickerService } from "./dateTimePicker";
 import type { HapticsService } from "./haptics";
 import type { HeartRateService } from "./heartRate";
+import type { ImageCaptureService } from "./imageCapture";
 import type { KeepAwakeService } from "./keepAwake";
 import type { LocationService } from "./location";
 import type { MapService } from "./map";
 import type { NetworkService } from "./network";
 import type { PreferenceStore } from "./preferences";
+import type { SharingService } from "./sharing";
 import type { SqliteService } from "./sqlite";
 
 export type Clock = { getTime: () => number };
@@ -19,12 +22,15 @@ export type Services = {
   createId: () => string;
   crashReporter: CrashReporter;
   credentials: CredentialStore;
+  dateTimePicker: DateTimePickerService;
   haptics: HapticsService;
   heartRate: HeartRateService;
+  imageCapture: ImageCaptureService;
   keepAwake: KeepAwakeService;
   location: LocationService;
   map: MapService;
   network: NetworkService;
   preferences: PreferenceStore;
+  sharing: SharingService;
   sqlite: SqliteService;
 };

@@ -7,16 +7,23 @@ import type { RootStackParams } from "@spindrift/mobile/src/navigation/params";
 import type { ReactElement } from "react";
 
 import { apiUrl } from "../pageOptions";
+import { browserDateTimePicker } from "./browserDateTimePicker";
+import { browserImageCapture } from "./browserImageCapture";
 import { persistControls } from "./persistControls";
 import { SimulatedDevice } from "./SimulatedDevice";
 
-const { services, controls } = createFakeServices({
+const { services: fakeServices, controls } = createFakeServices({
   apiUrl,
   createId,
   fetch: (request, options) => fetch(request, options),
   sqlite: sqliteService,
   storage: localStorage,
 });
+const services = {
+  ...fakeServices,
+  dateTimePicker: browserDateTimePicker,
+  imageCapture: browserImageCapture,
+};
 const navigation = createNavigationContainerRef<RootStackParams>();
 
 persistControls(controls);

@@ -6,6 +6,7 @@ import { HeartRateSection } from "./sections/HeartRateSection";
 import { LocationSection } from "./sections/LocationSection";
 import { LoginSection } from "./sections/LoginSection";
 import { NetworkSection } from "./sections/NetworkSection";
+import { SharingSection } from "./sections/SharingSection";
 
 export function ControlPanel({ phone }: SectionProps): ReactElement {
   return (
@@ -16,6 +17,7 @@ export function ControlPanel({ phone }: SectionProps): ReactElement {
       <ClockSection phone={phone} />
       <LocationSection phone={phone} />
       <HeartRateSection phone={phone} />
+      <SharingSection phone={phone} />
     </aside>
   );
 }

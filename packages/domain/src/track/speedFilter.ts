@@ -118,7 +118,9 @@ export class SpeedFilter {
   }
 
   private measureMotion(step: Step, dopplerSpeed: number | null): Motion {
-    this.recentStepSpeeds = [...this.recentStepSpeeds.slice(1 - MEDIAN_STEP_COUNT), step.speed];
+    if (step.speed <= MAX_SPEED) {
+      this.recentStepSpeeds = [...this.recentStepSpeeds.slice(1 - MEDIAN_STEP_COUNT), step.speed];
+    }
     if (dopplerSpeed === null) {
       return {
         speed: getLowerMedian(this.recentStepSpeeds),

@@ -30,6 +30,7 @@ function createProject(platform) {
     },
     transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join("|")})/)`],
     moduleNameMapper: {
+      "\\.css$": "<rootDir>/test/emptyStylesheet.js",
       "^lucide-react-native/icons/(.*)$":
         "<rootDir>/../../node_modules/lucide-react-native/dist/cjs/icons/$1.js",
     },

@@ -1,23 +1,29 @@
 import "../global.css";
 import "./i18n/i18n";
 
-import { NavigationContainer } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 
-import { RootNavigator } from "./navigation/RootNavigator";
+import { AccountGate } from "./account/AccountGate";
+import { ErrorBoundary } from "./account/ErrorBoundary";
+import type { RootNavigationRef } from "./navigation/params";
 import { ServicesContext } from "./services/ServicesContext";
 import type { Services } from "./services/services";
 import { ThemeProvider } from "./theme/ThemeProvider";
 
+type AppProps = { services: Services; navigationRef?: RootNavigationRef };
+
 /** The entry point wraps it in a safe-area provider. */
-export function App({ services }: { services: Services }): ReactElement {
+export function App({ services, navigationRef }: AppProps): ReactElement {
   return (
     <ServicesContext value={services}>
-      <ThemeProvider>
-        <NavigationContainer>
-          <RootNavigator />
-        </NavigationContainer>
-      </ThemeProvider>
+      <GestureHandlerRootView>
+        <ThemeProvider>
+          <ErrorBoundary crashReporter={services.crashReporter}>
+            <AccountGate navigationRef={navigationRef} />
+          </ErrorBoundary>
+        </ThemeProvider>
+      </GestureHandlerRootView>
     </ServicesContext>
   );
 }

@@ -1,6 +1,7 @@
 import "../src/i18n/i18n";
 
 import { jest } from "@jest/globals";
+import { configure } from "@testing-library/react-native";
 import fc from "fast-check";
 import { setUpTests } from "react-native-reanimated";
 
@@ -9,5 +10,15 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 
+// Nothing is laid out under Jest, so FlashList gets a 400 x 900 window of items 100 high.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
+  ...jest.requireActual<object>("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
+}));
+
 setUpTests();
+// A first render loads its modules lazily, which takes seconds with a cold transform cache.
+configure({ asyncUtilTimeout: 15_000 });
 fc.configureGlobal({ seed: 20270110 });

@@ -1,3 +1,4 @@
+import { accountStrings } from "../account/strings";
 import { analyticsStrings } from "../features/analytics/strings";
 import { authStrings } from "../features/auth/strings";
 import { bagStrings } from "../features/bag/strings";
@@ -21,6 +22,7 @@ import { sharedStrings } from "./sharedStrings";
 
 export const english = {
   shared: sharedStrings,
+  account: accountStrings,
   analytics: analyticsStrings,
   auth: authStrings,
   bag: bagStrings,

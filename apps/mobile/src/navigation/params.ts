@@ -1,4 +1,7 @@
-import type { NavigatorScreenParams } from "@react-navigation/native";
+import type {
+  NavigationContainerRefWithCurrent,
+  NavigatorScreenParams,
+} from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { Sport } from "@spindrift/domain";
 
@@ -57,6 +60,8 @@ export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScr
   RootStackParams,
   Name
 >;
+
+export type RootNavigationRef = NavigationContainerRefWithCurrent<RootStackParams>;
 
 declare global {
   namespace ReactNavigation {

@@ -1,0 +1,12 @@
+import type { ReactElement } from "react";
+
+import { UpgradePromptHost } from "../features/subscription";
+
+/** Overlays and background work that live as long as the rider is signed in. */
+export function AccountHosts(): ReactElement {
+  return (
+    <>
+      <UpgradePromptHost />
+    </>
+  );
+}

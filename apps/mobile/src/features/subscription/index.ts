@@ -1,0 +1,1 @@
+export { showUpgradePrompt, UpgradePromptHost } from "./UpgradePrompt";

@@ -1,0 +1,1 @@
+// Jest does not compile Tailwind, so `className` has no effect in tests.

@@ -1,0 +1,74 @@
+import { randomUUID } from "node:crypto";
+
+import type { Attempt, Goal, Plan, Spot, TrickMark } from "@spindrift/domain";
+
+import { createFakeServices, type FakeControls } from "../../../dev/fakes/src/createFakeServices";
+import { createMemoryStorage } from "../../../dev/fakes/src/storage";
+import type { Profile, Schemas } from "../src/api/types";
+import type { Services } from "../src/services/services";
+import { buildProfile } from "./builders";
+import { createFakeApi, type FakeApi } from "./fakeApi";
+import { createNodeSqlite, type NodeSqlite } from "./nodeSqlite";
+
+/** What the server holds for the rider. */
+export type RiderData = {
+  profile?: Profile;
+  marks?: TrickMark[];
+  goals?: Goal[];
+  spots?: Spot[];
+  plans?: Plan[];
+  sessions?: Schemas["Session"][];
+  attempts?: Attempt[];
+};
+
+export type TestPhone = {
+  services: Services;
+  controls: FakeControls;
+  api: FakeApi;
+  sqlite: NodeSqlite;
+  userId: string;
+  /** The same storage and server after the process was terminated. */
+  restart: () => TestPhone;
+};
+
+function publishRiderData(api: FakeApi, profile: Profile, data: RiderData): void {
+  api.publishChanges({ kind: "profile", id: profile.id, data: profile });
+  for (const mark of data.marks ?? [])
+    api.publishChanges({ kind: "mark", id: mark.trickId, data: mark });
+  for (const goal of data.goals ?? [])
+    api.publishChanges({ kind: "goal", id: goal.sport, data: goal });
+  for (const spot of data.spots ?? [])
+    api.publishChanges({ kind: "spot", id: spot.id, data: spot });
+  for (const plan of data.plans ?? [])
+    api.publishChanges({ kind: "plan", id: plan.id, data: plan });
+  for (const session of data.sessions ?? [])
+    api.publishChanges({ kind: "session", id: session.id, data: session });
+  for (const attempt of data.attempts ?? [])
+    api.publishChanges({ kind: "attempt", id: attempt.id, data: attempt });
+}
+
+/** A signed-out phone with every stand-in, real SQLite and an in-memory API that holds `data`. */
+export function createTestPhone(data: RiderData = {}): TestPhone {
+  const profile = data.profile ?? buildProfile();
+  const api = createFakeApi();
+  const storage = createMemoryStorage();
+  publishRiderData(api, profile, data);
+
+  function startPhone(sqlite: NodeSqlite): TestPhone {
+    const fakes = createFakeServices({
+      apiUrl: "http://api.test",
+      createId: randomUUID,
+      fetch: api.fetch,
+      sqlite,
+      storage,
+    });
+    return {
+      ...fakes,
+      api,
+      sqlite,
+      userId: profile.id,
+      restart: () => startPhone(sqlite.restart()),
+    };
+  }
+  return startPhone(createNodeSqlite());
+}

@@ -9,6 +9,7 @@ const ABBREVIATIONS = new Map([
   ["toeside", "ts"],
 ]);
 const EXPANSIONS = new Map([...ABBREVIATIONS].map(([word, short]) => [short, word]));
+const SIDE_PATTERN = /side|\b[fbht]s/i;
 
 /** A term of this length also matches inside a word, so that "loop" finds "Megaloop". */
 const MIN_INFIX_LENGTH = 4;
@@ -32,12 +33,14 @@ function splitWords(text: string): string[] {
   return folded.match(/[a-z]+|\d+/g) ?? [];
 }
 
-/** Returns the words of `label` spelled out and, if that differs, abbreviated. */
+/** Returns the words of `label` and, if it names a side, both its long and its short spelling. */
 function listSpellings(label: string): string[][] {
-  const words = splitWords(label).map((word) => EXPANSIONS.get(word) ?? word);
-  return words.some((word) => ABBREVIATIONS.has(word))
-    ? [words, words.map((word) => ABBREVIATIONS.get(word) ?? word)]
-    : [words];
+  const words = splitWords(label);
+  if (!SIDE_PATTERN.test(label)) return [words];
+  return [
+    words.map((word) => EXPANSIONS.get(word) ?? word),
+    words.map((word) => ABBREVIATIONS.get(word) ?? word),
+  ];
 }
 
 function buildKeys(spellings: string[][]): SearchKeys {

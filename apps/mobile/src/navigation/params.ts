@@ -7,7 +7,7 @@ import type { Sport } from "@spindrift/domain";
 
 export type TabParams = {
   Home: undefined;
-  Tricks: { sport?: Sport; focusTrickId?: string } | undefined;
+  Tricks: { sport?: Sport; focusTrickId?: string; view?: "path" | "decks" } | undefined;
   Bag: undefined;
   Sessions: undefined;
   Crews: undefined;

@@ -1,0 +1,55 @@
+import { screen, userEvent } from "@testing-library/react-native";
+
+import { buildMark, buildPaidProfile } from "../../../../test/builders";
+import { renderApp } from "../../../../test/renderApp";
+
+async function openDeck(deckId, riderData) {
+  const app = await renderApp(riderData);
+  await app.navigate("Deck", { deckId });
+}
+
+const pressFilter = (name) => userEvent.press(screen.getByRole("checkbox", { name }));
+
+describe("DeckScreen", () => {
+  it("shows only the sets with a trick in the selected state", async () => {
+    await openDeck("kite-hooked-freestyle", { marks: [buildMark("kite-back-roll")] });
+
+    await pressFilter("Landed");
+
+    expect(screen.getByRole("heading", { name: "Back rolls" })).toBeOnTheScreen();
+    expect(screen.queryByRole("heading", { name: "Pops and jumps" })).toBeNull();
+  });
+
+  it("shows only the tricks of the selected band", async () => {
+    await openDeck("kite-hooked-freestyle");
+
+    await pressFilter("Advanced");
+
+    expect(screen.getAllByText(/^Advanced · /).length).toBeGreaterThan(0);
+    expect(screen.queryByText(/^(Grom|Am) · /)).toBeNull();
+  });
+
+  it("offers to clear filters that match nothing", async () => {
+    await openDeck("kite-hooked-freestyle");
+    await pressFilter("Mastered");
+
+    await userEvent.press(screen.getByRole("button", { name: "Clear filters" }));
+
+    expect(screen.getByRole("heading", { name: "Pops and jumps" })).toBeOnTheScreen();
+  });
+
+  it("offers a free rider the upgrade on an early-access deck", async () => {
+    await openDeck("surf-foil-surfing");
+
+    await userEvent.press(screen.getByRole("button", { name: "Unlock" }));
+
+    expect(await screen.findByText(/new decks before everyone else/)).toBeOnTheScreen();
+  });
+
+  it("opens an early-access deck to a paid rider", async () => {
+    await openDeck("surf-foil-surfing", { profile: buildPaidProfile() });
+
+    expect(screen.getByRole("checkbox", { name: "Up next" })).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Unlock" })).toBeNull();
+  });
+});

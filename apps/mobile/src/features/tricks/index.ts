@@ -1,0 +1,2 @@
+export { TrickPickerDialog } from "./search/TrickPickerDialog";
+export { useUpNext } from "./useUpNext";

@@ -1,0 +1,103 @@
+import { getTrickState, type Trick, type TrickSet } from "@spindrift/domain";
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from "react";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import Svg, { Path } from "react-native-svg";
+
+import { CARD_ASPECT_RATIO } from "../../../components";
+import { useBag } from "../../../hooks/riderData";
+import { useThemeColors } from "../../../theme";
+import { computeGraphGeometry } from "./graphGeometry";
+import { computeGraphLayout } from "./graphLayout";
+import { CAPTION_HEIGHT, PathNode } from "./PathNode";
+import { listExternalBlockers } from "./setLinks";
+
+/** The share of the window's height that stays above the trick that the graph scrolls to. */
+const SCROLL_MARGIN_RATIO = 0.25;
+
+type SetGraphProps = {
+  set: TrickSet;
+  /** The trick that is scrolled into view. */
+  anchorTrick: Trick;
+  isAnchorHighlighted: boolean;
+  goalPath: readonly Trick[];
+  onOpen: (trick: Trick) => void;
+  onFocus: (trick: Trick) => void;
+  /** Scrolls with the graph, below it. */
+  children: ReactNode;
+};
+
+export function SetGraph({
+  set,
+  anchorTrick,
+  isAnchorHighlighted,
+  goalPath,
+  onOpen,
+  onFocus,
+  children,
+}: SetGraphProps): ReactElement {
+  const bag = useBag();
+  const colors = useThemeColors();
+  const { width, height: windowHeight } = useWindowDimensions();
+  const scrollRef = useRef<ScrollView>(null);
+  const layout = useMemo(() => computeGraphLayout(set.tricks), [set]);
+  const geometry = computeGraphGeometry({
+    layout,
+    width,
+    cardAspectRatio: CARD_ASPECT_RATIO,
+    getCaptionHeight: ({ trick }) =>
+      listExternalBlockers(trick, bag).length > 0 ? CAPTION_HEIGHT : 0,
+  });
+
+  const anchorRow = layout.nodes.find((node) => node.trick === anchorTrick)?.row ?? 0;
+  const scrollY = Math.max(0, geometry.getRowTop(anchorRow) - windowHeight * SCROLL_MARGIN_RATIO);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: scrollY, animated: false });
+  }, [scrollY]);
+
+  return (
+    // On a phone, `scrollTo` does nothing before the first layout; `contentOffset` covers that.
+    <ScrollView ref={scrollRef} contentOffset={{ x: 0, y: scrollY }} className="flex-1">
+      <View style={{ height: geometry.height }}>
+        <Svg aria-hidden width={width} height={geometry.height} style={StyleSheet.absoluteFill}>
+          {layout.edges.map((edge) => {
+            const isSourceLanded = bag.has(edge.source.trick.id);
+            return (
+              <Path
+                key={`${edge.source.trick.id} ${edge.target.trick.id}`}
+                d={geometry.getEdgePath(edge)}
+                fill="none"
+                stroke={isSourceLanded ? colors.progress : colors.borderStrong}
+                strokeWidth={isSourceLanded ? 3 : 1.75}
+                strokeDasharray={isSourceLanded ? undefined : [3, 6]}
+                strokeLinecap="round"
+              />
+            );
+          })}
+        </Svg>
+        {layout.nodes.map(({ trick, row, column }) => (
+          <View
+            key={trick.id}
+            className="absolute"
+            style={{
+              top: geometry.getRowTop(row),
+              left: geometry.getCentreX(column) - geometry.columnWidth / 2,
+              width: geometry.columnWidth,
+            }}
+          >
+            <PathNode
+              trick={trick}
+              state={getTrickState(trick, bag)}
+              cardWidth={geometry.cardWidth}
+              isFocused={isAnchorHighlighted && trick === anchorTrick}
+              isOnGoalPath={goalPath.includes(trick)}
+              blockers={listExternalBlockers(trick, bag)}
+              onOpen={onOpen}
+              onFocus={onFocus}
+            />
+          </View>
+        ))}
+      </View>
+      {children}
+    </ScrollView>
+  );
+}

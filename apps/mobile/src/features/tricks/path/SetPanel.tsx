@@ -1,0 +1,45 @@
+import { getDeck } from "@spindrift/catalog";
+import { computeTrickProgress, type TrickSet } from "@spindrift/domain";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Panel, ProgressBar, Text } from "../../../components";
+import { useBag } from "../../../hooks/riderData";
+import { useThemeColors } from "../../../theme";
+
+type SetPanelProps = { set: TrickSet; onPress: () => void };
+
+export function SetPanel({ set, onPress }: SetPanelProps): ReactElement {
+  const { t } = useTranslation("tricks");
+  const colors = useThemeColors();
+  const progress = computeTrickProgress(set.tricks, useBag());
+  const progressLabel = t("progress", progress);
+  return (
+    <Panel
+      padding="none"
+      onPress={onPress}
+      accessibilityLabel={t("path.changeSet", { set: set.name, progress: progressLabel })}
+      className="mx-4 gap-2 px-4 py-3"
+    >
+      <View className="flex-row items-end gap-2">
+        <View className="flex-1">
+          <Text variant="overline" tone="muted" numberOfLines={1}>
+            {getDeck(set.deckId).name}
+          </Text>
+          <View className="flex-row items-center gap-1">
+            <Text variant="bodyStrong" numberOfLines={1} className="shrink">
+              {set.name}
+            </Text>
+            <ChevronDown size={18} color={colors.link} />
+          </View>
+        </View>
+        <Text variant="caption" tone="muted">
+          {progressLabel}
+        </Text>
+      </View>
+      <ProgressBar fraction={progress.fraction} label={progressLabel} />
+    </Panel>
+  );
+}

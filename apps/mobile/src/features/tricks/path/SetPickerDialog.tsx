@@ -1,0 +1,80 @@
+import { getSet } from "@spindrift/catalog";
+import { computeTrickProgress, type Deck, type Trick, type TrickSet } from "@spindrift/domain";
+import { Fragment, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Badge, Dialog, ListRow, Panel, SectionHeader, TrickRow } from "../../../components";
+import { useBag } from "../../../hooks/riderData";
+import { findEntryTrick } from "./setLinks";
+
+const UP_NEXT_COUNT = 3;
+
+type SetRowProps = { set: TrickSet; upNext: readonly Trick[]; onPick: (trick: Trick) => void };
+
+function SetRow({ set, upNext, onPick }: SetRowProps): ReactElement {
+  const { t } = useTranslation("tricks");
+  const bag = useBag();
+  const upNextCount = upNext.filter((trick) => trick.setId === set.id).length;
+  const entryTrick = findEntryTrick(set.tricks, bag);
+  return (
+    <ListRow
+      title={set.name}
+      subtitle={t("progress", computeTrickProgress(set.tricks, bag))}
+      trailing={
+        upNextCount > 0 ? (
+          <Badge kind="upNext" label={t("path.upNextCount", { count: upNextCount })} />
+        ) : undefined
+      }
+      onPress={entryTrick && (() => onPick(entryTrick))}
+    />
+  );
+}
+
+type SetPickerDialogProps = {
+  isOpen: boolean;
+  decks: readonly Deck[];
+  upNext: readonly Trick[];
+  /** Receives the trick to open the path at. */
+  onPick: (trick: Trick) => void;
+  onClose: () => void;
+};
+
+export function SetPickerDialog({
+  isOpen,
+  decks,
+  upNext,
+  onPick,
+  onClose,
+}: SetPickerDialogProps): ReactElement {
+  const { t } = useTranslation("tricks");
+  return (
+    <Dialog isOpen={isOpen} title={t("path.setPickerTitle")} onClose={onClose}>
+      {upNext.length > 0 && (
+        <>
+          <SectionHeader title={t("path.upNext")} />
+          <Panel padding="rows">
+            {upNext.slice(0, UP_NEXT_COUNT).map((trick) => (
+              <TrickRow
+                key={trick.id}
+                trick={trick}
+                state="available"
+                subtitle={getSet(trick.setId).name}
+                onPress={() => onPick(trick)}
+              />
+            ))}
+          </Panel>
+        </>
+      )}
+      {decks.map((deck) => (
+        <Fragment key={deck.id}>
+          <SectionHeader title={deck.name} />
+          <Panel padding="rows">
+            {deck.sets.map((set) => (
+              <SetRow key={set.id} set={set} upNext={upNext} onPick={onPick} />
+            ))}
+          </Panel>
+        </Fragment>
+      ))}
+    </Dialog>
+  );
+}

@@ -1,0 +1,35 @@
+import { screen, userEvent } from "@testing-library/react-native";
+
+import { buildProfile } from "../../../../test/builders";
+import { renderApp } from "../../../../test/renderApp";
+
+async function searchKiteTricks(query) {
+  const app = await renderApp({ profile: buildProfile({ sports: ["kite", "surf"] }) });
+  await app.navigate("TrickSearch", { sport: "kite" });
+  await userEvent.paste(screen.getByLabelText("Search tricks"), query);
+  return app;
+}
+
+describe("TrickSearchScreen", () => {
+  it("opens the detail of a result", async () => {
+    const app = await searchKiteTricks("BACK-ROLL");
+
+    await userEvent.press(await screen.findByText("Back roll"));
+
+    expect(app.navigation.getCurrentRoute().params).toEqual({ trickId: "kite-back-roll" });
+  });
+
+  it("names a query that matches nothing", async () => {
+    await searchKiteTricks(" <b>skateboard ");
+
+    expect(await screen.findByText(/Nothing is called “<b>skateboard”/)).toBeOnTheScreen();
+  });
+
+  it("offers the rider's other sports when one has no match", async () => {
+    await searchKiteTricks("hang ten");
+
+    await userEvent.press(await screen.findByRole("button", { name: "Search all your sports" }));
+
+    expect(await screen.findByText("Hang ten")).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,49 @@
+import { getSportTricks } from "@spindrift/catalog";
+import type { Sport } from "@spindrift/domain";
+import { type ReactElement, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Screen, SearchField, SegmentedControl } from "../../../components";
+import type { RootScreenProps } from "../../../navigation/params";
+import { useVisibleSports } from "../useVisibleSports";
+import { SearchResults } from "./SearchResults";
+
+export function TrickSearchScreen({
+  navigation,
+  route,
+}: RootScreenProps<"TrickSearch">): ReactElement {
+  const { t } = useTranslation(["tricks", "shared"]);
+  const sports = useVisibleSports(route.params?.sport);
+  const [scope, setScope] = useState<Sport | "all">(route.params?.sport ?? "all");
+  const [query, setQuery] = useState("");
+  const tricks = useMemo(
+    () => (scope === "all" ? sports : [scope]).flatMap(getSportTricks),
+    [scope, sports],
+  );
+  const hasSeveralSports = sports.length > 1;
+  const scopeOptions = [
+    { value: "all" as const, label: t("search.allSports") },
+    ...sports.map((sport) => ({ value: sport, label: t(`shared:sport.${sport}`) })),
+  ];
+
+  return (
+    <Screen title={t("search.title")} onBack={navigation.goBack} layout="fixed">
+      <SearchField label={t("search.label")} value={query} onChangeText={setQuery} autoFocus />
+      {hasSeveralSports && (
+        <SegmentedControl options={scopeOptions} value={scope} onChange={setScope} />
+      )}
+      <SearchResults
+        key={scope}
+        query={query}
+        tricks={tricks}
+        showsSport={hasSeveralSports && scope === "all"}
+        onPick={(trick) => navigation.navigate("TrickDetail", { trickId: trick.id })}
+        noMatchAction={
+          hasSeveralSports && scope !== "all"
+            ? { label: t("search.searchAllSports"), onPress: () => setScope("all") }
+            : undefined
+        }
+      />
+    </Screen>
+  );
+}

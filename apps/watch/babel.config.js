@@ -1,3 +1,1 @@
-module.exports = {
-  presets: [["babel-preset-expo", { jsxImportSource: "nativewind" }], "nativewind/babel"],
-};
+module.exports = { presets: ["babel-preset-expo"] };

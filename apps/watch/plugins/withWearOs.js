@@ -1,0 +1,51 @@
+const {
+  AndroidConfig,
+  withAndroidManifest,
+  withAndroidStyles,
+  withGradleProperties,
+} = require("expo/config-plugins");
+
+/** Wear OS 4. */
+const MIN_SDK_VERSION = "33";
+
+function withWatchManifest(config) {
+  return withAndroidManifest(config, (manifestConfig) => {
+    const { manifest } = manifestConfig.modResults;
+    manifest["uses-feature"] = ["android.hardware.type.watch", "android.hardware.bluetooth_le"].map(
+      (name) => ({ $: { "android:name": name, "android:required": "true" } }),
+    );
+    // Pairing needs the phone app.
+    AndroidConfig.Manifest.addMetaDataItemToMainApplication(
+      AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults),
+      "com.google.android.wearable.standalone",
+      "false",
+    );
+    return manifestConfig;
+  });
+}
+
+/** Water on the display would otherwise swipe the app away during a ride. */
+function withoutSwipeToDismiss(config) {
+  return withAndroidStyles(config, (stylesConfig) => {
+    stylesConfig.modResults = AndroidConfig.Styles.assignStylesValue(stylesConfig.modResults, {
+      add: true,
+      parent: AndroidConfig.Styles.getAppThemeGroup(),
+      name: "android:windowSwipeToDismiss",
+      value: "false",
+    });
+    return stylesConfig;
+  });
+}
+
+function withMinSdkVersion(config) {
+  return withGradleProperties(config, (gradleConfig) => {
+    gradleConfig.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradleConfig.modResults,
+      "android.minSdkVersion",
+      MIN_SDK_VERSION,
+    );
+    return gradleConfig;
+  });
+}
+
+module.exports = (config) => withMinSdkVersion(withoutSwipeToDismiss(withWatchManifest(config)));

@@ -1,0 +1,92 @@
+import { formatDistance, formatDuration, formatSpeed, type GpsQuality } from "@spindrift/domain";
+import Heart from "lucide-react-native/icons/heart";
+import Satellite from "lucide-react-native/icons/satellite";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Column, Row } from "../components/Layout";
+import { Text } from "../components/Text";
+import { translate } from "../i18n/i18n";
+import { COLORS } from "../theme/theme";
+import { useNavigationState, useWatchData } from "../WatchContext";
+import { useLiveValues } from "./useLiveValues";
+
+const GPS_COLORS: Record<GpsQuality, string> = {
+  good: COLORS.go,
+  weak: COLORS.marginal,
+  searching: COLORS.marginal,
+};
+
+function SensorStatus({
+  gpsQuality,
+  hr,
+}: {
+  gpsQuality: GpsQuality;
+  hr: number | null;
+}): ReactElement {
+  const heartRateLabel =
+    hr === null ? translate("live.noHeartRate") : translate("live.heartRate", { bpm: hr });
+  return (
+    <Row gap={9}>
+      <Row gap={3}>
+        <Satellite size={13} color={GPS_COLORS[gpsQuality]} />
+        <Text variant="label" color={GPS_COLORS[gpsQuality]}>
+          {translate(`live.gps.${gpsQuality}`)}
+        </Text>
+      </Row>
+      <View accessible role="img" aria-label={heartRateLabel}>
+        <Row gap={3}>
+          <Heart size={13} color={COLORS.bailed} />
+          <Text variant="label" color={COLORS.bailed}>
+            {hr ?? "–"}
+          </Text>
+        </Row>
+      </View>
+    </Row>
+  );
+}
+
+export function LiveScreen(): ReactElement {
+  const data = useWatchData();
+  const { inputMode } = useNavigationState();
+  const { speedKmh, distanceM, durationMs, gpsQuality, hr } = useLiveValues();
+  const units = data.library.getRider()?.units ?? "metric";
+  const trick = data.findTrick(data.sessions.findRecording()?.selectedTrickId);
+  const speed = speedKmh === null ? null : formatSpeed(speedKmh, units);
+  const distance = formatDistance(distanceM, units);
+
+  return (
+    <Column gap={0}>
+      <SensorStatus gpsQuality={gpsQuality} hr={hr} />
+      {speed ? (
+        <>
+          <View style={styles.measurement}>
+            <Text variant="numberHuge">{speed.value}</Text>
+            <Text variant="caption">{speed.unit}</Text>
+          </View>
+          <View style={styles.measurement}>
+            <Text variant="number">{`${formatDuration(durationMs)} · ${distance.value}`}</Text>
+            <Text variant="caption">{distance.unit}</Text>
+          </View>
+        </>
+      ) : (
+        <>
+          <Text variant="numberHuge">{formatDuration(durationMs)}</Text>
+          <Text variant="body" style={styles.noGps}>
+            {translate("live.withoutGps")}
+          </Text>
+        </>
+      )}
+      <Text variant="title" color={COLORS.accent} style={styles.trick}>
+        {trick?.name ?? translate("live.noTrick")}
+      </Text>
+      <Text variant="caption">{translate(`hint.${inputMode}.log`)}</Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  measurement: { flexDirection: "row", alignItems: "baseline", gap: 3 },
+  noGps: { lineHeight: 28 },
+  trick: { marginTop: 8, fontSize: 17, lineHeight: 21 },
+});

@@ -1,6 +1,6 @@
 const path = require("node:path");
 
-const tokens = require("./src/theme/tokens.json");
+const tokens = require("@spindrift/theme/tokens.json");
 
 function mapTokens(group, getValue) {
   return Object.fromEntries(

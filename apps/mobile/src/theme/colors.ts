@@ -1,6 +1,5 @@
 import type { Sport } from "@spindrift/domain";
-
-import tokens from "./tokens.json";
+import tokens from "@spindrift/theme/tokens.json";
 
 export type ThemeColors = typeof tokens.light & typeof tokens.fixed;
 
@@ -20,11 +19,6 @@ export const PALETTES: Record<PaletteName, ThemeColors> = {
 };
 
 /** White text has a contrast of at least 4.5 on `base` and `deep`. */
-export const SPORT_COLORS: Record<Sport, ColorRamp> = {
-  kite: { light: "#FF7A59", base: "#C23B3B", deep: "#6E1B36" },
-  wake: { light: "#9B83FF", base: "#5A3FD0", deep: "#2A1B73" },
-  wing: { light: "#2AD4BF", base: "#0A7675", deep: "#07454F" },
-  surf: { light: "#55A8FF", base: "#1A62CF", deep: "#0C2C70" },
-};
+export const SPORT_COLORS: Record<Sport, ColorRamp> = tokens.sports;
 
 export const HERO_GRADIENT: GradientColors = ["#07202E", "#0A4B5E", "#0C7480"];

@@ -10,6 +10,8 @@ function loadView(): ComponentType {
   switch (viewName) {
     case "phone":
       return require("./src/phone/PhoneView").PhoneView;
+    case "cards":
+      return require("./src/cards/ContactSheet").ContactSheet;
     default:
       return require("./src/workbench/Workbench").Workbench;
   }

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { CardRevealHost } from "../features/bag";
 import { UpgradePromptHost } from "../features/subscription";
 
 /** Overlays and background work that live as long as the rider is signed in. */
@@ -7,6 +8,7 @@ export function AccountHosts(): ReactElement {
   return (
     <>
       <UpgradePromptHost />
+      <CardRevealHost />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { analyticsRoutes } from "../features/analytics/routes";
+import { bagRoutes } from "../features/bag/routes";
 import { briefingRoutes } from "../features/briefing/routes";
 import { clipsRoutes } from "../features/clips/routes";
 import { conditionsRoutes } from "../features/conditions/routes";
@@ -23,6 +24,7 @@ export function RootNavigator(): ReactElement {
     <RootStack.Navigator screenOptions={{ headerShown: false }}>
       <RootStack.Screen name="Tabs" component={TabNavigator} />
       {analyticsRoutes}
+      {bagRoutes}
       {briefingRoutes}
       {clipsRoutes}
       {conditionsRoutes}

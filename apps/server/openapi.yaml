@@ -221,6 +221,26 @@ components:
         - cursor
         - hasMore
       type: object
+    ConditionsSnapshot:
+      additionalProperties: false
+      properties:
+        fetchedAt:
+          format: int64
+          type: integer
+        hours:
+          items:
+            $ref: "#/components/schemas/ForecastHour"
+          type: array
+        timeZone:
+          description: The IANA time zone of the location, if known
+          type:
+            - string
+            - "null"
+      required:
+        - fetchedAt
+        - timeZone
+        - hours
+      type: object
     Error:
       additionalProperties: false
       properties:
@@ -264,6 +284,69 @@ components:
       required:
         - location
         - message
+      type: object
+    ForecastHour:
+      additionalProperties: false
+      properties:
+        gustKt:
+          format: double
+          type: number
+        periodS:
+          format: double
+          type:
+            - number
+            - "null"
+        tideM:
+          format: double
+          type:
+            - number
+            - "null"
+        time:
+          format: int64
+          type: integer
+        waveM:
+          format: double
+          type:
+            - number
+            - "null"
+        windDir:
+          description: Where the wind comes from, in degrees clockwise from north
+          format: int64
+          type: integer
+        windKt:
+          format: double
+          type: number
+      required:
+        - time
+        - windKt
+        - gustKt
+        - windDir
+        - waveM
+        - periodS
+        - tideM
+      type: object
+    ForecastLocation:
+      additionalProperties: false
+      properties:
+        lat:
+          format: double
+          maximum: 90
+          minimum: -90
+          type: number
+        lon:
+          format: double
+          maximum: 180
+          minimum: -180
+          type: number
+        tideStationId:
+          maxLength: 64
+          type:
+            - string
+            - "null"
+      required:
+        - lat
+        - lon
+        - tideStationId
       type: object
     Goal:
       additionalProperties: false
@@ -1204,6 +1287,30 @@ paths:
                 $ref: "#/components/schemas/Error"
           description: Error
       summary: Get the caller's bag, points and level
+  /conditions:
+    post:
+      description: A POST keeps the position out of URLs, and so out of proxy logs and crash reports.
+      operationId: getConditions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ForecastLocation"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ConditionsSnapshot"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Get the hourly forecast for a position
   /goals/{sport}:
     delete:
       operationId: deleteGoal

@@ -37,11 +37,13 @@ func runServer(ctx context.Context) error {
 	settings.RedisNamespace = databaseName
 	logger := slog.New(slog.NewTextHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel}))
 	mailbox := &loggingMailbox{logger: logger}
+	forecast := &simulatedForecast{}
 
 	// The browser preview has another origin. Phones do not use CORS.
 	allowPreview := cors.New(cors.Config{ExposeHeaders: []string{auth.RenewedTokenHeader, fiber.HeaderRetryAfter}, MaxAge: 7200})
 	p, err := app.New(settings, clock.System{}, logger, app.Adapters{
-		Mailer: mailbox,
+		Mailer:   mailbox,
+		Forecast: forecast,
 	}, allowPreview)
 	if err != nil {
 		return err
@@ -55,6 +57,7 @@ func runServer(ctx context.Context) error {
 	}
 
 	p.Router.Get("/dev/mail", mailbox.serveCode)
+	p.Router.Put("/dev/forecast", forecast.handleOverride(p.DB))
 	p.Router.Post("/dev/riders", handleCreateRider(p))
 	if err := seedDemoRiders(ctx, p); err != nil {
 		return err

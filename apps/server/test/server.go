@@ -32,9 +32,10 @@ type Options struct {
 // Server is a running server instance.
 type Server struct {
 	*platform.Platform
-	URL     string
-	Clock   *fakes.Clock
-	Mailbox *fakes.Mailbox
+	URL      string
+	Clock    *fakes.Clock
+	Mailbox  *fakes.Mailbox
+	Forecast *fakes.Forecast
 	// Stop shuts the instance down gracefully. The test's cleanup calls it too.
 	Stop func()
 
@@ -51,11 +52,13 @@ func NewServer(t testing.TB, configure ...func(options *Options)) *Server {
 	settings.DatabasePoolSize = poolSize
 
 	server := &Server{t: t, Clock: &fakes.Clock{}, Mailbox: &fakes.Mailbox{}}
+	server.Forecast = &fakes.Forecast{Clock: server.Clock}
 	server.options = Options{
 		Config: settings,
 		Logger: slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
 		Adapters: app.Adapters{
-			Mailer: server.Mailbox,
+			Mailer:   server.Mailbox,
+			Forecast: server.Forecast,
 		},
 	}
 	return server.StartInstance(configure...)

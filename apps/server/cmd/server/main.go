@@ -10,6 +10,7 @@ import (
 
 	"spindrift/server/internal/app"
 	"spindrift/server/internal/clock"
+	"spindrift/server/internal/conditions"
 	"spindrift/server/internal/config"
 	"spindrift/server/internal/database"
 	"spindrift/server/internal/mail"
@@ -32,9 +33,14 @@ func runServer(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
+	forecast, err := conditions.NewFeedClient(settings.Forecast, clock.System{})
+	if err != nil {
+		return err
+	}
 
 	p, err := app.New(settings, clock.System{}, logger, app.Adapters{
-		Mailer: mailer,
+		Mailer:   mailer,
+		Forecast: forecast,
 	})
 	if err != nil {
 		return err

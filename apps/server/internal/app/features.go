@@ -3,6 +3,7 @@ package app
 import (
 	"spindrift/server/internal/bag"
 	"spindrift/server/internal/changefeed"
+	"spindrift/server/internal/conditions"
 	"spindrift/server/internal/goals"
 	"spindrift/server/internal/health"
 	"spindrift/server/internal/mail"
@@ -17,6 +18,8 @@ import (
 // Adapters are the external services. Each entry point supplies its own implementations.
 type Adapters struct {
 	Mailer mail.Sender
+	// Forecast is nil when no feed is configured.
+	Forecast conditions.Provider
 }
 
 // registerFeatures must do no I/O, because cmd/openapi calls it with no database and zero Adapters.
@@ -30,4 +33,5 @@ func registerFeatures(p *platform.Platform, adapters Adapters) {
 	spots.Register(p, sessions.DetachSpot)
 	plans.Register(p)
 	sessions.Register(p)
+	conditions.Register(p, adapters.Forecast)
 }

@@ -4,6 +4,7 @@ package config
 import (
 	"fmt"
 	"log/slog"
+	"time"
 
 	"github.com/caarlos0/env/v11"
 )
@@ -30,7 +31,8 @@ type Config struct {
 	SignInCodesPerIP    int `env:"SIGN_IN_CODES_PER_IP" envDefault:"100"`
 	WritesPerUser       int `env:"WRITES_PER_USER" envDefault:"3000"`
 
-	SMTP SMTP `envPrefix:"SMTP_"`
+	SMTP     SMTP     `envPrefix:"SMTP_"`
+	Forecast Forecast `envPrefix:"FORECAST_"`
 }
 
 // SMTP holds the settings of the mail relay. mail.NewSMTPSender validates them.
@@ -40,6 +42,13 @@ type SMTP struct {
 	Username string `env:"USERNAME"`
 	Password string `env:"PASSWORD"`
 	From     string `env:"FROM"`
+}
+
+// Forecast holds the settings of the operator's feed. conditions.NewFeedClient validates them.
+type Forecast struct {
+	URL     string        `env:"URL"`
+	Token   string        `env:"TOKEN"`
+	Timeout time.Duration `env:"TIMEOUT" envDefault:"8s"`
 }
 
 // Parse builds a Config from environment variables and validates it.

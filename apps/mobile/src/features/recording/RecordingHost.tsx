@@ -1,0 +1,74 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useAccountStore } from "../../account/AccountContext";
+import { Button, Dialog, Text } from "../../components";
+import { useServices } from "../../services/ServicesContext";
+import { RecordingSummary } from "./RecordingSummary";
+import type { Recording } from "./recorder/Recording";
+import { useFinishSession } from "./useFinishSession";
+import { useRecorder, useRecorderState } from "./useRecorder";
+
+/** Restores a session that the app was terminated in, and stops recording at sign-out. */
+export function RecordingHost(): ReactElement | null {
+  const recorder = useRecorder();
+  const { crashReporter } = useServices();
+  const accountState = useAccountStore().state;
+  const { recording, isInterrupted } = useRecorderState();
+
+  useEffect(() => {
+    recorder.restoreSession().catch(crashReporter.reportError);
+    // Not removed on unmount: this component unmounts before a sign-out completes, and also when
+    // Android destroys the screen of an app that is still recording.
+    const unsubscribe = accountState.subscribe(({ status }) => {
+      if (status !== "signedOut") return;
+      unsubscribe();
+      void recorder.releaseAccount();
+    });
+  }, [recorder, crashReporter, accountState]);
+
+  return recording && isInterrupted ? <InterruptedSessionDialog recording={recording} /> : null;
+}
+
+function InterruptedSessionDialog({ recording }: { recording: Recording }): ReactElement {
+  const { t } = useTranslation("recording");
+  const navigation = useNavigation();
+  const recorder = useRecorder();
+  const [canResume] = useState(() => recorder.canResume(recording.session));
+  const finish = useFinishSession((sessionId) => {
+    if (sessionId) navigation.navigate("SessionReview", { sessionId });
+  });
+
+  function resumeSession(): void {
+    void recorder.resumeSession();
+    navigation.navigate("LiveSession");
+  }
+
+  return (
+    <Dialog
+      isOpen
+      title={t("interrupted.title")}
+      onClose={canResume ? resumeSession : finish.endSession}
+      footer={
+        <>
+          {canResume && <Button label={t("interrupted.resume")} isDisabled={finish.isBusy} onPress={resumeSession} />}
+          <Button
+            label={t("interrupted.end")}
+            variant={canResume ? "outline" : "primary"}
+            isBusy={finish.isBusy}
+            onPress={finish.endSession}
+          />
+        </>
+      }
+    >
+      <Text>{t("interrupted.message")}</Text>
+      <RecordingSummary recording={recording} until={recording.lastActivityAt} />
+      {finish.hasFailed && (
+        <Text variant="label" tone="danger" role="alert">
+          {t("end.failed")}
+        </Text>
+      )}
+    </Dialog>
+  );
+}

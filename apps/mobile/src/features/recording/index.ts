@@ -1,0 +1,3 @@
+export { RecordingHost } from "./RecordingHost";
+export { getRecorder } from "./recorder/getRecorder";
+export { StartSessionButton } from "./StartSessionButton";

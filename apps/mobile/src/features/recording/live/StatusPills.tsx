@@ -1,0 +1,57 @@
+import { useNavigation } from "@react-navigation/native";
+import Heart from "lucide-react-native/icons/heart";
+import Satellite from "lucide-react-native/icons/satellite";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+
+import { Text } from "../../../components";
+import { useNow } from "../../../hooks/useNow";
+import { useThemeColors } from "../../../theme";
+import { findLocationProblem } from "../locationProblem";
+import type { Recording } from "../recorder/Recording";
+import { useLocationPermission } from "../useLocationPermission";
+import { useHeartRate } from "../useRecorder";
+
+const PILL_CLASSES = "h-9 flex-row items-center gap-1.5 rounded-full border border-border bg-surface px-2.5";
+const GPS_TONES = { good: "success", weak: "warning", searching: "warning", off: "danger" } as const;
+
+export function GpsPill({ recording }: { recording: Recording }): ReactElement {
+  const { t } = useTranslation("recording");
+  const colors = useThemeColors();
+  const { gpsQuality } = recording.getLiveReading(useNow(1000));
+  const { permission } = useLocationPermission();
+  const problem = permission && findLocationProblem(permission);
+  const status = problem === "denied" || problem === "serviceOff" ? "off" : gpsQuality;
+  const tone = GPS_TONES[status];
+  return (
+    <View className={`${PILL_CLASSES} shrink`}>
+      <Satellite size={15} color={colors[tone]} />
+      <Text variant="captionStrong" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.15} className="shrink">
+        {t(`live.gps.${status}`)}
+      </Text>
+    </View>
+  );
+}
+
+export function HeartRatePill(): ReactElement {
+  const { t } = useTranslation("recording");
+  const navigation = useNavigation();
+  const colors = useThemeColors();
+  const { bpm } = useHeartRate();
+  return (
+    <Pressable
+      role="button"
+      aria-label={bpm ? t("live.heartRate", { bpm }) : t("live.noHeartRate")}
+      onPress={() => navigation.navigate("HeartRateSensor")}
+      className="h-11 justify-center active:opacity-60"
+    >
+      <View className={PILL_CLASSES}>
+        <Heart size={15} color={bpm ? colors.bailed : colors.textMuted} />
+        <Text variant="captionStrong" tone={bpm ? "default" : "muted"} maxFontSizeMultiplier={1.15}>
+          {bpm ?? "– –"}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}

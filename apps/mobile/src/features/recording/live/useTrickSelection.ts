@@ -1,0 +1,39 @@
+import type { Attempt, Sport } from "@spindrift/domain";
+import { useState } from "react";
+
+import { useBag, useGoals } from "../../../hooks/riderData";
+import { useIsPaid } from "../../../hooks/useIsPaid";
+import { useTodaysPlan } from "../../../hooks/useTodaysPlan";
+import { addPickedTricks, type LiveTrick, listLiveTricks } from "./liveTricks";
+
+export type TrickSelection = {
+  entries: LiveTrick[];
+  selectedIndex: number;
+  selectTrick: (trickId: string) => void;
+};
+
+/** The order is fixed when the screen opens, so that a landing never moves the cards. */
+export function useTrickSelection(sport: Sport, attempts: readonly Attempt[], firstTrickId: string | undefined): TrickSelection {
+  const bag = useBag();
+  const isPaid = useIsPaid();
+  const planTrickIds = useTodaysPlan(sport)?.trickIds ?? [];
+  const goalTrickId = useGoals().find((goal) => goal.sport === sport)?.trickId;
+
+  const [selectedId, setSelectedId] = useState(firstTrickId ?? attempts.at(-1)?.trickId);
+  const [entries, setEntries] = useState(() =>
+    addPickedTricks(
+      listLiveTricks({ sport, planTrickIds, bag, goalTrickId, isPaid }),
+      [...attempts.map(({ trickId }) => trickId), ...(firstTrickId ? [firstTrickId] : [])],
+      sport,
+    ),
+  );
+
+  return {
+    entries,
+    selectedIndex: Math.max(0, entries.findIndex(({ trick }) => trick.id === selectedId)),
+    selectTrick: (trickId) => {
+      setEntries((previous) => addPickedTricks(previous, [trickId], sport));
+      setSelectedId(trickId);
+    },
+  };
+}

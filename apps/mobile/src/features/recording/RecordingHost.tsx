@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useAccountStore } from "../../account/AccountContext";
+import { useAccount, useAccountStore } from "../../account/AccountContext";
 import { Button, Dialog, Text } from "../../components";
 import { useServices } from "../../services/ServicesContext";
 import { RecordingSummary } from "./RecordingSummary";
@@ -14,19 +14,21 @@ import { useRecorder, useRecorderState } from "./useRecorder";
 export function RecordingHost(): ReactElement | null {
   const recorder = useRecorder();
   const { crashReporter } = useServices();
+  const { userId } = useAccount();
   const accountState = useAccountStore().state;
   const { recording, isInterrupted } = useRecorderState();
 
   useEffect(() => {
-    recorder.restoreSession().catch(crashReporter.reportError);
+    recorder.openAccount(userId).catch(crashReporter.reportError);
     // Not removed on unmount: this component unmounts before a sign-out completes, and also when
     // Android destroys the screen of an app that is still recording.
-    const unsubscribe = accountState.subscribe(({ status }) => {
-      if (status !== "signedOut") return;
+    const unsubscribe = accountState.subscribe((state) => {
+      if (state.status !== "signedOut") return;
       unsubscribe();
-      void recorder.releaseAccount();
+      // A sign-in that expires on the water must not cost the rider the rest of the session.
+      if (state.reason !== "expired") recorder.closeAccount().catch(crashReporter.reportError);
     });
-  }, [recorder, crashReporter, accountState]);
+  }, [recorder, userId, crashReporter, accountState]);
 
   return recording && isInterrupted ? <InterruptedSessionDialog recording={recording} /> : null;
 }
@@ -35,7 +37,7 @@ function InterruptedSessionDialog({ recording }: { recording: Recording }): Reac
   const { t } = useTranslation("recording");
   const navigation = useNavigation();
   const recorder = useRecorder();
-  const [canResume] = useState(() => recorder.canResume(recording.session));
+  const canResume = !recording.isExpired(useServices().clock.getTime());
   const finish = useFinishSession((sessionId) => {
     if (sessionId) navigation.navigate("SessionReview", { sessionId });
   });
@@ -52,7 +54,13 @@ function InterruptedSessionDialog({ recording }: { recording: Recording }): Reac
       onClose={canResume ? resumeSession : finish.endSession}
       footer={
         <>
-          {canResume && <Button label={t("interrupted.resume")} isDisabled={finish.isBusy} onPress={resumeSession} />}
+          {canResume && (
+            <Button
+              label={t("interrupted.resume")}
+              isDisabled={finish.isBusy}
+              onPress={resumeSession}
+            />
+          )}
           <Button
             label={t("interrupted.end")}
             variant={canResume ? "outline" : "primary"}

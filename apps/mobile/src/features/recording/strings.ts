@@ -35,12 +35,20 @@ export const recordingStrings = {
     foreground: {
       title: "Record your route",
       message: "Spindrift uses your precise location during a session.",
-      points: ["See your speed and distance live", "Pin every trick where it happened", "Only you can see your routes"],
+      points: [
+        "See your speed and distance live",
+        "Pin every trick where it happened",
+        "Only you can see your routes",
+      ],
     },
     background: {
       title: "Ride with it locked",
       message: "On the next screen, allow location all the time.",
-      points: ["Keeps recording in a pouch or a pocket", "Saves battery with the screen off", "Tracking stops when the session ends"],
+      points: [
+        "Keeps recording in a pouch or a pocket",
+        "Saves battery with the screen off",
+        "Tracking stops when the session ends",
+      ],
     },
   },
   warning: {
@@ -66,7 +74,6 @@ export const recordingStrings = {
     group: { plan: "Plan", picked: "Your pick", upNext: "Up next", bag: "Your bag" },
     position: "{{group}} · {{number}} of {{total}}",
     allTricks: "All tricks",
-    pickerTitle: "Pick a trick",
     hint: "Swipe to a trick, then log how it went",
     attempt: "{{result}} · {{trickName}}",
     logAttempt: "{{result}}: {{trickName}}",
@@ -105,19 +112,33 @@ export const recordingStrings = {
     reconnectHint: "It connects by itself in every session, and again after a dropout.",
     forget: "Forget this sensor",
     introTitle: "Add your heart rate",
-    introMessage: "Works with any Bluetooth chest strap or armband, and with watches that broadcast heart rate.",
+    introMessage:
+      "Works with any Bluetooth chest strap or armband, and with watches that broadcast heart rate.",
     search: "Find my sensor",
     nearby: "Sensors nearby",
     searching: "Searching…",
-    searchHint: "Put the sensor on to wake it. On a watch, turn on heart-rate broadcast. Close other apps that use it.",
+    searchHint:
+      "Put the sensor on to wake it. On a watch, turn on heart-rate broadcast. Close other apps that use it.",
     pair: "Pair",
     pairSensor: "Pair {{name}}",
     openSettings: "Open Settings",
     problem: {
-      poweredOff: { title: "Bluetooth is off", message: "Switch Bluetooth on to connect your sensor." },
-      unauthorized: { title: "Allow Bluetooth", message: "Spindrift needs Bluetooth access to connect your sensor." },
-      unsupported: { title: "No Bluetooth here", message: "This phone can’t connect to sensors. Sessions still record everything else." },
-      scanFailed: { title: "The search stopped", message: "Check that Bluetooth is on, then try again." },
+      poweredOff: {
+        title: "Bluetooth is off",
+        message: "Switch Bluetooth on to connect your sensor.",
+      },
+      unauthorized: {
+        title: "Allow Bluetooth",
+        message: "Spindrift needs Bluetooth access to connect your sensor.",
+      },
+      unsupported: {
+        title: "No Bluetooth here",
+        message: "This phone can’t connect to sensors. Sessions still record everything else.",
+      },
+      scanFailed: {
+        title: "The search stopped",
+        message: "Check that Bluetooth is on, then try again.",
+      },
     },
   },
 } as const;

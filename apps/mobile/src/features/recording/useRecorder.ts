@@ -16,7 +16,7 @@ export function useRecorderState(): RecorderState {
 
 /** Keeps the paired sensor connected while the component is mounted. */
 export function useHeartRate(): HeartRateState {
-  const { heartRate } = useRecorder();
+  const { heartRate } = useRecorder().sensors;
   useEffect(() => heartRate.acquire(), [heartRate]);
   return useStore(heartRate.state);
 }

@@ -1,4 +1,4 @@
-import { findTrick } from "@spindrift/catalog";
+import { getTrick } from "@spindrift/catalog";
 import type { Attempt } from "@spindrift/domain";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import type { ReactElement } from "react";
@@ -30,13 +30,22 @@ export function LastAttemptBar({ attempts, onUndo }: LastAttemptBarProps): React
       <Text variant="label" aria-live="polite" numberOfLines={1} className="flex-1">
         {t("live.attempt", {
           result: t(`shared:result.${attempt.result}`),
-          trickName: findTrick(attempt.trickId)?.name,
+          trickName: getTrick(attempt.trickId).name,
         })}
       </Text>
-      <Text variant="captionStrong" tone="muted" aria-label={t("live.tallyLabel", { landCount, count: tries.length })}>
+      <Text
+        variant="captionStrong"
+        tone="muted"
+        aria-label={t("live.tallyLabel", { landCount, count: tries.length })}
+      >
         {`${landCount}/${tries.length}`}
       </Text>
-      <Button variant="text" icon={Undo2} label={t("live.undo")} onPress={() => onUndo(attempt.id)} />
+      <Button
+        variant="text"
+        icon={Undo2}
+        label={t("live.undo")}
+        onPress={() => onUndo(attempt.id)}
+      />
     </View>
   );
 }

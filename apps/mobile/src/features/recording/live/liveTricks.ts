@@ -1,5 +1,5 @@
-import { findTrick, getSportTricks } from "@spindrift/catalog";
-import { type Bag, rankUpNext, type Sport, type Trick } from "@spindrift/domain";
+import { findTrick } from "@spindrift/catalog";
+import type { Bag, Sport, Trick } from "@spindrift/domain";
 
 const MAX_UP_NEXT_COUNT = 8;
 
@@ -9,11 +9,14 @@ type LiveTrickSources = {
   sport: Sport;
   planTrickIds: readonly string[];
   bag: Bag;
-  goalTrickId: string | undefined;
-  isPaid: boolean;
+  upNext: readonly Trick[];
 };
 
-function toLiveTricks(trickIds: readonly string[], group: LiveTrick["group"], sport: Sport): LiveTrick[] {
+function toLiveTricks(
+  trickIds: readonly string[],
+  group: LiveTrick["group"],
+  sport: Sport,
+): LiveTrick[] {
   return trickIds.flatMap((trickId) => {
     const trick = findTrick(trickId);
     return trick?.sport === sport ? [{ trick, group }] : [];
@@ -26,12 +29,19 @@ function removeRepeats(entries: LiveTrick[]): LiveTrick[] {
 }
 
 /** Today's plan, then Up next, then the bag from its newest card. Each trick is listed once. */
-export function listLiveTricks({ sport, planTrickIds, bag, goalTrickId, isPaid }: LiveTrickSources): LiveTrick[] {
-  const upNextIds = rankUpNext({ tricks: getSportTricks(sport), bag, goalTrickId, isPaid })
+export function listLiveTricks({
+  sport,
+  planTrickIds,
+  bag,
+  upNext,
+}: LiveTrickSources): LiveTrick[] {
+  const upNextIds = upNext
     .map(({ id }) => id)
     .filter((trickId) => !planTrickIds.includes(trickId))
     .slice(0, MAX_UP_NEXT_COUNT);
-  const bagIds = [...bag.values()].sort((a, b) => b.firstLandedAt - a.firstLandedAt).map(({ trickId }) => trickId);
+  const bagIds = [...bag.values()]
+    .sort((a, b) => b.firstLandedAt - a.firstLandedAt)
+    .map(({ trickId }) => trickId);
   return removeRepeats([
     ...toLiveTricks(planTrickIds, "plan", sport),
     ...toLiveTricks(upNextIds, "upNext", sport),
@@ -40,8 +50,14 @@ export function listLiveTricks({ sport, planTrickIds, bag, goalTrickId, isPaid }
 }
 
 /** Inserts the tricks that `entries` lacks after the plan. */
-export function addPickedTricks(entries: LiveTrick[], trickIds: readonly string[], sport: Sport): LiveTrick[] {
-  const missingIds = trickIds.filter((trickId) => !entries.some(({ trick }) => trick.id === trickId));
+export function addPickedTricks(
+  entries: LiveTrick[],
+  trickIds: readonly string[],
+  sport: Sport,
+): LiveTrick[] {
+  const missingIds = trickIds.filter(
+    (trickId) => !entries.some(({ trick }) => trick.id === trickId),
+  );
   return removeRepeats([
     ...entries.filter(({ group }) => group === "plan"),
     ...toLiveTricks(missingIds, "picked", sport),

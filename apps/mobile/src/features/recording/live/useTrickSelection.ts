@@ -1,9 +1,9 @@
 import type { Attempt, Sport } from "@spindrift/domain";
 import { useState } from "react";
 
-import { useBag, useGoals } from "../../../hooks/riderData";
-import { useIsPaid } from "../../../hooks/useIsPaid";
+import { useBag } from "../../../hooks/riderData";
 import { useTodaysPlan } from "../../../hooks/useTodaysPlan";
+import { useUpNext } from "../../tricks";
 import { addPickedTricks, type LiveTrick, listLiveTricks } from "./liveTricks";
 
 export type TrickSelection = {
@@ -13,16 +13,19 @@ export type TrickSelection = {
 };
 
 /** The order is fixed when the screen opens, so that a landing never moves the cards. */
-export function useTrickSelection(sport: Sport, attempts: readonly Attempt[], firstTrickId: string | undefined): TrickSelection {
+export function useTrickSelection(
+  sport: Sport,
+  attempts: readonly Attempt[],
+  firstTrickId: string | undefined,
+): TrickSelection {
   const bag = useBag();
-  const isPaid = useIsPaid();
+  const upNext = useUpNext(sport);
   const planTrickIds = useTodaysPlan(sport)?.trickIds ?? [];
-  const goalTrickId = useGoals().find((goal) => goal.sport === sport)?.trickId;
 
   const [selectedId, setSelectedId] = useState(firstTrickId ?? attempts.at(-1)?.trickId);
   const [entries, setEntries] = useState(() =>
     addPickedTricks(
-      listLiveTricks({ sport, planTrickIds, bag, goalTrickId, isPaid }),
+      listLiveTricks({ sport, planTrickIds, bag, upNext }),
       [...attempts.map(({ trickId }) => trickId), ...(firstTrickId ? [firstTrickId] : [])],
       sport,
     ),
@@ -30,7 +33,10 @@ export function useTrickSelection(sport: Sport, attempts: readonly Attempt[], fi
 
   return {
     entries,
-    selectedIndex: Math.max(0, entries.findIndex(({ trick }) => trick.id === selectedId)),
+    selectedIndex: Math.max(
+      0,
+      entries.findIndex(({ trick }) => trick.id === selectedId),
+    ),
     selectTrick: (trickId) => {
       setEntries((previous) => addPickedTricks(previous, [trickId], sport));
       setSelectedId(trickId);

@@ -1,19 +1,22 @@
-import { type AttemptResult, type CardAward, getDeviceTimeZone, type Session } from "@spindrift/domain";
+import {
+  type AttemptResult,
+  type CardAward,
+  getDeviceTimeZone,
+  type Session,
+} from "@spindrift/domain";
 import { createStore } from "zustand/vanilla";
 
 import { openAccountDatabase } from "../../../db/accountDatabase";
-import type { Database } from "../../../db/database";
-import { i18n } from "../../../i18n/i18n";
 import { saveAttempt } from "../../../repositories/attempts";
 import { endSession, startSession } from "../../../repositories/recording";
 import { deleteSession } from "../../../repositories/sessions";
 import type { LocationFix } from "../../../services/location";
 import type { Services } from "../../../services/services";
-import { HeartRateMonitor } from "./HeartRateMonitor";
 import { Recording } from "./Recording";
+import { SensorFeed } from "./SensorFeed";
 
-/** At 1 Hz this stays under the server's limit of 100,000 points. */
-const MAX_DURATION_MS = 24 * 3_600_000;
+/** Stored apart from the credentials, which a 401 in the middle of a session clears. */
+const USER_ID_KEY = "recorderUserId";
 
 /** After a restart, tracking continues unasked only if the session was active this recently. */
 const MAX_SILENT_RESUME_GAP_MS = 5 * 60_000;
@@ -22,93 +25,94 @@ export type RecorderState = {
   recording: Recording | null;
   /** The app was terminated during `recording`, and the rider has not chosen to resume it yet. */
   isInterrupted: boolean;
-  /** The latest points could not be stored. They are kept in memory and retried. */
-  hasSaveFailed: boolean;
-  hasTrackingFailed: boolean;
 };
-
-const IDLE_STATE: RecorderState = { recording: null, isInterrupted: false, hasSaveFailed: false, hasTrackingFailed: false };
 
 /** Records the phone's one session. It needs no React tree, so it also runs in a background launch. */
 export class Recorder {
-  readonly state = createStore<RecorderState>(() => IDLE_STATE);
-  readonly heartRate: HeartRateMonitor;
-  private restoration: Promise<void> | null = null;
-  /** Set while fixes and heart rate go into the recording. */
-  private releaseHeartRate: (() => void) | null = null;
+  readonly state = createStore<RecorderState>(() => ({ recording: null, isInterrupted: false }));
+  readonly sensors: SensorFeed;
+  private account: { userId: string; restoration: Promise<void> } | null = null;
 
   constructor(private readonly services: Services) {
-    this.heartRate = new HeartRateMonitor(services, (bpm) => this.handleHeartRate(bpm));
+    this.sensors = new SensorFeed(services);
     services.location.setFixHandler((fixes) =>
       this.handleFixes(fixes).catch(services.crashReporter.reportError),
     );
   }
 
-  /** Loads the signed-in rider's running session once, and stops tracking that nothing needs. */
-  restoreSession(): Promise<void> {
-    this.restoration ??= this.loadStoredSession().catch((error) => {
-      this.restoration = null;
-      throw error;
-    });
-    return this.restoration;
+  /** Loads the rider's running session once, and stops tracking that nothing needs. */
+  openAccount(userId: string): Promise<void> {
+    if (this.account?.userId !== userId) {
+      const restoration = this.restoreSession(userId).catch((error) => {
+        this.account = null;
+        throw error;
+      });
+      this.account = { userId, restoration };
+    }
+    return this.account.restoration;
   }
 
-  async startSession(database: Database, details: Pick<Session, "sport" | "spotId" | "conditions">): Promise<void> {
-    await this.restoreSession();
-    if (!this.state.getState().recording) {
-      const session = await startSession(database, {
-        ...details,
-        id: this.services.createId(),
-        name: "",
-        startedAt: this.services.clock.getTime(),
-        timeZone: getDeviceTimeZone(),
-      });
+  /** A running session stays in its rider's database, as if the app had been terminated. */
+  async closeAccount(): Promise<void> {
+    this.account = null;
+    await this.stopRecording();
+    await this.services.preferences.removeItem(USER_ID_KEY);
+  }
+
+  async startSession(
+    userId: string,
+    details: Pick<Session, "sport" | "spotId" | "conditions">,
+  ): Promise<void> {
+    await this.openAccount(userId);
+    const database = await openAccountDatabase(this.services.sqlite, userId);
+    const session = await startSession(database, {
+      ...details,
+      id: this.services.createId(),
+      name: "",
+      startedAt: this.services.clock.getTime(),
+      timeZone: getDeviceTimeZone(),
+    });
+    if (!this.state.getState().recording)
       this.state.setState({ recording: new Recording(database, session) });
-    }
     await this.resumeSession();
   }
 
   /** Also starts tracking after the rider grants the permission mid-session. Never rejects. */
   async resumeSession(): Promise<void> {
-    if (!this.state.getState().recording) return;
+    const { recording } = this.state.getState();
+    if (!recording) return;
     this.state.setState({ isInterrupted: false });
-    this.releaseHeartRate ??= this.heartRate.acquire();
-    const { location, crashReporter } = this.services;
-    try {
-      if ((await location.getPermission()).foreground !== "granted") return;
-      const title = i18n.t("recording:notice.title");
-      await location.startTracking({ title, body: i18n.t("recording:notice.body") });
-      this.state.setState({ hasTrackingFailed: false });
-    } catch (error) {
-      crashReporter.reportError(error);
-      this.state.setState({ hasTrackingFailed: true });
-    }
+    this.sensors.attachRecording(recording);
+    await this.sensors.startTracking();
   }
 
   /** Returns the cards that the attempt dealt. */
   async logAttempt(trickId: string, result: AttemptResult): Promise<CardAward[]> {
     const recording = this.getRecording();
-    const { database, session } = recording;
     const now = this.services.clock.getTime();
-    return saveAttempt(database, {
+    return saveAttempt(recording.database, {
       id: this.services.createId(),
-      sessionId: session.id,
+      sessionId: recording.session.id,
       trickId,
       result,
-      at: Math.min(Math.max(now, session.startedAt), getDeadline(session)),
+      at: recording.clampTime(now),
       ...(recording.getLiveReading(now).position ?? { lat: null, lon: null }),
       edited: false,
     });
   }
 
-  /** An interrupted or overlong session ends at its last activity. After a rejection it still runs. */
+  /** An interrupted or expired session ends at its last activity. After a rejection it still runs. */
   async endSession(): Promise<Session> {
     const recording = this.getRecording();
     const { database, session } = recording;
-    const isRunningNow = !this.state.getState().isInterrupted && this.canResume(session);
+    const now = this.services.clock.getTime();
+    const isRunning = !this.state.getState().isInterrupted && !recording.isExpired(now);
     await recording.savePoints();
-    const endedAt = isRunningNow ? this.services.clock.getTime() : session.startedAt;
-    const endedSession = await endSession(database, session.id, endedAt);
+    const endedSession = await endSession(
+      database,
+      session.id,
+      isRunning ? now : session.startedAt,
+    );
     await this.stopRecording();
     return endedSession;
   }
@@ -119,81 +123,39 @@ export class Recorder {
     await this.stopRecording();
   }
 
-  /** For a sign-out: the session stays in its rider's database, as if the app had been terminated. */
-  async releaseAccount(): Promise<void> {
-    this.restoration = null;
-    await this.stopRecording();
-  }
-
-  canResume(session: Session): boolean {
-    return this.services.clock.getTime() < getDeadline(session);
-  }
-
   private getRecording(): Recording {
     const { recording } = this.state.getState();
     if (!recording) throw new Error("No session is recording.");
     return recording;
   }
 
-  private async loadStoredSession(): Promise<void> {
-    const { clock, credentials, sqlite } = this.services;
-    const userId = (await credentials.load())?.userId;
-    const recording = userId ? await Recording.load(await openAccountDatabase(sqlite, userId)) : null;
-    if (!userId) this.restoration = null;
-    this.state.setState({ ...IDLE_STATE, recording, isInterrupted: recording !== null });
+  private async restoreSession(userId: string): Promise<void> {
+    const { clock, preferences, sqlite } = this.services;
+    // The running session of a rider whose sign-in expired must not continue for another rider.
+    if (this.state.getState().recording) await this.stopRecording();
+    await preferences.setItem(USER_ID_KEY, userId);
+    const recording = await Recording.load(await openAccountDatabase(sqlite, userId));
+    this.state.setState({ recording, isInterrupted: recording !== null });
 
-    // The system may still be running the task that the terminated process registered.
-    const isRecent = recording && clock.getTime() - recording.lastActivityAt <= MAX_SILENT_RESUME_GAP_MS;
-    if (isRecent) this.releaseHeartRate ??= this.heartRate.acquire();
-    else await this.stopSensors();
-  }
-
-  private async handleFixes(fixes: LocationFix[]): Promise<void> {
-    if (!this.state.getState().recording) await this.restoreSession();
-    const recording = this.getActiveRecording();
-    if (!recording) return this.stopSensors();
-    recording.addFixes(fixes.filter(({ t }) => t <= getDeadline(recording.session)));
-    // Android pauses timers in the background, so fixes also drive the sensor's reconnection.
-    void this.heartRate.connectSensor();
-    await this.savePoints(recording);
-  }
-
-  private handleHeartRate(bpm: number): void {
-    const recording = this.getActiveRecording();
-    if (!recording) return;
-    recording.addHeartRate(this.services.clock.getTime(), bpm);
-    void this.savePoints(recording);
-  }
-
-  /** The recording that takes points now. */
-  private getActiveRecording(): Recording | null {
-    const { recording } = this.state.getState();
-    return recording && this.releaseHeartRate && this.canResume(recording.session) ? recording : null;
-  }
-
-  private async savePoints(recording: Recording): Promise<void> {
-    try {
-      await recording.savePoints();
-      if (this.state.getState().hasSaveFailed) this.state.setState({ hasSaveFailed: false });
-    } catch (error) {
-      if (!this.state.getState().hasSaveFailed) this.services.crashReporter.reportError(error);
-      this.state.setState({ hasSaveFailed: true });
+    if (recording && clock.getTime() - recording.lastActivityAt <= MAX_SILENT_RESUME_GAP_MS) {
+      this.sensors.attachRecording(recording);
+    } else {
+      await this.sensors.stopSensors();
     }
   }
 
-  private async stopRecording(): Promise<void> {
-    this.state.setState(IDLE_STATE);
-    await this.stopSensors();
+  private async handleFixes(fixes: LocationFix[]): Promise<void> {
+    // Without a recording in memory, the system has launched the app for the location task.
+    if (!this.state.getState().recording) {
+      const storedUserId = await this.services.preferences.getItem(USER_ID_KEY);
+      const userId = this.account?.userId ?? storedUserId;
+      if (userId) await this.openAccount(userId);
+    }
+    await this.sensors.addFixes(fixes);
   }
 
-  /** Never rejects: a task that fails to stop is stopped again when its next fix arrives. */
-  private async stopSensors(): Promise<void> {
-    this.releaseHeartRate?.();
-    this.releaseHeartRate = null;
-    await this.services.location.stopTracking().catch(this.services.crashReporter.reportError);
+  private stopRecording(): Promise<void> {
+    this.state.setState({ recording: null, isInterrupted: false });
+    return this.sensors.stopSensors();
   }
-}
-
-function getDeadline(session: Session): number {
-  return session.startedAt + MAX_DURATION_MS;
 }

@@ -8,8 +8,15 @@ import {
 
 import type { Database } from "../../../db/database";
 import { listSessionAttempts } from "../../../repositories/attempts";
-import { appendPoints, findRecordingSession, listRecordedPoints } from "../../../repositories/recording";
+import {
+  appendPoints,
+  findRecordingSession,
+  listRecordedPoints,
+} from "../../../repositories/recording";
 import type { LocationFix } from "../../../services/location";
+
+/** At 1 Hz this stays under the server's limit of 100,000 points. */
+const MAX_DURATION_MS = 24 * 3_600_000;
 
 /** One running session: its live statistics, and the points that are not stored yet. */
 export class Recording {
@@ -59,13 +66,27 @@ export class Recording {
     return save;
   }
 
+  /** An expired session takes no more points. */
+  isExpired(now: number): boolean {
+    return now > this.session.startedAt + MAX_DURATION_MS;
+  }
+
+  /** Keeps `time` inside the session, also when the phone's clock has been changed. */
+  clampTime(time: number): number {
+    const { startedAt } = this.session;
+    return Math.min(Math.max(time, startedAt), startedAt + MAX_DURATION_MS);
+  }
+
   getLiveReading(now: number): LiveReading & { distanceM: number } {
-    return { ...this.accumulator.getLiveReading(now), distanceM: this.accumulator.getStats().distanceM };
+    return {
+      ...this.accumulator.getLiveReading(now),
+      distanceM: this.accumulator.getStats().distanceM,
+    };
   }
 
   private addPoint(point: TrackPoint): void {
-    // The receiver's first fix may be a cached one from another place.
-    if (point.t < this.session.startedAt) return;
+    // The receiver's first fix may be a cached one from before the start.
+    if (point.t !== this.clampTime(point.t)) return;
     this.unsavedPoints.push(point);
     this.countPoint(point);
   }

@@ -12,9 +12,11 @@ import { FIXED_COLORS } from "../../../theme";
 import { useHeartRate, useRecorder } from "../useRecorder";
 import { SensorSearch } from "./SensorSearch";
 
-export function HeartRateSensorScreen({ navigation }: RootScreenProps<"HeartRateSensor">): ReactElement {
+export function HeartRateSensorScreen({
+  navigation,
+}: RootScreenProps<"HeartRateSensor">): ReactElement {
   const { t } = useTranslation(["recording", "shared"]);
-  const { heartRate } = useRecorder();
+  const { heartRate } = useRecorder().sensors;
   const { sensor, isConnected, bpm } = useHeartRate();
   const pairing = useMutation({
     mutationFn: (chosenSensor: BluetoothDevice | null) => heartRate.setSensor(chosenSensor),
@@ -26,7 +28,12 @@ export function HeartRateSensorScreen({ navigation }: RootScreenProps<"HeartRate
       {sensor ? (
         <>
           <Hero shape="panel" className="items-center gap-1">
-            <Heart size={36} color={FIXED_COLORS.bailed} fill={isConnected ? FIXED_COLORS.bailed : "none"} style={{ marginTop: 16 }} />
+            <Heart
+              size={36}
+              color={FIXED_COLORS.bailed}
+              fill={isConnected ? FIXED_COLORS.bailed : "none"}
+              style={{ marginTop: 16 }}
+            />
             <View accessible className="flex-row items-baseline gap-2">
               <Text variant="numberHuge">{bpm ?? "– –"}</Text>
               <Text variant="heading" tone="muted">
@@ -44,7 +51,11 @@ export function HeartRateSensorScreen({ navigation }: RootScreenProps<"HeartRate
             {t("sensor.reconnectHint")}
           </Text>
           <Panel padding="rows">
-            <ListRow icon={Unlink} title={t("sensor.forget")} onPress={() => pairing.mutate(null)} />
+            <ListRow
+              icon={Unlink}
+              title={t("sensor.forget")}
+              onPress={() => pairing.mutate(null)}
+            />
           </Panel>
         </>
       ) : (

@@ -25,10 +25,14 @@ type StartSession = {
 /** Explains and requests each missing permission, then starts recording whatever the answers. */
 export function useStartSession(sport: Sport): StartSession {
   const { location, preferences, crashReporter } = useServices();
-  const { database } = useAccount();
+  const { userId } = useAccount();
   const recorder = useRecorder();
   const [permissionStep, setPermissionStep] = useState<PermissionStep | null>(null);
-  const { mutate: runStep, isPending, isError } = useMutation({
+  const {
+    mutate: runStep,
+    isPending,
+    isError,
+  } = useMutation({
     mutationFn: (step: () => Promise<void>) => {
       setPermissionStep(null);
       return step();
@@ -37,7 +41,7 @@ export function useStartSession(sport: Sport): StartSession {
   });
 
   async function startRecording(): Promise<void> {
-    await recorder.startSession(database, { sport, spotId: null, conditions: null });
+    await recorder.startSession(userId, { sport, spotId: null, conditions: null });
   }
 
   async function checkForeground(): Promise<void> {
@@ -49,7 +53,8 @@ export function useStartSession(sport: Sport): StartSession {
   async function checkBackground(): Promise<void> {
     const { foreground, background } = await location.getPermission();
     const canRequest = foreground === "granted" && background === "undetermined";
-    if (!canRequest || (await preferences.getItem(BACKGROUND_EXPLAINED_KEY))) return startRecording();
+    if (!canRequest || (await preferences.getItem(BACKGROUND_EXPLAINED_KEY)))
+      return startRecording();
     await preferences.setItem(BACKGROUND_EXPLAINED_KEY, "true");
     setPermissionStep("background");
   }

@@ -39,7 +39,7 @@ func EnsureRider(ctx context.Context, p *platform.Platform, rider Rider) (uuid.U
 	if err != nil {
 		return uuid.Nil, err
 	}
-	season, hasSeason := seasonByPreset[rider.Preset]
+	_, hasSeason := seasonByPreset[rider.Preset]
 	if !hasSeason && rider.Preset != New {
 		return uuid.Nil, apierror.New(apierror.InvalidRequest, "preset must be new, beginner or expert, but is %q", rider.Preset)
 	}
@@ -67,7 +67,7 @@ func EnsureRider(ctx context.Context, p *platform.Platform, rider Rider) (uuid.U
 		}
 	}
 	if hasSeason {
-		return userID, seedSeason(ctx, p, userID, season)
+		return userID, seedSeason(ctx, p, userID, rider)
 	}
 	return userID, nil
 }

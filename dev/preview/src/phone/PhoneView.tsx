@@ -3,6 +3,7 @@ import { createFakeServices } from "@spindrift/fakes/src/createFakeServices";
 import { App } from "@spindrift/mobile/src/App";
 import { createId } from "@spindrift/mobile/src/adapters/createId";
 import { sqliteService } from "@spindrift/mobile/src/adapters/sqlite";
+import { revealCards } from "@spindrift/mobile/src/features/bag";
 import type { RootStackParams } from "@spindrift/mobile/src/navigation/params";
 import type { ReactElement } from "react";
 
@@ -27,7 +28,7 @@ const services = {
 const navigation = createNavigationContainerRef<RootStackParams>();
 
 persistControls(controls);
-window.spindrift = { ...controls, navigation };
+window.spindrift = { ...controls, navigation, revealCards };
 
 export function PhoneView(): ReactElement {
   return (

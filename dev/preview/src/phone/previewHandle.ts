@@ -1,10 +1,12 @@
 import type { NavigationContainerRefWithCurrent } from "@react-navigation/native";
 import type { FakeControls } from "@spindrift/fakes/src/createFakeServices";
+import type { revealCards } from "@spindrift/mobile/src/features/bag";
 import type { RootStackParams } from "@spindrift/mobile/src/navigation/params";
 
 /** What the phone view exposes as `window.spindrift` to the control panel and to Playwright. */
 export type PreviewHandle = FakeControls & {
   navigation: NavigationContainerRefWithCurrent<RootStackParams>;
+  revealCards: typeof revealCards;
 };
 
 declare global {

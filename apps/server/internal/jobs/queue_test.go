@@ -1,0 +1,56 @@
+package jobs_test
+
+import (
+	"context"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"spindrift/server/internal/platform"
+	"spindrift/server/test"
+)
+
+// newRecordingServer registers a job and a sweep that send their id to the returned channel.
+func newRecordingServer(t *testing.T, sweepInterval time.Duration) (*test.Server, chan string) {
+	handledIDs := make(chan string, 100)
+	server := test.NewServer(t, func(options *test.Options) {
+		options.BeforeServe = func(p *platform.Platform) {
+			p.Jobs.RegisterJob("test:job", func(_ context.Context, id string) error {
+				handledIDs <- id
+				return nil
+			})
+			p.Jobs.RegisterSweep("test:sweep", sweepInterval, func(context.Context) error {
+				handledIDs <- "sweep"
+				return nil
+			})
+		}
+	})
+	return server, handledIDs
+}
+
+func receiveID(handledIDs chan string) string {
+	select {
+	case id := <-handledIDs:
+		return id
+	case <-time.After(30 * time.Second):
+		return "timeout"
+	}
+}
+
+func TestWorkerRunsAnEnqueuedJob(t *testing.T) {
+	t.Parallel()
+	server, handledIDs := newRecordingServer(t, time.Hour)
+
+	require.NoError(t, server.Jobs.EnqueueJob(t.Context(), "test:job", "42"))
+
+	assert.Equal(t, "42", receiveID(handledIDs))
+}
+
+func TestSchedulerRunsASweep(t *testing.T) {
+	t.Parallel()
+	_, handledIDs := newRecordingServer(t, time.Second)
+
+	assert.Equal(t, "sweep", receiveID(handledIDs))
+}

@@ -55,7 +55,7 @@ export default defineConfig({
     },
     {
       name: "preview",
-      command: `npx tsx scripts/export-preview.ts && npx expo serve dev/preview --port ${previewPort}`,
+      command: `npx tsx scripts/export-preview.ts && npx expo serve dev/preview/dist --port ${previewPort}`,
       url: previewUrl,
       timeout: STARTUP_TIMEOUT_MS,
     },

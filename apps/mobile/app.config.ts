@@ -1,6 +1,7 @@
 import path from "node:path";
 
 import type { ExpoConfig } from "expo/config";
+import { type ConfigPlugin, withAndroidManifest } from "expo/config-plugins";
 
 const APPLICATION_ID = "app.spindrift";
 const NAVY = "#07202E";
@@ -97,4 +98,12 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// The Bluetooth plugin declares the location permissions again with a maximum SDK version, and
+// Google Play rejects conflicting declarations.
+const withoutDuplicatePermissions: ConfigPlugin = (expoConfig) =>
+  withAndroidManifest(expoConfig, (modConfig) => {
+    delete modConfig.modResults.manifest["uses-permission-sdk-23"];
+    return modConfig;
+  });
+
+export default withoutDuplicatePermissions(config);

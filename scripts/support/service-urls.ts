@@ -1,4 +1,4 @@
 export const DATABASE_URL: string =
-  process.env.DATABASE_URL ?? "postgres://localhost:5432/spindrift_dev?sslmode=disable";
+  process.env.DATABASE_URL ?? "postgres://postgres@127.0.0.1:5432/spindrift_dev?sslmode=disable";
 
-export const REDIS_URL: string = process.env.REDIS_URL ?? "redis://localhost:6379/0";
+export const REDIS_URL: string = process.env.REDIS_URL ?? "redis://127.0.0.1:6379/0";

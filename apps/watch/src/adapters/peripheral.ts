@@ -1,4 +1,5 @@
 import { GATT_UUIDS, type Transport, type TransportListener } from "@spindrift/watch-protocol";
+// biome-ignore lint/correctness/useReactNativePlatformComponents: the app runs only on Android.
 import { AppState, PermissionsAndroid } from "react-native";
 
 import { wearModule } from "../../modules/spindrift-wear";

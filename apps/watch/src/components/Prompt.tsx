@@ -1,4 +1,4 @@
-import type { LucideIcon } from "lucide-react-native";
+import type Check from "lucide-react-native/icons/check";
 import type { ReactElement, ReactNode } from "react";
 
 import { translate } from "../i18n/i18n";
@@ -28,7 +28,8 @@ export function ChoiceDots(): ReactElement | null {
 }
 
 type PromptProps = {
-  icon: LucideIcon;
+  /** Any lucide icon. */
+  icon: typeof Check;
   color?: string;
   title: string;
   body: string;

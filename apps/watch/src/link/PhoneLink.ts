@@ -9,7 +9,7 @@ import { createStore } from "zustand/vanilla";
 
 import type { WatchData } from "../library/WatchData";
 import type { PeripheralState, WatchServices } from "../services/services";
-import { type LinkDelegate, RequestHandler } from "./requestHandler";
+import { type LinkDelegate, RequestHandler } from "./RequestHandler";
 
 type LinkState = { peripheralState: PeripheralState; isConnected: boolean };
 

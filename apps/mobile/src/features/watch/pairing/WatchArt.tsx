@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import Svg, { Circle, Path, Rect, Text as SvgText } from "react-native-svg";
+
+import { FIXED_COLORS, FONTS } from "../../../theme";
+
+const WIDTH = 176;
+const HEIGHT = 196;
+const CENTER_X = WIDTH / 2;
+const CENTER_Y = HEIGHT / 2;
+const CASE_COLOR = "#2A3A44";
+const STRAP_COLOR = "#16262F";
+const CAPTION_COLOR = "#9DB2BE";
+
+type WatchArtProps = { heading: string; value: string; caption: string; ringColor?: string };
+
+function Line(props: { y: number; size: number; font: string; color: string; children: ReactNode }): ReactElement {
+  const { y, size, font, color, children } = props;
+  return (
+    <SvgText x={CENTER_X} y={y} textAnchor="middle" fontSize={size} fontFamily={font} fill={color}>
+      {children}
+    </SvgText>
+  );
+}
+
+/** A drawn watch with three lines on its face. It is decorative: the screen repeats its text. */
+export function WatchArt({ heading, value, caption, ringColor }: WatchArtProps): ReactElement {
+  const { accent, black, white } = FIXED_COLORS;
+  return (
+    <View aria-hidden className="items-center">
+      <Svg width={WIDTH} height={HEIGHT}>
+        <Path d="M58 8q0-8 8-8h44q8 0 8 8l8 90-8 90q0 8-8 8H66q-8 0-8-8l-8-90z" fill={STRAP_COLOR} />
+        <Rect x={156} y={CENTER_Y - 13} width={14} height={26} rx={4} fill={accent} />
+        <Circle cx={CENTER_X} cy={CENTER_Y} r={76} fill={CASE_COLOR} />
+        <Circle cx={CENTER_X} cy={CENTER_Y} r={68} fill={black} stroke={ringColor} strokeWidth={3} />
+        <Line y={68} size={11} font={FONTS.heading} color={accent}>
+          {heading.toUpperCase()}
+        </Line>
+        <Line y={113} size={46} font={FONTS.number} color={white}>
+          {value}
+        </Line>
+        <Line y={134} size={12} font={FONTS.regular} color={CAPTION_COLOR}>
+          {caption}
+        </Line>
+      </Svg>
+    </View>
+  );
+}

@@ -12,6 +12,8 @@ function loadView(): ComponentType {
       return require("./src/phone/PhoneView").PhoneView;
     case "cards":
       return require("./src/cards/ContactSheet").ContactSheet;
+    case "watch":
+      return require("./src/watch/WatchView").WatchView;
     default:
       return require("./src/workbench/Workbench").Workbench;
   }

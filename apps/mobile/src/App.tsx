@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { AccountGate } from "./account/AccountGate";
 import { ErrorBoundary } from "./account/ErrorBoundary";
+import { WatchRemovalHost } from "./features/watch";
 import type { RootNavigationRef } from "./navigation/params";
 import { ServicesContext } from "./services/ServicesContext";
 import type { Services } from "./services/services";
@@ -17,6 +18,7 @@ type AppProps = { services: Services; navigationRef?: RootNavigationRef };
 export function App({ services, navigationRef }: AppProps): ReactElement {
   return (
     <ServicesContext value={services}>
+      <WatchRemovalHost />
       <GestureHandlerRootView>
         <ThemeProvider>
           <ErrorBoundary crashReporter={services.crashReporter}>

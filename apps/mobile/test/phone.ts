@@ -4,6 +4,7 @@ import type { Attempt, Goal, Plan, Spot, TrickMark } from "@spindrift/domain";
 
 import { createFakeServices, type FakeControls } from "../../../dev/fakes/src/createFakeServices";
 import { createMemoryStorage } from "../../../dev/fakes/src/storage";
+import { createRadioPair, type Radio } from "../../../dev/fakes/src/watch/radio";
 import type { Profile, Schemas } from "../src/api/types";
 import type { Services } from "../src/services/services";
 import { buildProfile } from "./builders";
@@ -27,6 +28,8 @@ export type TestPhone = {
   api: FakeApi;
   sqlite: NodeSqlite;
   userId: string;
+  /** The radio for a watch that is near this phone. */
+  watchRadio: Radio;
   /** The same storage and server after the process was terminated. */
   restart: () => TestPhone;
 };
@@ -52,6 +55,7 @@ export function createTestPhone(data: RiderData = {}): TestPhone {
   const profile = data.profile ?? buildProfile();
   const api = createFakeApi();
   const storage = createMemoryStorage();
+  const radios = createRadioPair();
   publishRiderData(api, profile, data);
 
   function startPhone(sqlite: NodeSqlite): TestPhone {
@@ -59,6 +63,7 @@ export function createTestPhone(data: RiderData = {}): TestPhone {
       apiUrl: "http://api.test",
       createId: randomUUID,
       fetch: api.fetch,
+      radio: radios.phone,
       sqlite,
       storage,
     });
@@ -67,6 +72,7 @@ export function createTestPhone(data: RiderData = {}): TestPhone {
       api,
       sqlite,
       userId: profile.id,
+      watchRadio: radios.watch,
       restart: () => startPhone(sqlite.restart()),
     };
   }

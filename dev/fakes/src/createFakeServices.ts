@@ -16,12 +16,15 @@ import { createFakeNetwork, type FakeNetwork } from "./network";
 import { createFakePreferenceStore } from "./preferences";
 import { createFakeSharing, type FakeSharing } from "./sharing";
 import type { KeyValueStorage } from "./storage";
+import type { Radio } from "./watch/radio";
+import { createFakeWatchLink, type FakeWatchLink } from "./watch/watchLink";
 
 /** What differs between the browser preview and Jest. */
 export type FakeServicesOptions = {
   apiUrl: string;
   createId: () => string;
   fetch: NetworkService["fetch"];
+  radio: Radio;
   sqlite: SqliteService;
   storage: KeyValueStorage;
 };
@@ -37,6 +40,7 @@ export type FakeControls = {
   map: FakeMap;
   network: FakeNetwork;
   sharing: FakeSharing;
+  watchLink: FakeWatchLink;
 };
 
 export function createFakeServices(options: FakeServicesOptions): {
@@ -57,6 +61,7 @@ export function createFakeServices(options: FakeServicesOptions): {
     map: createFakeMap(network),
     network,
     sharing: createFakeSharing(),
+    watchLink: createFakeWatchLink(options.radio, options.createId),
   };
 
   const services: Services = {

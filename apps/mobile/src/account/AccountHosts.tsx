@@ -3,12 +3,14 @@ import type { ReactElement } from "react";
 import { CardRevealHost } from "../features/bag";
 import { RecordingHost } from "../features/recording";
 import { UpgradePromptHost } from "../features/subscription";
+import { WatchLinkHost } from "../features/watch";
 
 /** Overlays and background work that live as long as the rider is signed in. */
 export function AccountHosts(): ReactElement {
   return (
     <>
       <RecordingHost />
+      <WatchLinkHost />
       <UpgradePromptHost />
       <CardRevealHost />
     </>

@@ -15,6 +15,7 @@ import { createNetworkService } from "./network";
 import { readSettings } from "./settings";
 import { sharingService } from "./sharing";
 import { sqliteService } from "./sqlite";
+import { watchLinkService } from "./watchLink";
 
 export function createNativeServices(): Services {
   const settings = readSettings();
@@ -35,5 +36,6 @@ export function createNativeServices(): Services {
     preferences: AsyncStorage,
     sharing: sharingService,
     sqlite: sqliteService,
+    watchLink: watchLinkService,
   };
 }

@@ -11,6 +11,7 @@ import type { NetworkService } from "./network";
 import type { PreferenceStore } from "./preferences";
 import type { SharingService } from "./sharing";
 import type { SqliteService } from "./sqlite";
+import type { WatchLinkService } from "./watchLink";
 
 export type Clock = { getTime: () => number };
 
@@ -33,4 +34,5 @@ export type Services = {
   preferences: PreferenceStore;
   sharing: SharingService;
   sqlite: SqliteService;
+  watchLink: WatchLinkService;
 };

@@ -73,7 +73,11 @@ export class RequestHandler {
     }
   }
 
-  private async handlePair({ accountId, riderName, code }: Request<"pair">): Promise<WatchResponse> {
+  private async handlePair({
+    accountId,
+    riderName,
+    code,
+  }: Request<"pair">): Promise<WatchResponse> {
     const { services, data, delegate, signal } = this.context;
     if ((data.getAccountId() ?? accountId) !== accountId) {
       return createRefusal("pairedToOtherAccount");
@@ -87,7 +91,9 @@ export class RequestHandler {
     return { type: "paired", pairingKey };
   }
 
-  private handleSessionRequest(request: Request<"getSession" | "acknowledgeSession">): WatchResponse {
+  private handleSessionRequest(
+    request: Request<"getSession" | "acknowledgeSession">,
+  ): WatchResponse {
     const { data } = this.context;
     const stored = data.listPendingSessions().find(({ id }) => id === request.sessionId);
     if (request.type === "acknowledgeSession") {

@@ -85,7 +85,9 @@ function listGroupOptions(
   const { groupNames } = data.library.getCatalog();
   return [...new Set(groupIds)].map((id) => ({
     ...createLinkOption(id, groupNames[id] ?? "", getScreen(id)),
-    detail: translate("menu.trickCount", { count: groupIds.filter((other) => other === id).length }),
+    detail: translate("menu.trickCount", {
+      count: groupIds.filter((other) => other === id).length,
+    }),
   }));
 }
 

@@ -37,7 +37,9 @@ export function createFakeWatchLink(radio: Radio, createId: () => string): FakeW
   function subscribeToReach(listener: () => void): () => void {
     const notifyListener = (): void => void (isReachable() && listener());
     const unsubscribeFromStore = store.subscribe(notifyListener);
-    const unsubscribeFromRadio = radio.subscribe(({ type }) => type === "advertise" && notifyListener());
+    const unsubscribeFromRadio = radio.subscribe(
+      ({ type }) => type === "advertise" && notifyListener(),
+    );
     notifyListener();
     return () => {
       unsubscribeFromStore();
@@ -51,7 +53,9 @@ export function createFakeWatchLink(radio: Radio, createId: () => string): FakeW
     getState: async () => store.getState().bluetoothState,
 
     scan: (onWatch) => {
-      const stopListening = radio.subscribe(({ type }) => type === "scanResponse" && onWatch(FAKE_WATCH));
+      const stopListening = radio.subscribe(
+        ({ type }) => type === "scanResponse" && onWatch(FAKE_WATCH),
+      );
       const stopScanning = subscribeToReach(() => radio.post({ type: "scan" }));
       return () => {
         stopListening();

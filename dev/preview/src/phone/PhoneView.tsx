@@ -8,6 +8,7 @@ import type { RootStackParams } from "@spindrift/mobile/src/navigation/params";
 import type { ReactElement } from "react";
 
 import { apiUrl } from "../pageOptions";
+import { createBroadcastRadio } from "../watch/broadcastRadio";
 import { browserDateTimePicker } from "./browserDateTimePicker";
 import { browserImageCapture } from "./browserImageCapture";
 import { persistControls } from "./persistControls";
@@ -17,6 +18,7 @@ const { services: fakeServices, controls } = createFakeServices({
   apiUrl,
   createId,
   fetch: (request, options) => fetch(request, options),
+  radio: createBroadcastRadio(),
   sqlite: sqliteService,
   storage: localStorage,
 });

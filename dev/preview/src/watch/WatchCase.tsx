@@ -49,7 +49,9 @@ export function WatchCase(props: { emitInput: EmitInput; children: ReactNode }):
   return (
     <div
       className="watch-case"
-      onWheel={({ deltaY }) => emitInput({ type: "rotate", delta: deltaY / WHEEL_PIXELS_PER_DETENT })}
+      onWheel={({ deltaY }) =>
+        emitInput({ type: "rotate", delta: deltaY / WHEEL_PIXELS_PER_DETENT })
+      }
     >
       <Key name="primary" label="App key" emitInput={emitInput} />
       <Key name="secondary" label="Second key" emitInput={emitInput} />

@@ -7,6 +7,7 @@ import { LocationSection } from "./sections/LocationSection";
 import { LoginSection } from "./sections/LoginSection";
 import { NetworkSection } from "./sections/NetworkSection";
 import { SharingSection } from "./sections/SharingSection";
+import { WatchLinkSection } from "./sections/WatchLinkSection";
 
 export function ControlPanel({ phone }: SectionProps): ReactElement {
   return (
@@ -14,6 +15,7 @@ export function ControlPanel({ phone }: SectionProps): ReactElement {
       <h1>Spindrift preview</h1>
       <LoginSection />
       <NetworkSection phone={phone} />
+      <WatchLinkSection phone={phone} />
       <ClockSection phone={phone} />
       <LocationSection phone={phone} />
       <HeartRateSection phone={phone} />

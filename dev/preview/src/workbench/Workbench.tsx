@@ -21,6 +21,7 @@ export function Workbench(): ReactElement {
         src={getViewUrl("phone")}
         onLoad={(event) => setPhone(event.currentTarget.contentWindow?.spindrift)}
       />
+      <iframe className="workbench-watch" title="Watch" src={getViewUrl("watch")} />
       {phone && <ControlPanel phone={phone} />}
     </main>
   );

@@ -22,6 +22,12 @@
   border-radius: 48px;
 }
 
+.workbench-watch {
+  width: 310px;
+  height: 600px;
+  border: 0;
+}
+
 .workbench-panel {
   display: grid;
   gap: 12px;

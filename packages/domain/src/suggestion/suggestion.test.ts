@@ -62,7 +62,11 @@ describe("after bails", () => {
     ["the most-landed trick of the set", { "front-roll": 3, "double-roll": 5 }, "double-roll"],
     ["the easier trick on a tie", { "double-roll": 2, "front-roll": 2 }, "front-roll"],
     ["another trick than the bailed one", { "back-roll": 9, "front-roll": 1 }, "front-roll"],
-    ["a marked trick of the set before the deck", { "front-roll": 0, "tail-grab": 8 }, "front-roll"],
+    [
+      "a marked trick of the set before the deck",
+      { "front-roll": 0, "tail-grab": 8 },
+      "front-roll",
+    ],
     ["a trick of the deck before the sport", { "tail-grab": 1, "water-start": 40 }, "tail-grab"],
     ["a trick of the sport last", { "water-start": 1, "pop-up": 50 }, "water-start"],
   ])("suggests %s", (_name, landCounts, expected) => {

@@ -17,7 +17,9 @@ async function startWatchSession(sport: Sport, firstTrickId: string | null): Pro
   await client.request({ type: "startSession", sport, firstTrickId }, "done");
 }
 
-function getFailureName(error: Error | null): "alreadyRecording" | "subscriptionRequired" | "closed" {
+function getFailureName(
+  error: Error | null,
+): "alreadyRecording" | "subscriptionRequired" | "closed" {
   const reason = error instanceof RefusedError ? error.reason : null;
   return reason === "alreadyRecording" || reason === "subscriptionRequired" ? reason : "closed";
 }

@@ -94,7 +94,8 @@ export const watchStrings = {
     faceCaption: "Battery",
     battery: "battery {{percent}}%",
     outOfRange: "Your watch records on its own. Open Spindrift on it near your phone to sync.",
-    lapsed: "Your membership has ended. Recorded sessions still sync, but you can’t start new ones.",
+    lapsed:
+      "Your membership has ended. Recorded sessions still sync, but you can’t start new ones.",
     renew: "Renew",
     storeFailed_one: "A session couldn’t be saved here. It’s still on your watch.",
     storeFailed_other: "{{count}} sessions couldn’t be saved here. They’re still on your watch.",

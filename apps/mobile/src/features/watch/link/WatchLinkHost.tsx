@@ -29,7 +29,10 @@ function useDocuments(): WatchDocuments | null {
   );
   return useMemo(() => {
     if (!plans) return null;
-    return { catalogMessage, riderMessage: buildRiderMessage({ profile, isPaid, bag, goals, plans }) };
+    return {
+      catalogMessage,
+      riderMessage: buildRiderMessage({ profile, isPaid, bag, goals, plans }),
+    };
   }, [catalogMessage, profile, isPaid, bag, goals, plans]);
 }
 

@@ -40,7 +40,13 @@ export function buildCatalogMessage(
   return { type: "putCatalog", revision: computeRevision(catalog), catalog };
 }
 
-type RiderInput = { profile: Profile; isPaid: boolean; bag: Bag; goals: Goal[]; plans: WatchPlan[] };
+type RiderInput = {
+  profile: Profile;
+  isPaid: boolean;
+  bag: Bag;
+  goals: Goal[];
+  plans: WatchPlan[];
+};
 
 export function buildRiderMessage(input: RiderInput): WatchDocuments["riderMessage"] {
   const { profile, isPaid, bag, goals, plans } = input;

@@ -18,7 +18,9 @@ function DisconnectBanner(): ReactElement {
       kind="warning"
       icon={reason === "outdated" ? undefined : BluetoothOff}
       message={t(`problem.${reason}.message`)}
-      action={reason === "unauthorized" ? { label: t("openSettings"), onPress: openSettings } : undefined}
+      action={
+        reason === "unauthorized" ? { label: t("openSettings"), onPress: openSettings } : undefined
+      }
     />
   );
 }

@@ -35,7 +35,8 @@ function StatusHero({ watchName }: { watchName: string }): ReactElement {
     caption: t("paired.faceCaption"),
     ringColor: client ? FIXED_COLORS.go : undefined,
   };
-  const message = percent === null ? linkLabel : `${linkLabel} · ${t("paired.battery", { percent })}`;
+  const message =
+    percent === null ? linkLabel : `${linkLabel} · ${t("paired.battery", { percent })}`;
   return <WatchHero face={face} title={watchName} message={message} />;
 }
 
@@ -44,7 +45,11 @@ function TransferPanel(): ReactElement | null {
   const transfer = useLinkState((state) => state.transfer);
   if (!transfer) return null;
   const { index, count, fraction } = transfer;
-  const label = t("paired.transfer", { number: index + 1, count, percent: Math.floor(fraction * 100) });
+  const label = t("paired.transfer", {
+    number: index + 1,
+    count,
+    percent: Math.floor(fraction * 100),
+  });
   return (
     <Panel className="gap-2">
       <Text variant="bodyStrong">{label}</Text>
@@ -70,7 +75,9 @@ function PlanList(): ReactElement {
             icon={sentAt === null ? Clock : Check}
             title={plan.name}
             subtitle={
-              sentAt === null ? t("plan.queued") : t("paired.planSent", { time: formatSentTime(sentAt) })
+              sentAt === null
+                ? t("plan.queued")
+                : t("paired.planSent", { time: formatSentTime(sentAt) })
             }
           />
         ))}
@@ -98,7 +105,12 @@ export function PairedWatchScreen({ pairing, onBack }: PairedWatchScreenProps): 
       <PlanList />
       <KeyGuide />
       <Panel padding="rows">
-        <ListRow icon={Unlink} title={t("unpair.open")} isDestructive onPress={() => setIsConfirming(true)} />
+        <ListRow
+          icon={Unlink}
+          title={t("unpair.open")}
+          isDestructive
+          onPress={() => setIsConfirming(true)}
+        />
       </Panel>
       <ConfirmDialog
         isOpen={isConfirming}

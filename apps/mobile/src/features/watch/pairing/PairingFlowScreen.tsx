@@ -75,7 +75,11 @@ function Scan({ watches, onSelect }: ScanProps): ReactElement {
 
 function Confirmation({ code }: { code: string }): ReactElement {
   const { t } = useTranslation("watch");
-  const face = { heading: t("confirm.faceHeading"), value: code, caption: t("confirm.faceCaption") };
+  const face = {
+    heading: t("confirm.faceHeading"),
+    value: code,
+    caption: t("confirm.faceCaption"),
+  };
   return (
     <>
       <WatchHero face={face} title={t("confirm.title")} message={t("confirm.message", { code })} />
@@ -90,7 +94,11 @@ function Confirmation({ code }: { code: string }): ReactElement {
 function Problem({ problem }: { problem: PairingProblem }): ReactElement {
   const { t } = useTranslation("watch");
   const { openSettings } = useServices().location;
-  const settingsAction = { label: t("openSettings"), onPress: openSettings, variant: "outline" } as const;
+  const settingsAction = {
+    label: t("openSettings"),
+    onPress: openSettings,
+    variant: "outline",
+  } as const;
   return (
     <>
       <EmptyState
@@ -113,7 +121,8 @@ export function PairingFlowScreen({ onBack }: { onBack: () => void }): ReactElem
     if (step.name === "scanning" || step.name === "confirming") {
       return <Button variant="outline" label={t("shared:action.cancel")} onPress={cancel} />;
     }
-    if (!isPaid) return <Button label={t("intro.unlock")} onPress={() => showUpgradePrompt("watch")} />;
+    if (!isPaid)
+      return <Button label={t("intro.unlock")} onPress={() => showUpgradePrompt("watch")} />;
     const label = t(step.name === "failed" ? "tryAgain" : "intro.find");
     return <Button icon={Search} label={label} onPress={startScan} />;
   }

@@ -14,7 +14,13 @@ const CAPTION_COLOR = "#9DB2BE";
 
 type WatchArtProps = { heading: string; value: string; caption: string; ringColor?: string };
 
-function Line(props: { y: number; size: number; font: string; color: string; children: ReactNode }): ReactElement {
+function Line(props: {
+  y: number;
+  size: number;
+  font: string;
+  color: string;
+  children: ReactNode;
+}): ReactElement {
   const { y, size, font, color, children } = props;
   return (
     <SvgText x={CENTER_X} y={y} textAnchor="middle" fontSize={size} fontFamily={font} fill={color}>
@@ -29,10 +35,20 @@ export function WatchArt({ heading, value, caption, ringColor }: WatchArtProps):
   return (
     <View aria-hidden className="items-center">
       <Svg width={WIDTH} height={HEIGHT}>
-        <Path d="M58 8q0-8 8-8h44q8 0 8 8l8 90-8 90q0 8-8 8H66q-8 0-8-8l-8-90z" fill={STRAP_COLOR} />
+        <Path
+          d="M58 8q0-8 8-8h44q8 0 8 8l8 90-8 90q0 8-8 8H66q-8 0-8-8l-8-90z"
+          fill={STRAP_COLOR}
+        />
         <Rect x={156} y={CENTER_Y - 13} width={14} height={26} rx={4} fill={accent} />
         <Circle cx={CENTER_X} cy={CENTER_Y} r={76} fill={CASE_COLOR} />
-        <Circle cx={CENTER_X} cy={CENTER_Y} r={68} fill={black} stroke={ringColor} strokeWidth={3} />
+        <Circle
+          cx={CENTER_X}
+          cy={CENTER_Y}
+          r={68}
+          fill={black}
+          stroke={ringColor}
+          strokeWidth={3}
+        />
         <Line y={68} size={11} font={FONTS.heading} color={accent}>
           {heading.toUpperCase()}
         </Line>

@@ -4,7 +4,12 @@ import type { BluetoothDevice } from "../../../services/bluetooth";
 import type { Services } from "../../../services/services";
 import { getPairingStore, type PairingStore } from "../link/pairings";
 
-type PairingRequest = { watch: BluetoothDevice; accountId: string; riderName: string; code: string };
+type PairingRequest = {
+  watch: BluetoothDevice;
+  accountId: string;
+  riderName: string;
+  code: string;
+};
 
 /** The rider compares the code on both screens. It identifies the request, and is no secret. */
 export function createPairingCode(): string {

@@ -4,7 +4,8 @@ import Watch from "lucide-react-native/icons/watch";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, type ButtonProps, showToast } from "../../../components";
+import { Button, showToast } from "../../../components";
+import type { ButtonProps } from "../../../components/Button";
 import { useLocalWrite } from "../../../hooks/useLocalWrite";
 import { usePairing } from "../link/usePairing";
 import { useWatchGate } from "../useWatchGate";
@@ -29,7 +30,11 @@ export function SendToWatchButton({ planId, ...props }: SendToWatchButtonProps):
       return { icon: Watch, label: t("plan.send"), onPress };
     }
     if (delivery.sentAt === null) {
-      return { icon: Clock, label: t("plan.queued"), onPress: () => showToast(t("plan.queuedHint")) };
+      return {
+        icon: Clock,
+        label: t("plan.queued"),
+        onPress: () => showToast(t("plan.queuedHint")),
+      };
     }
     const hint = t("plan.deliveredHint", { time: formatSentTime(delivery.sentAt) });
     return { icon: Check, label: t("plan.delivered"), onPress: () => showToast(hint) };

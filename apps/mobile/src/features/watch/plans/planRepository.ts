@@ -27,7 +27,11 @@ export const deliveredRevisionsQuery: LocalQuery<number[]> = {
 
 export async function requestPlanDelivery(database: Database, planId: string): Promise<void> {
   const planIds = new Set([planId, ...(await requestedPlanIdsQuery.read(database))]);
-  await saveLocalValue(database, REQUESTED_IDS_NAME, [...planIds].slice(0, MAX_REQUESTED_PLAN_COUNT));
+  await saveLocalValue(
+    database,
+    REQUESTED_IDS_NAME,
+    [...planIds].slice(0, MAX_REQUESTED_PLAN_COUNT),
+  );
 }
 
 /** Sets `sentToWatchAt` on each of `plans` that is new to the watch, or was edited. */

@@ -32,6 +32,9 @@ export function usePlanDeliveries(): PlanDelivery[] {
   const { data: deliveredRevisions = [] } = useLocalQuery(deliveredRevisionsQuery);
   return (useWatchPlans() ?? []).map((plan) => {
     const sentToWatchAt = plans.find(({ id }) => id === plan.id)?.sentToWatchAt ?? null;
-    return { plan, sentAt: deliveredRevisions.includes(computeRevision(plan)) ? sentToWatchAt : null };
+    return {
+      plan,
+      sentAt: deliveredRevisions.includes(computeRevision(plan)) ? sentToWatchAt : null,
+    };
   });
 }

@@ -1,10 +1,12 @@
 import { createSyncTables } from "./001-sync";
 import { createRiderTables } from "./002-rider";
 import { createSessionTables } from "./003-sessions";
+import { createSnapshotTable } from "./004-conditions";
 
 /** Append only: the number of applied migrations is the format version of a rider's database. */
 export const MIGRATIONS: readonly string[] = [
   createSyncTables,
   createRiderTables,
   createSessionTables,
+  createSnapshotTable,
 ];

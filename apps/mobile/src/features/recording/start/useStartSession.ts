@@ -4,6 +4,7 @@ import { useState } from "react";
 
 import { useAccount } from "../../../account/AccountContext";
 import { useServices } from "../../../services/ServicesContext";
+import { findSessionContext, locateRecordingSession } from "../../conditions";
 import { useRecorder } from "../useRecorder";
 
 /** Android keeps reporting a declined background permission as one that can be requested. */
@@ -24,8 +25,8 @@ type StartSession = {
 
 /** Explains and requests each missing permission, then starts recording whatever the answers. */
 export function useStartSession(sport: Sport): StartSession {
-  const { location, preferences, crashReporter } = useServices();
-  const { userId } = useAccount();
+  const { clock, location, preferences, crashReporter } = useServices();
+  const { userId, database } = useAccount();
   const recorder = useRecorder();
   const [permissionStep, setPermissionStep] = useState<PermissionStep | null>(null);
   const {
@@ -41,7 +42,13 @@ export function useStartSession(sport: Sport): StartSession {
   });
 
   async function startRecording(): Promise<void> {
-    await recorder.startSession(userId, { sport, spotId: null, conditions: null });
+    // A first fix can take seconds, so the session starts at the home spot and is corrected later.
+    const context = await findSessionContext(database, { position: null, at: clock.getTime() });
+    await recorder.startSession(userId, { sport, ...context });
+    location
+      .getCurrentPosition()
+      .then((position) => (position ? locateRecordingSession(database, position) : undefined))
+      .catch(crashReporter.reportError);
   }
 
   async function checkForeground(): Promise<void> {

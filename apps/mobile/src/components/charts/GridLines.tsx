@@ -1,0 +1,34 @@
+import type { ReactElement } from "react";
+import { G, Line, Text as SvgText } from "react-native-svg";
+
+import { FONTS, useThemeColors } from "../../theme";
+import type { ChartScale } from "./chartScale";
+
+type GridLinesProps = { scale: ChartScale; lines: readonly { value: number; label: string }[] };
+
+/** Horizontal lines, each labelled above its right end. */
+export function GridLines({ scale, lines }: GridLinesProps): ReactElement {
+  const colors = useThemeColors();
+  return (
+    <G>
+      {lines.map(({ value, label }) => {
+        const y = scale.getY(value);
+        return (
+          <G key={value}>
+            <Line x1={0} x2={scale.width} y1={y} y2={y} stroke={colors.text} opacity={0.1} />
+            <SvgText
+              x={scale.width - 2}
+              y={y - 3}
+              textAnchor="end"
+              fontFamily={FONTS.strong}
+              fontSize={11}
+              fill={colors.textMuted}
+            >
+              {label}
+            </SvgText>
+          </G>
+        );
+      })}
+    </G>
+  );
+}

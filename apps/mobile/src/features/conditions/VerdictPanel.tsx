@@ -1,0 +1,46 @@
+import type { SportOutlook } from "@spindrift/domain";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Badge, Panel, Text } from "../../components";
+import { useProfile } from "../../hooks/riderData";
+import { describeReason, describeWindow } from "./describeConditions";
+import type { ForecastClock } from "./forecastTime";
+
+type VerdictPanelProps = { outlooks: readonly SportOutlook[]; clock: ForecastClock };
+
+/** Each sport's verdict with its reason and its Go window. */
+export function VerdictPanel({ outlooks, clock }: VerdictPanelProps): ReactElement {
+  const { t } = useTranslation();
+  const { units } = useProfile();
+  return (
+    <Panel padding="rows">
+      {outlooks.map((outlook, index) => {
+        const sport = t(`sport.${outlook.sport}`);
+        const reason = describeReason(outlook, units);
+        const window = describeWindow(outlook, clock);
+        return (
+          <View
+            key={outlook.sport}
+            accessible
+            role="group"
+            aria-label={`${sport}: ${t(`badge.${outlook.verdict}`)}. ${reason}. ${window ?? ""}`}
+            className={`gap-0.5 py-2.5 ${index > 0 ? "border-t border-border" : ""}`}
+          >
+            <View className="flex-row items-center gap-2">
+              <Text variant="bodyStrong">{sport}</Text>
+              <Text variant="captionStrong" className="flex-1">
+                {window}
+              </Text>
+              <Badge kind={outlook.verdict} />
+            </View>
+            <Text variant="caption" tone="muted">
+              {reason}
+            </Text>
+          </View>
+        );
+      })}
+    </Panel>
+  );
+}

@@ -8,18 +8,24 @@ import { useProfile } from "../../../hooks/riderData";
 import { useIsOffline } from "../../../hooks/useIsOffline";
 import { useTodaysPlan } from "../../../hooks/useTodaysPlan";
 import type { RootScreenProps } from "../../../navigation/params";
+import { RecordOnWatchButton } from "../../watch";
 import { useRecorderState } from "../useRecorder";
 import { PermissionDialog } from "./PermissionDialog";
 import { ReadinessPanel } from "./ReadinessPanel";
 import { SportPicker } from "./SportPicker";
 import { useStartSession } from "./useStartSession";
 
-export function StartSessionScreen({ navigation, route: { params } }: RootScreenProps<"StartSession">): ReactElement {
+export function StartSessionScreen({
+  navigation,
+  route: { params },
+}: RootScreenProps<"StartSession">): ReactElement {
   const { t } = useTranslation(["recording", "shared"]);
   const profile = useProfile();
   const isOffline = useIsOffline();
   const todaysPlan = useTodaysPlan();
-  const [sport, setSport] = useState(params?.sport ?? todaysPlan?.sport ?? profile.sports[0] ?? SPORTS[0]);
+  const [sport, setSport] = useState(
+    params?.sport ?? todaysPlan?.sport ?? profile.sports[0] ?? SPORTS[0],
+  );
   const [sports] = useState(() => [...new Set([...profile.sports, sport])]);
   const flow = useStartSession(sport);
 
@@ -42,6 +48,11 @@ export function StartSessionScreen({ navigation, route: { params } }: RootScreen
             label={t("start.button", { sport: t(`shared:sport.${sport}`).toLowerCase() })}
             isBusy={flow.isBusy}
             onPress={flow.start}
+          />
+          <RecordOnWatchButton
+            sport={sport}
+            firstTrickId={firstTrickId}
+            onStarted={navigation.goBack}
           />
         </>
       }

@@ -1,4 +1,5 @@
 import type { Session, TrackPoint } from "@spindrift/domain";
+import { decodeTrack, encodeTrack } from "@spindrift/watch-protocol";
 
 import { type ApiClient, callApi } from "../api/client";
 import type { Database, Reader, Transaction } from "../db/database";
@@ -9,21 +10,21 @@ export async function findStoredTrack(
   reader: Reader,
   sessionId: string,
 ): Promise<TrackPoint[] | null> {
-  const [row] = await reader.query<{ points: string }>(
+  const [row] = await reader.query<{ points: Uint8Array }>(
     "SELECT points FROM tracks WHERE sessionId = ?",
     [sessionId],
   );
-  return row ? JSON.parse(row.points) : null;
+  return row ? decodeTrack(row.points) : null;
 }
 
 export function storeTrack(
   transaction: Transaction,
   sessionId: string,
-  track: readonly TrackPoint[],
+  track: TrackPoint[],
 ): Promise<void> {
   return transaction.run("INSERT OR REPLACE INTO tracks (sessionId, points) VALUES (?, ?)", [
     sessionId,
-    JSON.stringify(track),
+    encodeTrack(track),
   ]);
 }
 

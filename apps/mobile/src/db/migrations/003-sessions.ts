@@ -45,5 +45,5 @@ CREATE TABLE recording_points (
   PRIMARY KEY (sessionId, t)
 ) WITHOUT ROWID;
 
-CREATE TABLE tracks (sessionId TEXT PRIMARY KEY, points TEXT NOT NULL);
+CREATE TABLE tracks (sessionId TEXT PRIMARY KEY, points BLOB NOT NULL);
 `;

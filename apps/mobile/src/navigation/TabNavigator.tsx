@@ -12,7 +12,7 @@ import type { IconComponent } from "../components";
 import { BagScreen } from "../features/bag/BagScreen";
 import { CrewsScreen } from "../features/crews/CrewsScreen";
 import { HomeScreen } from "../features/home/HomeScreen";
-import { SessionsScreen } from "../features/sessions/SessionsScreen";
+import { SessionsScreen } from "../features/sessions/history/SessionsScreen";
 import { TricksScreen } from "../features/tricks/TricksScreen";
 import { FONTS, useThemeColors } from "../theme";
 import type { TabParams } from "./params";

@@ -42,7 +42,10 @@ export function computeSessionSeries(
   }
 
   return {
-    times: Array.from({ length: intervalCount }, (_, index) => startedAt + (index + 0.5) * intervalMs),
+    times: Array.from(
+      { length: intervalCount },
+      (_, index) => startedAt + (index + 0.5) * intervalMs,
+    ),
     speedsKmh: computeMeans(route, ({ speedKmh }) => speedKmh),
     heartRates: computeMeans(track, ({ hr }) => (isValidHeartRate(hr) ? hr : null)),
   };

@@ -34,7 +34,12 @@ export function useSessionTrack(session: Session): SessionTrack {
     gcTime: CACHE_DURATION_MS,
   });
   const previewRoute = useMemo(
-    () => decodeRoutePreview(session.routePreview).map((position) => ({ ...position, t: 0, speedKmh: 0 })),
+    () =>
+      decodeRoutePreview(session.routePreview).map((position) => ({
+        ...position,
+        t: 0,
+        speedKmh: 0,
+      })),
     [session.routePreview],
   );
   return { query, drawnRoute: query.data?.route ?? previewRoute };

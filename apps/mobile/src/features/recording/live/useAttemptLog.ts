@@ -1,4 +1,9 @@
-import type { Attempt, AttemptResult, CardAward } from "@spindrift/domain";
+import {
+  type Attempt,
+  type AttemptResult,
+  type CardAward,
+  MAX_ATTEMPT_COUNT,
+} from "@spindrift/domain";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -8,8 +13,6 @@ import { deleteAttempt } from "../../../repositories/attempts";
 import { useServices } from "../../../services/ServicesContext";
 import { useRecorder } from "../useRecorder";
 
-/** The server's limit for one session. */
-const MAX_ATTEMPT_COUNT = 2000;
 const AWARD_DURATION_MS = 4000;
 
 type AttemptLog = {
@@ -31,14 +34,16 @@ export function useAttemptLog(attempts: readonly Attempt[]): AttemptLog {
     return () => clearTimeout(timer);
   }, [award]);
 
-  const logging = useLocalWrite(async (_, { trickId, result }: Pick<Attempt, "trickId" | "result">) => {
-    const dealtAward = (await recorder.logAttempt(trickId, result)).at(-1);
-    // After the write, so that a rider who is not looking feels only what was stored.
-    haptics.play(result);
-    if (!dealtAward) return;
-    haptics.play("card");
-    setAward(dealtAward);
-  });
+  const logging = useLocalWrite(
+    async (_, { trickId, result }: Pick<Attempt, "trickId" | "result">) => {
+      const dealtAward = (await recorder.logAttempt(trickId, result)).at(-1);
+      // After the write, so that a rider who is not looking feels only what was stored.
+      haptics.play(result);
+      if (!dealtAward) return;
+      haptics.play("card");
+      setAward(dealtAward);
+    },
+  );
   const undoing = useLocalWrite(deleteAttempt);
 
   return {

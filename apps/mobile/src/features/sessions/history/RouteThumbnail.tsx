@@ -33,7 +33,11 @@ export const RouteThumbnail = memo(function RouteThumbnail({
   const { base, deep } = SPORT_COLORS[sport];
   const Icon = source === "manual" ? NotebookPen : RouteOff;
   return (
-    <View aria-hidden className="overflow-hidden rounded-[14px]" style={{ width: SIZE, height: SIZE }}>
+    <View
+      aria-hidden
+      className="overflow-hidden rounded-[14px]"
+      style={{ width: SIZE, height: SIZE }}
+    >
       <LinearGradient colors={[deep, base]} style={StyleSheet.absoluteFill} />
       <View className="flex-1 items-center justify-center">
         {points ? (

@@ -67,7 +67,11 @@ export const SessionRow = memo(function SessionRow({
       accessibilityLabel={label}
       onPress={() => navigation.navigate("SessionReview", { sessionId: session.id })}
     >
-      <RouteThumbnail routePreview={session.routePreview} sport={session.sport} source={session.source} />
+      <RouteThumbnail
+        routePreview={session.routePreview}
+        sport={session.sport}
+        source={session.source}
+      />
       <View className="flex-1 pr-1">
         <View className="flex-row items-center gap-2">
           <Text variant="bodyStrong" numberOfLines={1} className="flex-1">

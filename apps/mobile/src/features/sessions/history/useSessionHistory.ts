@@ -21,7 +21,8 @@ export type HistoryMonthItem = {
   totals: { sessionCount: number; durationMs: number } | null;
 };
 
-export type HistoryItem = HistoryMonthItem | { type: "session"; id: string; session: HistorySession };
+export type HistoryItem =
+  HistoryMonthItem | { type: "session"; id: string; session: HistorySession };
 
 export type SessionHistory = {
   status: "pending" | "error" | "success";
@@ -57,7 +58,9 @@ export function useSessionHistory(): SessionHistory {
     tableNames: ["sessions"],
     read: listRiddenSports,
   });
-  const sports = SPORTS.filter((item) => profile.sports.includes(item) || riddenSports.includes(item));
+  const sports = SPORTS.filter(
+    (item) => profile.sports.includes(item) || riddenSports.includes(item),
+  );
   const sport = chosenSport && sports.includes(chosenSport) ? chosenSport : null;
 
   const query = useInfiniteQuery({
@@ -70,7 +73,10 @@ export function useSessionHistory(): SessionHistory {
     meta: { tableNames: ["sessions", "attempts"] },
   });
   const { data, hasNextPage } = query;
-  const items = useMemo(() => createItems(data?.pages.flat() ?? [], hasNextPage), [data, hasNextPage]);
+  const items = useMemo(
+    () => createItems(data?.pages.flat() ?? [], hasNextPage),
+    [data, hasNextPage],
+  );
 
   return {
     status: query.status,

@@ -2,7 +2,17 @@ import { formatNumber, MAX_ATTEMPT_COUNT } from "@spindrift/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Banner, Button, Divider, ListRow, Panel, Screen, SportTabs, Stepper, useDiscardGuard } from "../../../components";
+import {
+  Banner,
+  Button,
+  Divider,
+  ListRow,
+  Panel,
+  Screen,
+  SportTabs,
+  Stepper,
+  useDiscardGuard,
+} from "../../../components";
 import { useProfile } from "../../../hooks/riderData";
 import type { RootScreenProps } from "../../../navigation/params";
 import { useServices } from "../../../services/ServicesContext";
@@ -13,7 +23,9 @@ import { usePastSessionForm } from "./usePastSessionForm";
 const DURATION_STEP_MIN = 15;
 const MAX_DURATION_MIN = 12 * 60;
 
-export function LogPastSessionScreen({ navigation }: RootScreenProps<"LogPastSession">): ReactElement {
+export function LogPastSessionScreen({
+  navigation,
+}: RootScreenProps<"LogPastSession">): ReactElement {
   const { t } = useTranslation("sessions");
   const { DateTimePicker } = useServices().dateTimePicker;
   const { sports } = useProfile();
@@ -40,22 +52,47 @@ export function LogPastSessionScreen({ navigation }: RootScreenProps<"LogPastSes
       footer={
         <>
           {form.error && (
-            <Banner kind="error" message={t(`logPast.error.${form.error}`, { limit: formatNumber(MAX_ATTEMPT_COUNT) })} />
+            <Banner
+              kind="error"
+              message={t(`logPast.error.${form.error}`, { limit: formatNumber(MAX_ATTEMPT_COUNT) })}
+            />
           )}
-          <Button label={t("logPast.save")} isDisabled={form.error !== null} isBusy={form.isSaving} onPress={saveSession} />
+          <Button
+            label={t("logPast.save")}
+            isDisabled={form.error !== null}
+            isBusy={form.isSaving}
+            onPress={saveSession}
+          />
         </>
       }
     >
-      <SportTabs sports={sports} value={form.sport} onChange={(sport) => form.changeFields({ sport })} />
+      <SportTabs
+        sports={sports}
+        value={form.sport}
+        onChange={(sport) => form.changeFields({ sport })}
+      />
       <Panel padding="rows">
         <ListRow
           title={t("logPast.date")}
-          actions={<DateTimePicker {...pickerProps} mode="date" maxValue={form.now} accessibilityLabel={t("logPast.date")} />}
+          actions={
+            <DateTimePicker
+              {...pickerProps}
+              mode="date"
+              maxValue={form.now}
+              accessibilityLabel={t("logPast.date")}
+            />
+          }
         />
         <Divider />
         <ListRow
           title={t("logPast.startTime")}
-          actions={<DateTimePicker {...pickerProps} mode="time" accessibilityLabel={t("logPast.startTime")} />}
+          actions={
+            <DateTimePicker
+              {...pickerProps}
+              mode="time"
+              accessibilityLabel={t("logPast.startTime")}
+            />
+          }
         />
         <Divider />
         <ListRow

@@ -18,7 +18,6 @@ export function TallyList({ sport, tallies, onChange }: TallyListProps): ReactEl
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function addTrick({ id }: Trick): void {
-    setIsPickerOpen(false);
     onChange([...tallies, { trickId: id, landed: 1, bailed: 0 }]);
   }
 
@@ -34,11 +33,16 @@ export function TallyList({ sport, tallies, onChange }: TallyListProps): ReactEl
           onRemove={() => onChange(tallies.filter((item) => item !== tally))}
         />
       ))}
-      <Button variant="outline" icon={Plus} label={t("logPast.addTrick")} onPress={() => setIsPickerOpen(true)} />
+      <Button
+        variant="outline"
+        icon={Plus}
+        label={t("logPast.addTrick")}
+        onPress={() => setIsPickerOpen(true)}
+      />
       <TrickPickerDialog
         isOpen={isPickerOpen}
         sport={sport}
-        excludedTrickIds={tallies.map(({ trickId }) => trickId)}
+        excludedIds={tallies.map(({ trickId }) => trickId)}
         onPick={addTrick}
         onClose={() => setIsPickerOpen(false)}
       />

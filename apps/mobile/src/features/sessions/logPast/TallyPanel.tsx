@@ -22,7 +22,12 @@ export function TallyPanel({ tally, onChange, onRemove }: TallyPanelProps): Reac
         trick={trick}
         state="landed"
         actions={
-          <IconButton icon={X} variant="plain" label={t("logPast.removeTrick", { trick: trick.name })} onPress={onRemove} />
+          <IconButton
+            icon={X}
+            variant="plain"
+            label={t("logPast.removeTrick", { trick: trick.name })}
+            onPress={onRemove}
+          />
         }
       />
       <View className="flex-row flex-wrap justify-around gap-y-3 pb-3 pt-1">
@@ -30,7 +35,10 @@ export function TallyPanel({ tally, onChange, onRemove }: TallyPanelProps): Reac
           <View key={result} className="items-center gap-2">
             <Badge kind={result} />
             <Stepper
-              label={t("logPast.count", { result: t(`shared:result.${result}`), trick: trick.name })}
+              label={t("logPast.count", {
+                result: t(`shared:result.${result}`),
+                trick: trick.name,
+              })}
               value={tally[result]}
               onChange={(count) => onChange({ ...tally, [result]: count })}
             />

@@ -64,7 +64,17 @@ export function usePastSessionForm(): PastSessionForm {
   const save = useLocalWrite((database) =>
     importSession(
       database,
-      { id: sessionId, sport, spotId, name: "", source: "manual", startedAt, endedAt, timeZone, conditions: null },
+      {
+        id: sessionId,
+        sport,
+        spotId,
+        name: "",
+        source: "manual",
+        startedAt,
+        endedAt,
+        timeZone,
+        conditions: null,
+      },
       [],
       createPastAttempts(sessionId, pastSession, createId),
     ),

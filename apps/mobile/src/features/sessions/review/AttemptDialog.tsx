@@ -9,7 +9,16 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Banner, Chip, ConfirmDialog, Dialog, Divider, ListRow, Panel, TrickCard } from "../../../components";
+import {
+  Banner,
+  Chip,
+  ConfirmDialog,
+  Dialog,
+  Divider,
+  ListRow,
+  Panel,
+  TrickCard,
+} from "../../../components";
 import { useServices } from "../../../services/ServicesContext";
 import { TrickPickerDialog } from "../../tricks";
 import { getTrickName } from "../sessionText";
@@ -98,10 +107,7 @@ export function AttemptDialog(props: AttemptFormOptions): ReactElement {
       <TrickPickerDialog
         isOpen={nestedDialog === "trick"}
         sport={session.sport}
-        onPick={({ id }) => {
-          form.changeFields({ trickId: id });
-          setNestedDialog(null);
-        }}
+        onPick={({ id }) => form.changeFields({ trickId: id })}
         onClose={() => setNestedDialog(null)}
       />
       <ConfirmDialog

@@ -62,7 +62,10 @@ export function ReviewMap({ session, attempts, track, selection }: ReviewMapProp
   const { timeZone } = session;
 
   const attemptPins = useMemo(() => createAttemptPins(attempts, timeZone), [attempts, timeZone]);
-  const bounds = useMemo(() => getBounds([...drawnRoute, ...attemptPins]), [drawnRoute, attemptPins]);
+  const bounds = useMemo(
+    () => getBounds([...drawnRoute, ...attemptPins]),
+    [drawnRoute, attemptPins],
+  );
   if (!bounds) return <NoRouteHeader session={session} />;
 
   const position = selection.time === null ? null : findRoutePointAt(drawnRoute, selection.time);
@@ -72,7 +75,12 @@ export function ReviewMap({ session, attempts, track, selection }: ReviewMapProp
     kind: "spot",
     accessibilityLabel: t("review.position", { time: formatLocalTime(position.t, timeZone) }),
   };
-  const padding = { top: insets.top + TOOLBAR_HEIGHT, right: 36, bottom: SHEET_OVERLAP + 28, left: 36 };
+  const padding = {
+    top: insets.top + TOOLBAR_HEIGHT,
+    right: 36,
+    bottom: SHEET_OVERLAP + 28,
+    left: 36,
+  };
 
   return (
     <MapView

@@ -52,7 +52,9 @@ export function ReviewNotices({ session, trackQuery }: ReviewNoticesProps): Reac
       {trackQuery.isPending && session.pointCount > 0 && (
         <Banner kind="info" icon={Route} message={t("review.trackLoading")} />
       )}
-      {trackQuery.isError && isOffline && <Banner kind="offline" message={t("review.trackOffline")} />}
+      {trackQuery.isError && isOffline && (
+        <Banner kind="offline" message={t("review.trackOffline")} />
+      )}
       {trackQuery.isError && !isOffline && (
         <Banner
           kind="warning"

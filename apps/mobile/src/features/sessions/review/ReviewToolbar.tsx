@@ -27,7 +27,11 @@ export function ReviewToolbar(props: ReviewToolbarProps): ReactElement {
   return (
     <>
       <View className="absolute left-4" style={{ top }}>
-        <IconButton icon={ChevronLeft} label={t("shared:action.back")} onPress={navigation.goBack} />
+        <IconButton
+          icon={ChevronLeft}
+          label={t("shared:action.back")}
+          onPress={navigation.goBack}
+        />
       </View>
       <View className="absolute right-4 flex-row gap-2" style={{ top }}>
         <IconButton

@@ -43,7 +43,10 @@ export function SessionCards({ cards }: { cards: readonly CardAward[] }): ReactE
 
   const visibleCards = isExpanded ? cards : cards.slice(0, COLLAPSED_CARD_COUNT);
   return (
-    <ThemeScope palette="dark" className="rounded-panel border border-border bg-surface px-4 py-1.5">
+    <ThemeScope
+      palette="dark"
+      className="rounded-panel border border-border bg-surface px-4 py-1.5"
+    >
       {visibleCards.map((award) => (
         <CardRow key={`${award.kind}:${award.trickId}`} award={award} />
       ))}

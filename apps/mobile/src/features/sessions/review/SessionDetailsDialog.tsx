@@ -10,7 +10,10 @@ import { getSessionTitle } from "../sessionText";
 
 type SessionDetailsDialogProps = { session: Session; onClose: () => void };
 
-export function SessionDetailsDialog({ session, onClose }: SessionDetailsDialogProps): ReactElement {
+export function SessionDetailsDialog({
+  session,
+  onClose,
+}: SessionDetailsDialogProps): ReactElement {
   const { t } = useTranslation(["sessions", "shared"]);
   const [typedName, setTypedName] = useState(session.name);
   const [spotId, setSpotId] = useState(session.spotId);
@@ -50,7 +53,9 @@ export function SessionDetailsDialog({ session, onClose }: SessionDetailsDialogP
         value={typedName}
         onChangeText={setTypedName}
         onSubmitEditing={saveChanges}
-        error={parsedName.success ? null : t("details.nameTooLong", { limit: MAX_SESSION_NAME_LENGTH })}
+        error={
+          parsedName.success ? null : t("details.nameTooLong", { limit: MAX_SESSION_NAME_LENGTH })
+        }
         enterKeyHint="done"
         autoFocus
       />

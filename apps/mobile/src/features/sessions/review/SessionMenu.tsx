@@ -12,7 +12,15 @@ import Trash from "lucide-react-native/icons/trash";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Banner, ConfirmDialog, Dialog, Divider, ListRow, Panel, showToast } from "../../../components";
+import {
+  Banner,
+  ConfirmDialog,
+  Dialog,
+  Divider,
+  ListRow,
+  Panel,
+  showToast,
+} from "../../../components";
 import { useLocalWrite } from "../../../hooks/useLocalWrite";
 import { deleteSession } from "../../../repositories/sessions";
 import { useServices } from "../../../services/ServicesContext";

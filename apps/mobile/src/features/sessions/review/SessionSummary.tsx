@@ -41,7 +41,12 @@ export function SessionSummary(props: SessionSummaryProps): ReactElement {
           <Text variant="titleSmall" role="heading" className="shrink">
             {getSessionTitle(session)}
           </Text>
-          <IconButton icon={Pencil} variant="plain" label={t("review.edit")} onPress={() => setIsEditing(true)} />
+          <IconButton
+            icon={Pencil}
+            variant="plain"
+            label={t("review.edit")}
+            onPress={() => setIsEditing(true)}
+          />
         </View>
         <Text variant="caption" tone="muted" className="-mt-1">
           {details}

@@ -34,7 +34,12 @@ export type AttemptForm = AttemptFields & {
   removeAttempt: () => void;
 };
 
-export function useAttemptForm({ session, attempt, route = [], onClose }: AttemptFormOptions): AttemptForm {
+export function useAttemptForm({
+  session,
+  attempt,
+  route = [],
+  onClose,
+}: AttemptFormOptions): AttemptForm {
   const { createId } = useServices();
   const save = useLocalWrite(saveAttempt);
   const deletion = useLocalWrite(deleteAttempt);

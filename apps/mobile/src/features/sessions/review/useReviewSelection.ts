@@ -34,14 +34,18 @@ export function useReviewSelection(attempts: readonly Attempt[]): ReviewSelectio
     void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
   }, [selection]);
 
-  const selectRow = useCallback((attemptId: string) => setSelection({ tab: "attempts", attemptId }), []);
+  const selectRow = useCallback(
+    (attemptId: string) => setSelection({ tab: "attempts", attemptId }),
+    [],
+  );
 
   return {
     tab: selection.tab,
     attemptId: selection.tab === "attempts" ? selection.attemptId : null,
     time: selection.tab === "ride" ? selection.time : null,
     listRef,
-    selectTab: (tab) => setSelection(tab === "ride" ? { tab, time: null } : { tab, attemptId: null }),
+    selectTab: (tab) =>
+      setSelection(tab === "ride" ? { tab, time: null } : { tab, attemptId: null }),
     selectRow,
     selectPin: (pinId) => {
       const scrollIndex = attempts.findIndex(({ id }) => id === pinId);

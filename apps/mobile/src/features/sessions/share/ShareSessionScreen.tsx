@@ -34,7 +34,12 @@ function ShareSession({ contents }: { contents: SessionContents }): ReactElement
       footer={
         <>
           {story.hasFailed && <Banner kind="error" message={t("shareFailed")} />}
-          <Button label={t("share.submit")} icon={Share} isBusy={story.isBusy} onPress={story.shareImage} />
+          <Button
+            label={t("share.submit")}
+            icon={Share}
+            isBusy={story.isBusy}
+            onPress={story.shareImage}
+          />
         </>
       }
     >
@@ -67,10 +72,20 @@ function ShareSession({ contents }: { contents: SessionContents }): ReactElement
       {(story.hasRoute || !!spotName) && (
         <Panel padding="rows">
           {story.hasRoute && (
-            <SwitchRow icon={MapIcon} title={t("share.showMap")} value={story.isMapShown} onChange={story.setIsMapShown} />
+            <SwitchRow
+              icon={MapIcon}
+              title={t("share.showMap")}
+              value={story.isMapShown}
+              onChange={story.setIsMapShown}
+            />
           )}
           {!!spotName && (
-            <SwitchRow icon={MapPin} title={t("share.showSpot")} value={isSpotShown} onChange={setIsSpotShown} />
+            <SwitchRow
+              icon={MapPin}
+              title={t("share.showSpot")}
+              value={isSpotShown}
+              onChange={setIsSpotShown}
+            />
           )}
         </Panel>
       )}

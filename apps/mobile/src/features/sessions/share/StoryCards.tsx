@@ -24,9 +24,16 @@ export function StoryCards({ cards, cardWidth, overlap }: StoryCardsProps): Reac
           { rotate: `${offset * ROTATION_STEP_DEG}deg` },
         ];
         return (
-          <View key={`${kind}:${trickId}`} style={{ marginLeft: index > 0 ? -overlap : 0, transform }}>
+          <View
+            key={`${kind}:${trickId}`}
+            style={{ marginLeft: index > 0 ? -overlap : 0, transform }}
+          >
             {trick && (
-              <TrickCard trick={trick} state={kind === "gold" ? "mastered" : "landed"} width={cardWidth} />
+              <TrickCard
+                trick={trick}
+                state={kind === "gold" ? "mastered" : "landed"}
+                width={cardWidth}
+              />
             )}
           </View>
         );

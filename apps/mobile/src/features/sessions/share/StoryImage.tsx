@@ -63,13 +63,20 @@ export function StoryImage({ contents, spotName, map, onMapReady }: StoryImagePr
           onReady={onMapReady}
         />
       ) : (
-        <LinearGradient colors={[deep, base, FIXED_COLORS.ink]} locations={[0, 0.42, 0.84]} style={StyleSheet.absoluteFill} />
+        <LinearGradient
+          colors={[deep, base, FIXED_COLORS.ink]}
+          locations={[0, 0.42, 0.84]}
+          style={StyleSheet.absoluteFill}
+        />
       )}
       <View className="gap-1 px-5 pt-10">
         <StoryText variant="overline" numberOfLines={2}>
           {joinDetails([t(`shared:sport.${session.sport}`), spotName, date])}
         </StoryText>
-        <StoryText variant={title.length > MAX_LARGE_TITLE_LENGTH ? "titleSmall" : "title"} numberOfLines={3}>
+        <StoryText
+          variant={title.length > MAX_LARGE_TITLE_LENGTH ? "titleSmall" : "title"}
+          numberOfLines={3}
+        >
           {title}
         </StoryText>
       </View>
@@ -87,7 +94,11 @@ export function StoryImage({ contents, spotName, map, onMapReady }: StoryImagePr
       ) : (
         <View className="flex-1 items-center justify-center gap-7">
           {featuredCards.length > 0 ? (
-            <StoryCards cards={featuredCards} cardWidth={featuredCards.length > 2 ? 132 : 160} overlap={featuredCards.length > 2 ? 48 : 24} />
+            <StoryCards
+              cards={featuredCards}
+              cardWidth={featuredCards.length > 2 ? 132 : 160}
+              overlap={featuredCards.length > 2 ? 48 : 24}
+            />
           ) : (
             <BrandMark size={160} color={FIXED_COLORS.white} />
           )}
@@ -96,19 +107,21 @@ export function StoryImage({ contents, spotName, map, onMapReady }: StoryImagePr
       )}
       <View className="justify-end gap-3 px-5 pb-6" style={{ height: FOOTER_HEIGHT }}>
         <View className="flex-row">
-          {selectSessionStats(contents, units, STAT_NAMES, STAT_COUNT).map(({ name, value, unit }) => (
-            <View key={name} className="w-1/3">
-              <StoryText variant="overline" tone="muted">
-                {t(`stat.${name}`)}
-              </StoryText>
-              <View className="flex-row items-baseline gap-1">
-                <StoryText variant="number">{value}</StoryText>
-                <StoryText variant="captionStrong" tone="muted">
-                  {unit}
+          {selectSessionStats(contents, units, STAT_NAMES, STAT_COUNT).map(
+            ({ name, value, unit }) => (
+              <View key={name} className="w-1/3">
+                <StoryText variant="overline" tone="muted">
+                  {t(`stat.${name}`)}
                 </StoryText>
+                <View className="flex-row items-baseline gap-1">
+                  <StoryText variant="number">{value}</StoryText>
+                  <StoryText variant="captionStrong" tone="muted">
+                    {unit}
+                  </StoryText>
+                </View>
               </View>
-            </View>
-          ))}
+            ),
+          )}
         </View>
         <View className="flex-row items-center gap-2">
           <BrandMark size={24} color={FIXED_COLORS.accent} />

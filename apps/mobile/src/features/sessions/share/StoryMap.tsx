@@ -1,4 +1,4 @@
-import { type Bounds, type RoutePoint } from "@spindrift/domain";
+import type { Bounds, RoutePoint } from "@spindrift/domain";
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -20,7 +20,14 @@ type StoryMapProps = StoryMapContent & {
 };
 
 /** The map behind the story, darkened under the text but not under Mapbox's attribution. */
-export function StoryMap({ bounds, route, pins, bottomInset, height, onReady }: StoryMapProps): ReactElement {
+export function StoryMap({
+  bounds,
+  route,
+  pins,
+  bottomInset,
+  height,
+  onReady,
+}: StoryMapProps): ReactElement {
   const { t } = useTranslation("sessions");
   const { MapView } = useServices().map;
   const { ink } = FIXED_COLORS;
@@ -31,7 +38,10 @@ export function StoryMap({ bounds, route, pins, bottomInset, height, onReady }: 
         mode="snapshot"
         accessibilityLabel={t("review.map")}
         style={StyleSheet.absoluteFill}
-        camera={{ bounds, padding: { top: TITLE_HEIGHT, right: 36, bottom: bottomInset + 24, left: 36 } }}
+        camera={{
+          bounds,
+          padding: { top: TITLE_HEIGHT, right: 36, bottom: bottomInset + 24, left: 36 },
+        }}
         route={route}
         pins={pins}
         bottomInset={bottomInset}

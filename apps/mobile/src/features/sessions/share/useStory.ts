@@ -42,7 +42,8 @@ export function useStory({ session, attempts }: SessionContents): Story {
   }, [route, attempts, session.timeZone]);
 
   const share = useShareAction(async () => {
-    if (!viewRef.current) throw new Error(`The story view of session ${session.id} is not mounted.`);
+    if (!viewRef.current)
+      throw new Error(`The story view of session ${session.id} is not mounted.`);
     const uri = await imageCapture.captureView(viewRef.current, IMAGE_SIZE);
     const dayKey = getLocalDayKey(session.startedAt, session.timeZone);
     await sharing.shareImage(uri, createFileName([getSessionTitle(session), dayKey], "jpg"));

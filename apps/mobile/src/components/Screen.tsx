@@ -29,6 +29,16 @@ function ScreenHeader({ title, onBack, actions }: ScreenHeaderProps): ReactEleme
   );
 }
 
+/** Continues the hero above the content, where an iOS overscroll would show the background. */
+function OverscrollFill({ color }: { color: string }): ReactElement {
+  return (
+    <View
+      className="absolute inset-x-0 -top-[600px] h-[600px]"
+      style={{ backgroundColor: color }}
+    />
+  );
+}
+
 type ScreenProps = ScreenHeaderProps & {
   children: ReactNode;
   /** `scroll` and `fixed` pad the content by 16 with a gap of 12; `bare` is fixed and unpadded. */
@@ -69,6 +79,7 @@ export function Screen({
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
           >
+            {!!hero && !refreshControl && <OverscrollFill color={heroColor} />}
             {hero}
             <View
               className={`grow gap-3 px-4 ${hasHeader ? "" : "pt-3"}`}

@@ -32,7 +32,7 @@ export const DEFAULT_FILTER: BagFilter = {
 
 type Comparator = (first: BagCard, second: BagCard) => number;
 
-// Catalogue names are ASCII, and localeCompare is slow on Hermes.
+// localeCompare is slow on Hermes, and code unit order is enough for the catalogue's names.
 const compareNames: Comparator = (first, second) => {
   const firstName = first.trick.name.toLowerCase();
   const secondName = second.trick.name.toLowerCase();

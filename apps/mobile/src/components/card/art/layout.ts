@@ -1,4 +1,4 @@
-import type { Motion } from "@spindrift/domain";
+import type { Motion, Sport } from "@spindrift/domain";
 
 import type { Random } from "../random";
 import { buildPolyline, type Point, type Transform, transformPoint, WATER_Y } from "./geometry";
@@ -19,6 +19,16 @@ export const FOIL_MAST_LENGTH = 17;
 
 /** The rider's centre of mass, in pose coordinates. */
 export const RIDER_CENTER: Point = [-3, -20];
+
+type Range = readonly [min: number, max: number];
+
+// A kite or a wing needs room above the rider.
+const FLIGHT_SCALE_RANGES: Record<Sport, Range> = {
+  kite: [1.3, 1.55],
+  wing: [1.1, 1.3],
+  wake: [1.4, 1.9],
+  surf: [1.35, 1.65],
+};
 
 const TRAIL_STEPS_PER_LOOP = 26;
 
@@ -65,7 +75,7 @@ function buildFlightTrail(start: Point, end: Point, { flipCount, flipDirection }
 
 function createFlightLayout(trick: CardTrick, random: Random): Layout {
   const { motion, sport } = trick;
-  const scale = sport === "wing" ? random(1.1, 1.22) : random(1.3, 1.5);
+  const scale = random(...FLIGHT_SCALE_RANGES[sport]);
   const center: Point = [random(108, 124), sport === "kite" ? random(100, 116) : random(82, 104)];
   const angleDeg = getFlightAngleDeg(motion, random);
   const isReversed = motion.landing === "blind" || motion.landing === "revert";
@@ -83,8 +93,6 @@ function createFlightLayout(trick: CardTrick, random: Random): Layout {
     sprayScale: 0,
   };
 }
-
-type Range = readonly [min: number, max: number];
 
 type SurfaceLayout = {
   origin: Point;

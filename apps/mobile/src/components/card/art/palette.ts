@@ -1,6 +1,8 @@
-import type { Band, Sport, TrickState } from "@spindrift/domain";
+import type { Band, TrickState } from "@spindrift/domain";
 
 import { type ColorRamp, FIXED_COLORS, SPORT_COLORS } from "../../../theme/colors";
+import { createRandom } from "../random";
+import type { CardTrick } from "./poses";
 
 type Sky = { top: string; bottom: string; sun: string; line: string; rider: string };
 
@@ -14,11 +16,54 @@ export type CardPalette = {
 
 const { ink, white } = FIXED_COLORS;
 
-const BAND_SKIES: Record<Band, Sky> = {
-  grom: { top: "#FFC4A6", bottom: "#FFF6E3", sun: white, line: ink, rider: ink },
-  am: { top: "#5FBCF2", bottom: "#DFF5FF", sun: "#FFF7D1", line: ink, rider: ink },
-  advanced: { top: "#4A2A86", bottom: "#FFA45F", sun: "#FFE08A", line: white, rider: ink },
-  pro: { top: "#050B1E", bottom: "#2C3A7A", sun: "#44529A", line: white, rider: white },
+type SkyGradient = Pick<Sky, "top" | "bottom" | "sun">;
+
+type BandSky = Pick<Sky, "line" | "rider"> & {
+  gradients: readonly [SkyGradient, ...SkyGradient[]];
+};
+
+// Dawn, noon, sunset and night. The trick id selects one of a band's gradients.
+const BAND_SKIES: Record<Band, BandSky> = {
+  grom: {
+    line: ink,
+    rider: ink,
+    gradients: [
+      { top: "#FFC4A6", bottom: "#FFF6E3", sun: white },
+      { top: "#F7B5C6", bottom: "#FFF1E0", sun: white },
+      { top: "#D3C2EC", bottom: "#FFE3CC", sun: "#FFF9EC" },
+      { top: "#C4DDD9", bottom: "#FFE0C2", sun: "#FFF9EC" },
+    ],
+  },
+  am: {
+    line: ink,
+    rider: ink,
+    gradients: [
+      { top: "#5FBCF2", bottom: "#DFF5FF", sun: "#FFF7D1" },
+      { top: "#3E96EC", bottom: "#CDEBFF", sun: white },
+      { top: "#45CCE0", bottom: "#E6FCF6", sun: "#FFF1B0" },
+      { top: "#8FB4F7", bottom: "#EAF6FF", sun: "#FFEFC2" },
+    ],
+  },
+  advanced: {
+    line: white,
+    rider: ink,
+    gradients: [
+      { top: "#4A2A86", bottom: "#FFA45F", sun: "#FFE08A" },
+      { top: "#8E2568", bottom: "#FFB36B", sun: "#FFE9A8" },
+      { top: "#2B3F92", bottom: "#FF8F8A", sun: "#FFD9A0" },
+      { top: "#1F5876", bottom: "#FFAE57", sun: "#FFE7A0" },
+    ],
+  },
+  pro: {
+    line: white,
+    rider: white,
+    gradients: [
+      { top: "#050B1E", bottom: "#2C3A7A", sun: "#44529A" },
+      { top: "#0D0620", bottom: "#4A2670", sun: "#6A4196" },
+      { top: "#02121A", bottom: "#0F5262", sun: "#1E6C7C" },
+      { top: "#0A0A1C", bottom: "#582848", sun: "#7A3C62" },
+    ],
+  },
 };
 
 const GOLD_PALETTE: CardPalette = {
@@ -37,10 +82,13 @@ const LOCKED_PALETTE: CardPalette = {
   mark: "#868F94",
 };
 
-export function getCardPalette(sport: Sport, band: Band, state: TrickState): CardPalette {
+export function getCardPalette({ id, sport, band }: CardTrick, state: TrickState): CardPalette {
   if (state === "mastered") return GOLD_PALETTE;
   if (state === "locked") return LOCKED_PALETTE;
   const water = SPORT_COLORS[sport];
   const mark = band === "pro" ? FIXED_COLORS.accent : water.base;
-  return { sky: BAND_SKIES[band], water, foam: white, outline: ink, mark };
+  const { gradients, line, rider } = BAND_SKIES[band];
+  const gradient =
+    gradients[Math.floor(createRandom(`${id} sky`)(0, gradients.length))] ?? gradients[0];
+  return { sky: { ...gradient, line, rider }, water, foam: white, outline: ink, mark };
 }

@@ -28,7 +28,7 @@ function formatNumeral({ spinDeg, flipCount }: Motion): string {
 export function createScene(trick: CardTrick, state: TrickState): Scene {
   const { motion } = trick;
   const random = createRandom(trick.id);
-  const palette = getCardPalette(trick.sport, trick.band, state);
+  const palette = getCardPalette(trick, state);
   const pose = selectPose(trick, random(0, 1) < 0.45);
   const layout = createLayout(trick, random);
   const { rider } = layout;

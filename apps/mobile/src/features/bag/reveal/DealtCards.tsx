@@ -14,7 +14,8 @@ import { BrandMark, CARD_ASPECT_RATIO, CardFrame, TrickCard } from "../../../com
 import { HERO_GRADIENT } from "../../../theme";
 import { FlipCard } from "../FlipCard";
 
-const MAX_FAN_SIZE = 5;
+/** The fan position of each card from the top one down, in steps from the centre. */
+const FAN_POSITIONS = [0, -1, 1, -2, 2];
 const FAN_STEP_DEG = 9;
 const DEAL_INTERVAL_MS = 110;
 const FLIP_DELAY_MS = 380;
@@ -102,35 +103,39 @@ export function DealtCards({
   isGold?: boolean;
 }): ReactElement {
   const window = useWindowDimensions();
-  const fanTricks = tricks.slice(0, MAX_FAN_SIZE).reverse();
+  const fanTricks = tricks.slice(0, FAN_POSITIONS.length);
+  // An even number of cards has no centre card.
+  const positionOffset = fanTricks.length % 2 === 0 ? 0.5 : 0;
   const isSingle = fanTricks.length === 1;
   const width = Math.min(
-    window.width * (isSingle ? 0.64 : 0.42),
+    window.width * (isSingle ? 0.64 : 0.4),
     (window.height * 0.42) / CARD_ASPECT_RATIO,
   );
   const spacing = Math.min(
     width * 0.7,
-    (window.width - width * 1.45 - 16) / Math.max(1, fanTricks.length - 1),
+    (window.width - width * 1.35 - 12) / Math.max(1, fanTricks.length - 1),
   );
   return (
     <View
       className="w-full items-center justify-center"
       style={{ height: width * CARD_ASPECT_RATIO + 20 }}
     >
-      {fanTricks.map((trick, index) => {
-        const stepsFromCenter = index - (fanTricks.length - 1) / 2;
-        return (
-          <DealtCard
-            key={trick.id}
-            trick={trick}
-            isGold={isGold}
-            width={width}
-            offsetX={stepsFromCenter * spacing}
-            tiltDeg={isSingle ? 3 : stepsFromCenter * FAN_STEP_DEG}
-            delayMs={index * DEAL_INTERVAL_MS}
-          />
-        );
-      })}
+      {fanTricks
+        .map((trick, index) => {
+          const stepsFromCenter = (FAN_POSITIONS[index] ?? 0) + positionOffset;
+          return (
+            <DealtCard
+              key={trick.id}
+              trick={trick}
+              isGold={isGold}
+              width={width}
+              offsetX={stepsFromCenter * spacing}
+              tiltDeg={isSingle ? 3 : stepsFromCenter * FAN_STEP_DEG}
+              delayMs={(fanTricks.length - 1 - index) * DEAL_INTERVAL_MS}
+            />
+          );
+        })
+        .reverse()}
     </View>
   );
 }

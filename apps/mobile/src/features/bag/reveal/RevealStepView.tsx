@@ -32,11 +32,10 @@ function CardsStep({
 }: StepProps<"cards">): ReactElement {
   const { t } = useTranslation("bag");
   const isBatch = tricks.length > 1;
-  const names = tricks
-    .slice(0, MAX_LISTED_NAME_COUNT)
-    .map(({ name }) => name)
-    .join(", ");
-  const unlistedCount = tricks.length - MAX_LISTED_NAME_COUNT;
+  // Two sports can have a trick of the same name.
+  const listedNames = [...new Set(tricks.map(({ name }) => name))].slice(0, MAX_LISTED_NAME_COUNT);
+  const names = listedNames.join(", ");
+  const unlistedCount = tricks.length - listedNames.length;
   return (
     <RevealStage
       overline={t(isBatch ? "reveal.batchOverline" : "reveal.cardOverline")}

@@ -11,6 +11,7 @@ import {
 import type { TFunction } from "i18next";
 import Check from "lucide-react-native/icons/check";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import Lock from "lucide-react-native/icons/lock";
 import Route from "lucide-react-native/icons/route";
 import Waves from "lucide-react-native/icons/waves";
 import Wind from "lucide-react-native/icons/wind";
@@ -77,6 +78,9 @@ export function TrickHero({ trick }: { trick: Trick }): ReactElement {
           onPress={navigation.goBack}
         />
         <View className="flex-1" />
+        {state === "locked" && (
+          <Badge kind="neutral" icon={Lock} label={tShared("trickState.locked")} />
+        )}
         {state === "available" && <Badge kind="upNext" />}
         {state === "mastered" && <Badge kind="gold" label={tShared("trickState.mastered")} />}
         {sports.includes(trick.sport) && (

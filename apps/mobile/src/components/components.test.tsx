@@ -1,0 +1,112 @@
+import { describe, expect, it, jest } from "@jest/globals";
+import { createNavigationContainerRef, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+
+import { Avatar, Button, Stepper, showToast, Text, useDiscardGuard } from ".";
+import { ToastHost } from "./Toast";
+
+describe("Button", () => {
+  it("ignores presses while it is busy", () => {
+    const onPress = jest.fn();
+    render(<Button label="Save" isBusy onPress={onPress} />);
+
+    fireEvent.press(screen.getByRole("button", { name: "Save" }));
+
+    expect(onPress).not.toHaveBeenCalled();
+  });
+});
+
+describe("Stepper", () => {
+  it("clamps a step to max", () => {
+    const onChange = jest.fn();
+    render(<Stepper label="Wind" value={8} step={5} max={10} onChange={onChange} />);
+
+    fireEvent.press(screen.getByRole("button", { name: "Increase Wind" }));
+
+    expect(onChange).toHaveBeenCalledWith(10);
+  });
+});
+
+describe("Avatar", () => {
+  it.each([
+    ["  maya  van kerk ", "MV"],
+    ["élise", "É"],
+    ["🌊 Kai", "🌊K"],
+  ])("shows the initials of %j", (name, expected) => {
+    render(<Avatar name={name} />);
+
+    expect(screen.getByText(expected, { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+});
+
+describe("showToast", () => {
+  it("hides the toast after 3 seconds", () => {
+    jest.useFakeTimers();
+    render(<ToastHost />);
+    act(() => showToast("Saved"));
+    expect(screen.getByText("Saved")).toBeOnTheScreen();
+
+    act(() => jest.advanceTimersByTime(3000));
+
+    expect(screen.queryByText("Saved")).toBeNull();
+    jest.useRealTimers();
+  });
+});
+
+describe("useDiscardGuard", () => {
+  const Stack = createNativeStackNavigator();
+
+  function ListScreen() {
+    return <Text>List</Text>;
+  }
+
+  function renderForm() {
+    const navigation = createNavigationContainerRef();
+    function FormScreen() {
+      const { discardDialog, allowLeaving } = useDiscardGuard(true);
+      function saveForm() {
+        allowLeaving();
+        navigation.goBack();
+      }
+      return (
+        <>
+          <Button label="Save" onPress={saveForm} />
+          {discardDialog}
+        </>
+      );
+    }
+    render(
+      <NavigationContainer
+        ref={navigation}
+        initialState={{ routes: [{ name: "List" }, { name: "Form" }] }}
+      >
+        <Stack.Navigator>
+          <Stack.Screen name="List" component={ListScreen} />
+          <Stack.Screen name="Form" component={FormScreen} />
+        </Stack.Navigator>
+      </NavigationContainer>,
+    );
+    return navigation;
+  }
+
+  it.each([
+    ["Keep editing", "Form"],
+    ["Discard", "List"],
+  ])("after %s is on the %s screen", (buttonName, expectedRoute) => {
+    const navigation = renderForm();
+    act(() => navigation.goBack());
+
+    fireEvent.press(screen.getByRole("button", { name: buttonName }));
+
+    expect(navigation.getCurrentRoute()?.name).toBe(expectedRoute);
+  });
+
+  it("leaves without a question after allowLeaving", () => {
+    const navigation = renderForm();
+
+    fireEvent.press(screen.getByRole("button", { name: "Save" }));
+
+    expect(navigation.getCurrentRoute()?.name).toBe("List");
+  });
+});

@@ -1,0 +1,54 @@
+import { describe, expect, it } from "@jest/globals";
+import { allTricks } from "@spindrift/catalog";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import { buildMark } from "../../../../test/builders";
+import { renderApp } from "../../../../test/renderApp";
+import { revealCards } from "./revealQueue";
+
+function pressAddToBag() {
+  fireEvent.press(screen.getByRole("button", { name: "Add to bag" }));
+}
+
+describe("the card reveal", () => {
+  it("plays the card haptic", async () => {
+    const app = await renderApp();
+
+    act(() => revealCards([{ trickId: "kite-back-roll", kind: "card" }]));
+
+    expect(app.controls.haptics.playedPatterns).toEqual(["card"]);
+  });
+
+  it("shows a batch, then its level-up", async () => {
+    await renderApp();
+    const proTricks = allTricks.filter(({ band }) => band === "pro").slice(0, 6);
+    act(() => revealCards(proTricks.map(({ id }) => ({ trickId: id, kind: "card" }))));
+    expect(screen.getByText("6 new cards")).toBeOnTheScreen();
+
+    pressAddToBag();
+
+    expect(screen.getByText("Level up")).toBeOnTheScreen();
+  });
+
+  it("queues a reveal that arrives during another", async () => {
+    await renderApp({ marks: [buildMark("kite-back-roll")] });
+    act(() => revealCards([{ trickId: "kite-front-roll", kind: "card" }]));
+    act(() => revealCards([{ trickId: "kite-back-roll", kind: "gold" }]));
+    expect(screen.queryByText("Gold foil card")).toBeNull();
+
+    pressAddToBag();
+
+    expect(screen.getByText("Gold foil card")).toBeOnTheScreen();
+  });
+
+  it("is not blocked by a batch of unknown tricks", async () => {
+    await renderApp();
+
+    act(() => {
+      revealCards([{ trickId: "kite-unreleased", kind: "card" }]);
+      revealCards([{ trickId: "kite-back-roll", kind: "card" }]);
+    });
+
+    expect(screen.getByText("New card")).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,30 @@
+import { expect, test } from "./support/fixtures";
+import { navigateTo, openTab } from "./support/phone";
+import { createRider } from "./support/riders";
+
+test("a marked trick is revealed, joins the bag and leaves it when unmarked", async ({
+  openPhone,
+}) => {
+  const rider = await createRider({ preset: "new" });
+  await rider.api.PUT("/me", { body: { sports: ["kite"], isOnboarded: true } });
+  const getServerPoints = async () => (await rider.api.GET("/bag")).data?.points;
+  const page = await openPhone(rider);
+
+  await navigateTo(page, "TrickDetail", { trickId: "kite-back-roll" });
+  await page.getByRole("button", { name: "Mark landed" }).click();
+  await expect(page.getByRole("dialog", { name: "New card" }).getByText("+3 points")).toBeVisible();
+  await page.getByRole("button", { name: "Add to bag" }).click();
+  await expect.poll(getServerPoints).toBe(3);
+
+  await openTab(page, "Bag");
+  await page.getByRole("button", { name: "Back roll, Landed" }).click();
+  await page.getByRole("button", { name: "Flip card" }).click();
+  await expect(page.getByRole("group", { name: /^Marked landed/ })).toBeVisible();
+
+  await page.getByRole("button", { name: "View trick" }).click();
+  await page.getByRole("button", { name: "Landed. Mark unlanded" }).click();
+  await page.getByRole("button", { name: "Mark unlanded", exact: true }).click();
+  await page.getByRole("button", { name: "Back", exact: true }).click();
+  await expect(page.getByText("Your first card is waiting")).toBeVisible();
+  await expect.poll(getServerPoints).toBe(0);
+});

@@ -1,5 +1,9 @@
 import { describe, expect, it, jest } from "@jest/globals";
-import { createNavigationContainerRef, NavigationContainer } from "@react-navigation/native";
+import {
+  createNavigationContainerRef,
+  NavigationContainer,
+  useNavigation,
+} from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 
@@ -54,28 +58,30 @@ describe("showToast", () => {
   });
 });
 
-describe("useDiscardGuard", () => {
-  const Stack = createNativeStackNavigator();
+const Stack = createNativeStackNavigator();
 
-  function ListScreen() {
-    return <Text>List</Text>;
+function ListScreen() {
+  return <Text>List</Text>;
+}
+
+function FormScreen() {
+  const navigation = useNavigation();
+  const { discardDialog, allowLeaving } = useDiscardGuard(true);
+  function saveForm() {
+    allowLeaving();
+    navigation.goBack();
   }
+  return (
+    <>
+      <Button label="Save" onPress={saveForm} />
+      {discardDialog}
+    </>
+  );
+}
 
+describe("useDiscardGuard", () => {
   function renderForm() {
     const navigation = createNavigationContainerRef();
-    function FormScreen() {
-      const { discardDialog, allowLeaving } = useDiscardGuard(true);
-      function saveForm() {
-        allowLeaving();
-        navigation.goBack();
-      }
-      return (
-        <>
-          <Button label="Save" onPress={saveForm} />
-          {discardDialog}
-        </>
-      );
-    }
     render(
       <NavigationContainer
         ref={navigation}

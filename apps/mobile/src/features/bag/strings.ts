@@ -113,7 +113,6 @@ export const bagStrings = {
       "{{count}} logged landings keep this card in your bag. To take it out, change them in their sessions.",
     removeMark: "Remove my mark",
     markRemoved: "Mark removed. Your logged landings keep the card.",
-    sessionTitle: "{{sport}} session",
     sessionLandings_one: "{{date}} · {{count}} landing",
     sessionLandings_other: "{{date}} · {{count}} landings",
     earlierSessions_one: "And {{count}} earlier session.",

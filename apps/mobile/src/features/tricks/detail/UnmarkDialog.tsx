@@ -7,6 +7,7 @@ import { ConfirmDialog, Dialog, ListRow, Panel, showToast, Text } from "../../..
 import { useLocalWrite } from "../../../hooks/useLocalWrite";
 import { unmarkTrick } from "../../../repositories/bag";
 import { useTrickHistory } from "../../bag";
+import { getSessionTitle } from "../../sessions";
 
 const MAX_LISTED_SESSION_COUNT = 20;
 
@@ -19,7 +20,7 @@ export function UnmarkDialog({
   isOpen,
   onClose,
 }: UnmarkDialogProps): ReactElement {
-  const { t } = useTranslation(["bag", "shared"]);
+  const { t } = useTranslation("bag");
   const navigation = useNavigation();
   const history = useTrickHistory(trick.id).data;
   const unmark = useLocalWrite(unmarkTrick);
@@ -70,10 +71,7 @@ export function UnmarkDialog({
         {landingSessions.slice(0, MAX_LISTED_SESSION_COUNT).map(({ session, landCount: count }) => (
           <ListRow
             key={session.id}
-            title={
-              session.name ||
-              t("unmark.sessionTitle", { sport: t(`shared:sport.${session.sport}`) })
-            }
+            title={getSessionTitle(session)}
             subtitle={t("unmark.sessionLandings", {
               count,
               date: formatLocalTime(session.startedAt, session.timeZone, "ddd D MMM YYYY"),

@@ -1,0 +1,1 @@
+export { getSessionTitle } from "./sessionText";

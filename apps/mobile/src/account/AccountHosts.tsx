@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { CardRevealHost } from "../features/bag";
+import { TravelHost } from "../features/conditions";
 import { RecordingHost } from "../features/recording";
 import { UpgradePromptHost } from "../features/subscription";
 import { WatchLinkHost } from "../features/watch";
@@ -10,6 +11,7 @@ export function AccountHosts(): ReactElement {
   return (
     <>
       <RecordingHost />
+      <TravelHost />
       <WatchLinkHost />
       <UpgradePromptHost />
       <CardRevealHost />

@@ -37,7 +37,8 @@ export type RootStackParams = {
   Licences: undefined;
   DeleteAccount: undefined;
 
-  Conditions: undefined;
+  /** Without `spotId`, the active spot. */
+  Conditions: { spotId?: string } | undefined;
   Spots: undefined;
   SpotEditor: { spotId?: string; lat?: number; lon?: number } | undefined;
   Planner: { planId?: string; sport?: Sport } | undefined;

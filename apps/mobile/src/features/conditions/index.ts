@@ -1,9 +1,13 @@
+export { VerdictBars } from "./charts/VerdictBars";
 export { describeReason, describeSummary } from "./describeConditions";
 export { formatSnapshotAge, getForecastTimeZone } from "./forecastTime";
+export { NoSpotState } from "./NoSpotState";
+export { RefreshNotice } from "./RefreshNotice";
 export { findSessionContext, locateRecordingSession } from "./sessionContext";
 export { TravelHost } from "./travel/TravelHost";
 export { TravelNotice } from "./travel/TravelNotice";
 export { useActiveSpot } from "./travel/useTravel";
+export { usePullToRefresh } from "./usePullToRefresh";
 export { useSpotSnapshots } from "./useSnapshots";
-export { type SpotConditions, useActiveConditions } from "./useSpotConditions";
+export { type SpotConditions, useActiveConditions, useSpotConditions } from "./useSpotConditions";
 export { VerdictPanel } from "./VerdictPanel";

@@ -65,9 +65,11 @@ export const conditionsStrings = {
     turn: { high: "High", low: "Low" },
   },
   chartLabel: "{{title}}, next 48 hours",
+  barsLabel: "{{title}}, next 24 hours",
   notice: {
     offline: "You’re offline. This is the last forecast.",
-    failed: "The forecast couldn’t be refreshed.",
+    offlineEmpty: "You’re offline. Sessions still record.",
+    failed: "The forecast couldn’t be updated.",
   },
   error: {
     title: "No forecast",

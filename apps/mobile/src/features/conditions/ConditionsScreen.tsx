@@ -1,0 +1,89 @@
+import { isWindSport } from "@spindrift/domain";
+import MapPin from "lucide-react-native/icons/map-pin";
+import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
+import { type ReactElement, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Chip, ListRow, Panel, Screen } from "../../components";
+import { useProfile, useSpots } from "../../hooks/riderData";
+import type { RootScreenProps } from "../../navigation/params";
+import { ForecastContent } from "./ForecastContent";
+import { NoSpotState } from "./NoSpotState";
+import { SpotPickerDialog } from "./SpotPickerDialog";
+import { TravelNotice } from "./travel/TravelNotice";
+import { TravelSwitch } from "./travel/TravelSwitch";
+import { useActiveSpot } from "./travel/useTravel";
+import { usePullToRefresh } from "./usePullToRefresh";
+import { useSpotConditions } from "./useSpotConditions";
+
+/** Shows the active spot, or the saved spot that `spotId` names. */
+export function ConditionsScreen({
+  navigation,
+  route,
+}: RootScreenProps<"Conditions">): ReactElement {
+  const { t } = useTranslation("conditions");
+  const hasWindSport = useProfile().sports.some(isWindSport);
+  const activeSpot = useActiveSpot();
+  const pickedSpot = useSpots().find(({ id }) => id === route.params?.spotId);
+  const spot = useMemo(
+    () => (pickedSpot ? { ...pickedSpot, isTravel: false } : activeSpot),
+    [pickedSpot, activeSpot],
+  );
+  const conditions = useSpotConditions(spot);
+  const refreshControl = usePullToRefresh(() => conditions?.refresh());
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const name = spot?.name ?? t("unsavedSpot");
+  const spotId = spot?.id ?? null;
+
+  function selectSpot(selectedId: string | null): void {
+    navigation.setParams({ spotId: selectedId ?? undefined });
+    setIsPickerOpen(false);
+  }
+
+  function openSpots(): void {
+    setIsPickerOpen(false);
+    navigation.navigate("Spots", undefined, { pop: true });
+  }
+
+  return (
+    <Screen
+      title={t("title")}
+      onBack={navigation.goBack}
+      refreshControl={refreshControl}
+      actions={
+        spot && (
+          <Chip
+            icon={MapPin}
+            label={name}
+            accessibilityLabel={t("picker.open", { name })}
+            onPress={() => setIsPickerOpen(true)}
+            className="max-w-[40%]"
+          />
+        )
+      }
+    >
+      {!pickedSpot && <TravelNotice />}
+      {conditions ? <ForecastContent conditions={conditions} /> : <NoSpotState />}
+      <TravelSwitch onChange={() => selectSpot(null)} />
+      {spotId && hasWindSport && (
+        <Panel padding="rows">
+          <ListRow
+            icon={SlidersHorizontal}
+            title={t("editRanges")}
+            onPress={() => navigation.navigate("SpotEditor", { spotId })}
+          />
+        </Panel>
+      )}
+      {activeSpot && (
+        <SpotPickerDialog
+          isOpen={isPickerOpen}
+          activeSpot={activeSpot}
+          selectedId={spotId}
+          onSelect={selectSpot}
+          onManage={openSpots}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}

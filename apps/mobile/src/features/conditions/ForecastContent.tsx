@@ -1,0 +1,37 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ErrorState, SectionHeader, SkeletonList } from "../../components";
+import { useIsOffline } from "../../hooks/useIsOffline";
+import { ForecastCharts } from "./charts/ForecastCharts";
+import { formatSnapshotAge } from "./forecastTime";
+import { RefreshNotice } from "./RefreshNotice";
+import type { SpotConditions } from "./useSpotConditions";
+import { VerdictPanel } from "./VerdictPanel";
+
+export function ForecastContent({ conditions }: { conditions: SpotConditions }): ReactElement {
+  const { t } = useTranslation("conditions");
+  const isOffline = useIsOffline();
+  const { snapshot, summary, clock, isLoading, isFetching, refresh } = conditions;
+
+  if (isLoading) return <SkeletonList rowCount={3} rowHeight={160} />;
+  if (!snapshot) {
+    return (
+      <ErrorState
+        isOffline={isOffline}
+        title={isOffline ? undefined : t("error.title")}
+        message={t(isOffline ? "error.offline" : "error.unavailable")}
+        isRetrying={isFetching}
+        onRetry={refresh}
+      />
+    );
+  }
+  return (
+    <>
+      <RefreshNotice conditions={conditions} />
+      <SectionHeader title={t("nextHours")} detail={formatSnapshotAge(snapshot, clock.now)} />
+      <VerdictPanel outlooks={[summary.best, ...summary.others]} clock={clock} />
+      <ForecastCharts conditions={conditions} />
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { useNavigation } from "@react-navigation/native";
+import MapPin from "lucide-react-native/icons/map-pin";
+import Plane from "lucide-react-native/icons/plane";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+
+import { Avatar, Badge, Text } from "../../components";
+import { useProfile } from "../../hooks/riderData";
+import { useThemeColors } from "../../theme";
+
+export function HomeHeader({ spotName }: { spotName: string }): ReactElement {
+  const { t } = useTranslation("home");
+  const navigation = useNavigation();
+  const colors = useThemeColors();
+  const { displayName, avatarUrl, travelMode } = useProfile();
+  return (
+    <View className="flex-row items-center justify-between gap-3">
+      <Pressable
+        role="button"
+        aria-label={t(travelMode ? "openSpotsTravelling" : "openSpots", { name: spotName })}
+        onPress={() => navigation.navigate("Spots")}
+        className="min-h-11 shrink flex-row items-center gap-2 active:opacity-60"
+      >
+        <MapPin size={18} color={colors.text} />
+        <Text variant="heading" numberOfLines={1} className="shrink">
+          {spotName}
+        </Text>
+        {travelMode && <Badge kind="neutral" icon={Plane} label={t("travel")} />}
+      </Pressable>
+      <Pressable
+        role="button"
+        aria-label={t("openProfile")}
+        onPress={() => navigation.navigate("Profile")}
+        className="active:opacity-70"
+      >
+        <Avatar name={displayName} url={avatarUrl} size={44} />
+      </Pressable>
+    </View>
+  );
+}

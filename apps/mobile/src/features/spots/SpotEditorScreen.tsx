@@ -1,0 +1,86 @@
+import Trash from "lucide-react-native/icons/trash-2";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button, ConfirmDialog, IconButton, Screen, Text, useDiscardGuard } from "../../components";
+import type { RootScreenProps } from "../../navigation/params";
+import { PositionStep } from "./PositionStep";
+import { SpotFields } from "./SpotFields";
+import { useSpotEditor } from "./useSpotEditor";
+
+export function SpotEditorScreen({
+  navigation,
+  route,
+}: RootScreenProps<"SpotEditor">): ReactElement {
+  const { t } = useTranslation(["spots", "shared"]);
+  const editor = useSpotEditor(route.params);
+  const { savedSpot, form } = editor;
+  const { discardDialog, allowLeaving } = useDiscardGuard(editor.hasChanges);
+  const [isMovingPin, setIsMovingPin] = useState(false);
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+
+  function closeEditor(): void {
+    setIsConfirmingDeletion(false);
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  if (isMovingPin || !form.position) {
+    return (
+      <>
+        <PositionStep
+          initialPosition={form.position}
+          onConfirm={(position) => {
+            editor.updateForm({ position });
+            setIsMovingPin(false);
+          }}
+          onCancel={isMovingPin ? () => setIsMovingPin(false) : navigation.goBack}
+        />
+        {discardDialog}
+      </>
+    );
+  }
+
+  return (
+    <Screen
+      title={t(savedSpot ? "editor.editTitle" : "editor.newTitle")}
+      onBack={navigation.goBack}
+      actions={
+        savedSpot && (
+          <IconButton
+            icon={Trash}
+            variant="danger"
+            label={t("deletion.open")}
+            onPress={() => setIsConfirmingDeletion(true)}
+          />
+        )
+      }
+      footer={
+        <>
+          {/* The name field may have scrolled out of view. */}
+          {editor.nameError && (
+            <Text variant="captionStrong" tone="danger" className="text-center">
+              {t("editor.checkName")}
+            </Text>
+          )}
+          <Button
+            label={t("editor.save")}
+            isBusy={editor.isSaving}
+            onPress={() => editor.submitForm(closeEditor)}
+          />
+        </>
+      }
+    >
+      <SpotFields editor={editor} position={form.position} onMovePin={() => setIsMovingPin(true)} />
+      {discardDialog}
+      <ConfirmDialog
+        isOpen={isConfirmingDeletion}
+        title={t("deletion.title", { name: savedSpot?.name ?? "" })}
+        message={t(editor.isSavedAsHome ? "deletion.homeMessage" : "deletion.message")}
+        confirmLabel={t("shared:action.delete")}
+        onConfirm={() => editor.removeSpot(closeEditor)}
+        onClose={() => setIsConfirmingDeletion(false)}
+      />
+    </Screen>
+  );
+}

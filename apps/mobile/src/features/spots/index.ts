@@ -1,0 +1,2 @@
+export { PositionPicker } from "./PositionPicker";
+export { spotNameSchema } from "./spotName";

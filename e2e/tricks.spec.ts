@@ -20,7 +20,7 @@ test("a pinned goal shows its path and reaches a second phone", async ({ openPho
 
   const secondPage = await openPhone(rider);
   await openTab(secondPage, "Tricks", { sport: "kite" });
-  await expect(secondPage.getByRole("button", { name: /^KGB · \d+ to go$/ })).toBeVisible();
+  await expect(secondPage.getByRole("button", { name: /^Goal: KGB, \d+ to go$/ })).toBeVisible();
 });
 
 test("search finds an abbreviated name and opens the trick", async ({ openPhone }) => {

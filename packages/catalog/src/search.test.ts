@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 
 import { allTricks, getSportTricks } from "./catalog";
-import { searchTricks } from "./search";
+import { findMatchedAlias, searchTricks } from "./search";
 
 const tricks = [
   { name: "Double back roll", aliases: [] },
@@ -63,5 +63,17 @@ describe("searchTricks", () => {
   it("ranks each catalogue trick first in its sport for its own name", () => {
     const isFirst = (trick) => searchTricks(trick.name, getSportTricks(trick.sport))[0] === trick;
     expect(allTricks.filter((trick) => !isFirst(trick)).map((trick) => trick.id)).toEqual([]);
+  });
+});
+
+describe("findMatchedAlias", () => {
+  const trick = { name: "Back roll", aliases: ["Back rotation", "Back loop"] };
+
+  it("returns the alias that the query matches", () => {
+    expect(findMatchedAlias("backloop", trick)).toBe("Back loop");
+  });
+
+  it.each(["back", ""])("returns nothing for %j, which matches the name", (query) => {
+    expect(findMatchedAlias(query, trick)).toBeUndefined();
   });
 });

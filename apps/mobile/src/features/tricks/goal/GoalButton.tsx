@@ -2,24 +2,27 @@ import type { Trick } from "@spindrift/domain";
 import Flag from "lucide-react-native/icons/flag";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import { Button } from "../../../components";
+import { Panel, Text } from "../../../components";
+import { useThemeColors } from "../../../theme";
 
 type GoalButtonProps = { goal: Trick | undefined; stepCount: number; onPress: () => void };
 
-/** Floats at the bottom right of its parent. */
 export function GoalButton({ goal, stepCount, onPress }: GoalButtonProps): ReactElement {
   const { t } = useTranslation("tricks");
-  const summaryKey = stepCount > 0 ? "goal.summary" : "goal.summaryLanded";
+  const colors = useThemeColors();
+  const status = stepCount > 0 ? t("goal.toGo", { count: stepCount }) : t("goal.landed");
   return (
-    <View className="absolute bottom-3 right-4 max-w-[90%]">
-      <Button
-        size="small"
-        icon={Flag}
-        label={goal ? t(summaryKey, { name: goal.name, count: stepCount }) : t("goal.pin")}
-        onPress={onPress}
-      />
-    </View>
+    <Panel
+      padding="none"
+      onPress={onPress}
+      accessibilityLabel={goal ? t("goal.summary", { name: goal.name, status }) : t("goal.pin")}
+      className="min-w-[76px] items-center justify-center gap-1 px-2"
+    >
+      <Flag size={22} color={colors.link} fill={goal ? colors.link : "none"} />
+      <Text variant="captionStrong" maxFontSizeMultiplier={1.3}>
+        {goal ? status : t("goal.pin")}
+      </Text>
+    </Panel>
   );
 }

@@ -44,14 +44,21 @@ export function PathView({ sport, focusTrick, onFocus }: PathViewProps): ReactEl
   const set = getSet(anchorTrick.setId);
   const decks = listOpenDecks(sport, isPaid);
   const sets = decks.flatMap((deck) => deck.sets);
-  const nextSet = sets[sets.indexOf(set) + 1];
+  const nextSet = sets.includes(set) ? sets[sets.indexOf(set) + 1] : undefined;
   const nextSetTrick = nextSet && findEntryTrick(nextSet.tricks, bag);
 
   return (
     <View className="flex-1">
-      <SetPanel set={set} onPress={() => setIsPickerOpen(true)} />
+      <View className="flex-row gap-2 px-4 pb-2">
+        <SetPanel set={set} onPress={() => setIsPickerOpen(true)} />
+        <GoalButton
+          goal={goal}
+          stepCount={steps.length}
+          onPress={() => navigation.navigate("GoalPath", { sport })}
+        />
+      </View>
       {anchorTrick.earlyAccess && !isPaid && (
-        <View className="px-4 pt-3">
+        <View className="px-4 pb-2">
           <EarlyAccessBanner />
         </View>
       )}
@@ -64,7 +71,7 @@ export function PathView({ sport, focusTrick, onFocus }: PathViewProps): ReactEl
         onOpen={(trick) => navigation.navigate("TrickDetail", { trickId: trick.id })}
         onFocus={onFocus}
       >
-        <View className="gap-3 px-4 pb-20">
+        <View className="gap-3 px-4 pb-4">
           <SetLinkList
             title={t("path.leadsTo")}
             links={listSetLinks(set, "nextIds", isPaid)}
@@ -85,11 +92,6 @@ export function PathView({ sport, focusTrick, onFocus }: PathViewProps): ReactEl
           )}
         </View>
       </SetGraph>
-      <GoalButton
-        goal={goal}
-        stepCount={steps.length}
-        onPress={() => navigation.navigate("GoalPath", { sport })}
-      />
       <SetPickerDialog
         isOpen={isPickerOpen}
         decks={decks}

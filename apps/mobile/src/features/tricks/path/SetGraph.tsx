@@ -1,5 +1,5 @@
 import { getTrickState, type Trick, type TrickSet } from "@spindrift/domain";
-import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from "react";
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
@@ -10,9 +10,6 @@ import { computeGraphGeometry } from "./graphGeometry";
 import { computeGraphLayout } from "./graphLayout";
 import { CAPTION_HEIGHT, PathNode } from "./PathNode";
 import { listExternalBlockers } from "./setLinks";
-
-/** The share of the window's height that stays above the trick that the graph scrolls to. */
-const SCROLL_MARGIN_RATIO = 0.25;
 
 type SetGraphProps = {
   set: TrickSet;
@@ -37,7 +34,8 @@ export function SetGraph({
 }: SetGraphProps): ReactElement {
   const bag = useBag();
   const colors = useThemeColors();
-  const { width, height: windowHeight } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const [viewportHeight, setViewportHeight] = useState<number | null>(null);
   const scrollRef = useRef<ScrollView>(null);
   const layout = useMemo(() => computeGraphLayout(set.tricks), [set]);
   const geometry = computeGraphGeometry({
@@ -49,14 +47,18 @@ export function SetGraph({
   });
 
   const anchorRow = layout.nodes.find((node) => node.trick === anchorTrick)?.row ?? 0;
-  const scrollY = Math.max(0, geometry.getRowTop(anchorRow) - windowHeight * SCROLL_MARGIN_RATIO);
+  const scrollY = viewportHeight === null ? null : geometry.getScrollY(anchorRow, viewportHeight);
+  // biome-ignore lint/correctness/useExhaustiveDependencies: a new anchor in the same row scrolls too.
   useEffect(() => {
-    scrollRef.current?.scrollTo({ y: scrollY, animated: false });
-  }, [scrollY]);
+    if (scrollY !== null) scrollRef.current?.scrollTo({ y: scrollY, animated: false });
+  }, [scrollY, anchorTrick]);
 
   return (
-    // On a phone, `scrollTo` does nothing before the first layout; `contentOffset` covers that.
-    <ScrollView ref={scrollRef} contentOffset={{ x: 0, y: scrollY }} className="flex-1">
+    <ScrollView
+      ref={scrollRef}
+      onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+      className="flex-1"
+    >
       <View style={{ height: geometry.height }}>
         <Svg aria-hidden width={width} height={geometry.height} style={StyleSheet.absoluteFill}>
           {layout.edges.map((edge) => {

@@ -21,25 +21,25 @@ export function SetPanel({ set, onPress }: SetPanelProps): ReactElement {
       padding="none"
       onPress={onPress}
       accessibilityLabel={t("path.changeSet", { set: set.name, progress: progressLabel })}
-      className="mx-4 gap-2 px-4 py-3"
+      className="flex-1 px-4 py-2.5"
     >
-      <View className="flex-row items-end gap-2">
+      <Text variant="overline" tone="muted" numberOfLines={1}>
+        {getDeck(set.deckId).name}
+      </Text>
+      <View className="flex-row items-center gap-1">
+        <Text variant="bodyStrong" numberOfLines={1} className="shrink">
+          {set.name}
+        </Text>
+        <ChevronDown size={18} color={colors.link} />
+      </View>
+      <View className="flex-row items-center gap-2.5">
         <View className="flex-1">
-          <Text variant="overline" tone="muted" numberOfLines={1}>
-            {getDeck(set.deckId).name}
-          </Text>
-          <View className="flex-row items-center gap-1">
-            <Text variant="bodyStrong" numberOfLines={1} className="shrink">
-              {set.name}
-            </Text>
-            <ChevronDown size={18} color={colors.link} />
-          </View>
+          <ProgressBar fraction={progress.fraction} label={progressLabel} />
         </View>
         <Text variant="caption" tone="muted">
           {progressLabel}
         </Text>
       </View>
-      <ProgressBar fraction={progress.fraction} label={progressLabel} />
     </Panel>
   );
 }

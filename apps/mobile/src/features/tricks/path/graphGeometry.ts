@@ -2,8 +2,8 @@ import { COLUMN_COUNT, type GraphEdge, type GraphLayout, type GraphNode } from "
 
 const MAX_COLUMN_WIDTH = 140;
 const CARD_WIDTH_RATIO = 0.76;
-/** Clears the badge above the first row. */
-const TOP_MARGIN = 26;
+/** Clears the badge above a row. */
+const ROW_MARGIN = 20;
 const ROW_GAP = 56;
 /** Links end this far above a card, under its badge. */
 const BADGE_OVERLAP = 10;
@@ -25,6 +25,8 @@ export type GraphGeometry = {
   getRowTop: (row: number) => number;
   /** Returns SVG path data from the bottom of the source to the top of the target. */
   getEdgePath: (edge: GraphEdge) => string;
+  /** Returns the scroll offset that shows `row` and as much of the row above it as fits. */
+  getScrollY: (row: number, viewportHeight: number) => number;
 };
 
 function formatCurve(startX: number, startY: number, endX: number, endY: number): string {
@@ -43,7 +45,7 @@ export function computeGraphGeometry({
   const cardWidth = Math.round(columnWidth * CARD_WIDTH_RATIO);
   const cardHeight = cardWidth * cardAspectRatio;
 
-  const rowTops = [TOP_MARGIN];
+  const rowTops = [ROW_MARGIN];
   const getRowTop = (row: number): number => rowTops[row] ?? 0;
   const getRowBottom = (row: number): number => getRowTop(row + 1) - ROW_GAP;
   for (let row = 0; row < layout.rowCount; row += 1) {
@@ -73,6 +75,11 @@ export function computeGraphGeometry({
     );
   }
 
-  const height = getRowBottom(layout.rowCount - 1) + TOP_MARGIN;
-  return { height, columnWidth, cardWidth, getCentreX, getRowTop, getEdgePath };
+  function getScrollY(row: number, viewportHeight: number): number {
+    const previousRowY = getRowTop(Math.max(0, row - 1)) - ROW_MARGIN;
+    return Math.max(previousRowY, getRowBottom(row) + ROW_MARGIN - viewportHeight);
+  }
+
+  const height = getRowBottom(layout.rowCount - 1) + ROW_MARGIN;
+  return { height, columnWidth, cardWidth, getCentreX, getRowTop, getEdgePath, getScrollY };
 }

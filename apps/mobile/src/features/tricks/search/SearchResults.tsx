@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { getDeck, searchTricks } from "@spindrift/catalog";
+import { findMatchedAlias, getDeck, searchTricks } from "@spindrift/catalog";
 import { getTrickState, type Trick } from "@spindrift/domain";
 import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactElement, useDeferredValue, useEffect, useMemo, useRef } from "react";
@@ -35,9 +35,14 @@ export function SearchResults({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [deferredQuery]);
 
-  function describeTrick({ sport, band, deckId }: Trick): string {
-    const details = `${t(`shared:band.${band}`)} · ${getDeck(deckId).name}`;
-    return showsSport ? `${t(`shared:sport.${sport}`)} · ${details}` : details;
+  function describeTrick(trick: Trick): string {
+    const alias = findMatchedAlias(deferredQuery, trick);
+    const details = [
+      showsSport && t(`shared:sport.${trick.sport}`),
+      t(`shared:band.${trick.band}`),
+      alias ? t("search.alias", { alias }) : getDeck(trick.deckId).name,
+    ];
+    return details.filter(Boolean).join(" · ");
   }
 
   return (

@@ -2,6 +2,7 @@ export * from "./bag/bag";
 export * from "./bag/level";
 export * from "./conditions";
 export * from "./format/displayName";
+export * from "./format/displayName";
 export * from "./format/localTime";
 export * from "./format/measurements";
 export * from "./format/parseDecimal";

@@ -1,0 +1,93 @@
+import { DISPLAY_NAME_LIMITS, parseDisplayName, SPORTS, type Sport } from "@spindrift/domain";
+import { type ReactElement, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { type TextInput, View } from "react-native";
+
+import { useAccountStore } from "../../account/AccountContext";
+import { Button, Screen, Text, TextField } from "../../components";
+import { useServices } from "../../services/ServicesContext";
+import { useDraft } from "./DraftContext";
+import type { StepProps } from "./params";
+import { SportTile } from "./SportTile";
+import { StepHeader } from "./StepHeader";
+
+const SPORT_ROWS = [SPORTS.slice(0, 2), SPORTS.slice(2)];
+
+export function SportsStep({ navigation }: StepProps): ReactElement {
+  const { t } = useTranslation("onboarding");
+  const { haptics } = useServices();
+  const { signOut } = useAccountStore();
+  const { draft, updateDraft } = useDraft();
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const nameInput = useRef<TextInput>(null);
+  const { sports } = draft;
+  const displayName = parseDisplayName(draft.displayName);
+
+  function toggleSport(sport: Sport): void {
+    haptics.play("selection");
+    updateDraft({
+      sports: sports.includes(sport)
+        ? sports.filter((other) => other !== sport)
+        : [...sports, sport],
+    });
+  }
+
+  function submitStep(): void {
+    setIsSubmitted(true);
+    if (sports.length === 0) return;
+    if (!displayName) {
+      nameInput.current?.focus();
+      return;
+    }
+    updateDraft({ displayName });
+    navigation.navigate("LandedTricks");
+  }
+
+  const footer = (
+    <>
+      {isSubmitted && sports.length === 0 && (
+        <Text variant="captionStrong" tone="danger" role="alert" className="text-center">
+          {t("sports.missing")}
+        </Text>
+      )}
+      <Button label={t("continue")} onPress={submitStep} />
+    </>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <StepHeader
+        stepName="Sports"
+        title={t("sports.title")}
+        subtitle={t("sports.subtitle")}
+        action={{ label: t("sports.signOut"), onPress: () => void signOut() }}
+      />
+      <View className="-mx-1 gap-0.5">
+        {SPORT_ROWS.map((row) => (
+          <View key={row.join()} className="flex-row gap-0.5">
+            {row.map((sport) => (
+              <SportTile
+                key={sport}
+                sport={sport}
+                isSelected={sports.includes(sport)}
+                onPress={() => toggleSport(sport)}
+              />
+            ))}
+          </View>
+        ))}
+      </View>
+      <TextField
+        ref={nameInput}
+        label={t("sports.nameLabel")}
+        hint={t("sports.nameHint")}
+        error={isSubmitted && !displayName ? t("sports.nameInvalid", DISPLAY_NAME_LIMITS) : null}
+        value={draft.displayName}
+        onChangeText={(text) => updateDraft({ displayName: text })}
+        autoComplete="name"
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { test } from "../support/fixtures";
+import { requestCode } from "../support/onboarding";
+import { setConnected } from "../support/phone";
+import { createEmail, createRider } from "../support/riders";
+import { captureScreen } from "../support/screenshots";
+
+test("email step", async ({ openPhone }) => {
+  const page = await openPhone();
+  const emailField = page.getByLabel("Email", { exact: true });
+  await emailField.waitFor();
+  await captureScreen(page, "sign-in", "default");
+
+  await emailField.fill("alex@example");
+  await emailField.press("Enter");
+  await captureScreen(page, "sign-in", "invalid-email");
+
+  await emailField.fill("alex@example.com");
+  await setConnected(page, false);
+  await captureScreen(page, "sign-in", "offline");
+});
+
+test("signed out by the server", async ({ openPhone }) => {
+  const rider = await createRider({ preset: "new" });
+  await rider.api.POST("/auth/sign-out");
+  const page = await openPhone(rider);
+  await page.getByText("You’ve been signed out").waitFor();
+  await captureScreen(page, "sign-in", "signed-out");
+});
+
+test("code step", async ({ openPhone }) => {
+  const page = await openPhone();
+  const codeField = page.getByLabel("Sign-in code");
+  await requestCode(page, createEmail());
+  await codeField.fill("482");
+  await captureScreen(page, "sign-in", "code");
+
+  for (const [stateName, status, code] of [
+    ["wrong-code", 400, "invalid_code"],
+    ["expired-code", 400, "code_expired"],
+  ] as const) {
+    await page.route("**/auth/verify", (route) =>
+      route.fulfill({ status, json: { code, message: code } }),
+    );
+    await codeField.fill("482913");
+    await page.getByRole("alert").waitFor();
+    await captureScreen(page, "sign-in", stateName);
+  }
+});

@@ -86,7 +86,8 @@ func (t *Tokens) Authenticate(ctx context.Context, token string) (*Principal, er
 		return nil, errInvalidToken
 	}
 
-	// Every request runs this query, so it scans without GORM's reflection.
+	// Every request runs this query, so it scans without GORM's reflection, and passes the ids as
+	// strings: pgx encodes a uuid.UUID only after a failed binary attempt.
 	const query = `
 		SELECT email, display_name, avatar_key, sports, home_spot_id, travel_mode, units, is_onboarded,
 			notify_crew_messages, show_message_previews, is_moderator, paid_until, points, change_version,
@@ -95,7 +96,7 @@ func (t *Tokens) Authenticate(ctx context.Context, token string) (*Principal, er
 	var sports []byte
 	var hasAuthSession bool
 	u := &principal.User
-	err = t.db.ConnPool.QueryRowContext(ctx, query, u.ID, principal.AuthSessionID).Scan(
+	err = t.db.ConnPool.QueryRowContext(ctx, query, u.ID.String(), principal.AuthSessionID.String()).Scan(
 		&u.Email, &u.DisplayName, &u.AvatarKey, &sports, &u.HomeSpotID, &u.TravelMode, &u.Units, &u.IsOnboarded,
 		&u.NotifyCrewMessages, &u.ShowMessagePreviews, &u.IsModerator, &u.PaidUntil, &u.Points, &u.ChangeVersion,
 		&u.CreatedAt, &hasAuthSession)

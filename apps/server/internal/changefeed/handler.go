@@ -52,9 +52,9 @@ func encodePage(ctx context.Context, p *platform.Platform, account *user.User, c
 	}
 
 	const query = `
-		SELECT kind, entity_id, version, coalesce(data::text, 'null') FROM changes
+		SELECT kind, entity_id, version, data FROM changes
 		WHERE user_id = $1 AND version > $2 AND version <= $3 ORDER BY version LIMIT $4`
-	rows, err := p.Pool.QueryContext(ctx, query, account.ID, cursor, account.ChangeVersion, limit)
+	rows, err := p.Pool.QueryContext(ctx, query, account.ID.String(), cursor, account.ChangeVersion, limit)
 	if err != nil {
 		return nil, fmt.Errorf("query changes: %w", err)
 	}
@@ -68,7 +68,9 @@ func encodePage(ctx context.Context, p *platform.Platform, account *user.User, c
 			return nil, fmt.Errorf("scan change: %w", err)
 		}
 		entity := []byte(data)
-		if Kind(kind) == profileKind {
+		if entity == nil {
+			entity = []byte("null")
+		} else if Kind(kind) == profileKind {
 			if entity, err = json.Marshal(p.Users.BuildProfile(account)); err != nil {
 				return nil, fmt.Errorf("encode profile: %w", err)
 			}

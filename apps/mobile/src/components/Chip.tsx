@@ -34,7 +34,7 @@ export function Chip({
       aria-selected={isCheckable ? undefined : isSelected}
       aria-checked={isCheckable ? isSelected : undefined}
       onPress={() => onPress()}
-      className={`min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border active:opacity-70 ${role === "tab" ? "px-3" : "px-4"} ${isSelected ? "border-primary bg-primary" : "border-border bg-surface"} ${className}`}
+      className={`min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border active:opacity-70 ${role === "tab" ? "px-2.5" : "px-4"} ${isSelected ? "border-primary bg-primary" : "border-border bg-surface"} ${className}`}
     >
       {Icon && <Icon size={16} color={isSelected ? colors.onPrimary : colors.text} />}
       <Text

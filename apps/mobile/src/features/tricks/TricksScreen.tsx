@@ -7,13 +7,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { IconButton, Screen, SegmentedControl, SportTabs } from "../../components";
+import { IconButton, Screen, SportTabs } from "../../components";
 import type { TabParams } from "../../navigation/params";
 import { DeckGrid } from "./decks/DeckGrid";
 import { PathView } from "./path/PathView";
 import { useVisibleSports } from "./useVisibleSports";
-
-const VIEWS = ["path", "decks"] as const;
+import { ViewSwitch } from "./ViewSwitch";
 
 /** The route params hold the selection, so any screen can link to a sport or a trick. */
 export function TricksScreen({
@@ -33,11 +32,7 @@ export function TricksScreen({
       layout="bare"
       actions={
         <>
-          <SegmentedControl
-            options={VIEWS.map((value) => ({ value, label: t(`view.${value}`) }))}
-            value={view}
-            onChange={(view) => navigation.setParams({ view })}
-          />
+          <ViewSwitch view={view} onChange={(view) => navigation.setParams({ view })} />
           <IconButton
             icon={Search}
             label={t("search.label")}

@@ -18,7 +18,7 @@ export const tricksStrings = {
     title: "Your goal",
     pin: "Pin a goal",
     pickerTitle: "Pick your goal",
-    change: "Change goal",
+    change: "Change",
     unpin: "Unpin",
     unpinned: "{{name}} unpinned",
     undo: "Undo",

@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { getDecks, listDeckTricks } from "@spindrift/catalog";
 import { computeTrickProgress, type Deck, type Sport } from "@spindrift/domain";
 import { LinearGradient } from "expo-linear-gradient";
-import Sparkles from "lucide-react-native/icons/sparkles";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
@@ -29,13 +28,13 @@ function DeckTile({ deck }: { deck: Deck }): ReactElement {
         <DeckCover deck={deck} />
         {deck.earlyAccess && (
           <View className="absolute bottom-2">
-            <Badge kind="member" icon={Sparkles} label={t("decks.earlyAccess")} />
+            <Badge kind="member" label={t("decks.earlyAccess")} />
           </View>
         )}
       </View>
       <View className="grow justify-between gap-2 p-3">
         <View>
-          <Text variant="bodyStrong">{deck.name}</Text>
+          <Text variant="numberSmall">{deck.name}</Text>
           <Text variant="caption" tone="muted">
             {progressLabel}
           </Text>

@@ -14,12 +14,12 @@ export function DeckSummary({ deck }: { deck: Deck }): ReactElement {
   const progress = computeTrickProgress(listDeckTricks(deck), useBag());
   const { deep, base } = SPORT_COLORS[deck.sport];
   return (
-    <Hero shape="panel" colors={[deep, base]} className="flex-row items-center gap-4">
+    <Hero shape="panel" colors={[deep, base]} className="flex-row items-center gap-2">
       <View className="flex-1 gap-1">
         <Text variant="overline" tone="muted">
           {`${t(`shared:sport.${deck.sport}`)} · ${t("decks.sets", { count: deck.sets.length })}`}
         </Text>
-        <Text variant="numberMedium">{`${progress.landedCount}/${progress.totalCount}`}</Text>
+        <Text variant="number">{`${progress.landedCount}/${progress.totalCount}`}</Text>
         <Text variant="captionStrong" className="mb-1">
           {t("decks.landedCaption", { count: progress.masteredCount })}
         </Text>

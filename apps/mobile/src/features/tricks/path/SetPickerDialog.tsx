@@ -1,10 +1,12 @@
 import { getSet } from "@spindrift/catalog";
 import { computeTrickProgress, type Deck, type Trick, type TrickSet } from "@spindrift/domain";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { Fragment, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Badge, Dialog, ListRow, Panel, SectionHeader, TrickRow } from "../../../components";
 import { useBag } from "../../../hooks/riderData";
+import { useThemeColors } from "../../../theme";
 import { findEntryTrick } from "./setLinks";
 
 const UP_NEXT_COUNT = 3;
@@ -47,6 +49,7 @@ export function SetPickerDialog({
   onClose,
 }: SetPickerDialogProps): ReactElement {
   const { t } = useTranslation("tricks");
+  const colors = useThemeColors();
   return (
     <Dialog isOpen={isOpen} title={t("path.setPickerTitle")} onClose={onClose}>
       {upNext.length > 0 && (
@@ -58,6 +61,7 @@ export function SetPickerDialog({
                 key={trick.id}
                 trick={trick}
                 state="available"
+                trailing={<ChevronRight size={20} color={colors.textMuted} />}
                 subtitle={getSet(trick.setId).name}
                 onPress={() => onPick(trick)}
               />

@@ -3,7 +3,7 @@ import type { Sport } from "@spindrift/domain";
 import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Screen, SearchField, SegmentedControl } from "../../../components";
+import { Chip, ChipRow, Screen, SearchField } from "../../../components";
 import type { RootScreenProps } from "../../../navigation/params";
 import { useVisibleSports } from "../useVisibleSports";
 import { SearchResults } from "./SearchResults";
@@ -30,7 +30,17 @@ export function TrickSearchScreen({
     <Screen title={t("search.title")} onBack={navigation.goBack} layout="fixed">
       <SearchField label={t("search.label")} value={query} onChangeText={setQuery} autoFocus />
       {hasSeveralSports && (
-        <SegmentedControl options={scopeOptions} value={scope} onChange={setScope} />
+        <ChipRow>
+          {scopeOptions.map(({ value, label }) => (
+            <Chip
+              key={value}
+              role="radio"
+              label={label}
+              isSelected={value === scope}
+              onPress={() => setScope(value)}
+            />
+          ))}
+        </ChipRow>
       )}
       <SearchResults
         key={scope}

@@ -1,0 +1,50 @@
+import { describe, expect, it } from "@jest/globals";
+import { computeRoute } from "@spindrift/domain";
+import fc from "fast-check";
+
+import { createRideTrack } from "../../../../../dev/fakes/src/ride";
+import { MAP_COLORS } from "../../theme/mapColors";
+import { createRouteSegments } from "./routeSegments";
+import { createViewport, MAX_ZOOM, projectPosition, unprojectPoint } from "./viewport";
+
+const SIZE = { width: 400, height: 400 };
+const CENTER = { lat: 36, lon: -5.6 };
+const padding = { top: 100, right: 10, bottom: 20, left: 10 };
+
+describe("viewport", () => {
+  it("unprojects a point to the position that projects onto it", () => {
+    const coordinate = fc.integer({ min: 0, max: 400 });
+    fc.assert(
+      fc.property(coordinate, coordinate, fc.integer({ min: 2, max: MAX_ZOOM }), (x, y, zoom) => {
+        const viewport = createViewport({ center: CENTER, zoom }, SIZE);
+        const point = projectPosition(viewport, unprojectPoint(viewport, { x, y }));
+        expect(Math.hypot(point.x - x, point.y - y)).toBeLessThan(0.01);
+      }),
+    );
+  });
+
+  it("fits bounds inside the padding", () => {
+    const viewport = createViewport({ bounds: { south: 36, west: -5.6, north: 36.1, east: -5.59 }, padding }, SIZE);
+    expect(projectPosition(viewport, { lat: 36.1, lon: -5.6 }).y).toBeCloseTo(100);
+    expect(projectPosition(viewport, CENTER).y).toBeCloseTo(380);
+  });
+
+  it("limits the zoom for the bounds of one position", () => {
+    const bounds = { south: 36, west: -5.6, north: 36, east: -5.6 };
+    expect(createViewport({ bounds, padding }, SIZE).zoom).toBe(MAX_ZOOM);
+  });
+});
+
+describe("createRouteSegments", () => {
+  it("colours slow and fast runs differently", () => {
+    const route = [5, 5, 5, 40, 40].map((speedKmh, index) => ({ ...CENTER, t: index * 1000, speedKmh }));
+    expect(createRouteSegments(route).map(({ color }) => color)).toEqual([MAP_COLORS.speeds[0], MAP_COLORS.speeds.at(-1)]);
+  });
+
+  it("draws at most 1,500 points of a 4-hour ride", () => {
+    const route = computeRoute(createRideTrack({ launch: CENTER, startedAt: 0, durationS: 14_400 }));
+    const { size } = new Set(createRouteSegments(route).flatMap(({ positions }) => positions));
+    expect(size).toBeGreaterThan(500);
+    expect(size).toBeLessThanOrEqual(1500);
+  });
+});

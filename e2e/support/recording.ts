@@ -1,9 +1,34 @@
 import { expect, type Page } from "@playwright/test";
+import type { Attempt, Session, TrackPoint } from "@spindrift/domain";
 import type { LocationAccess } from "@spindrift/fakes/src/location";
 
 import { navigateTo } from "./phone";
+import { createRider, type Rider } from "./riders";
 
 const HOLD_DURATION_MS = 1600;
+
+/** An onboarded kiter with no cards and no sessions. */
+export async function createEmptyRider(): Promise<Rider> {
+  const rider = await createRider({ preset: "new" });
+  await rider.api.PUT("/me", { body: { sports: ["kite"], isOnboarded: true } });
+  return rider;
+}
+
+type ServerSession = Session & { attempts: Attempt[]; track: TrackPoint[] };
+
+/** Reads the first page of the rider's changes, which holds everything for an empty rider. */
+export async function fetchServerSessions({ api }: Rider): Promise<ServerSession[]> {
+  const { changes } = (await api.GET("/sync", { params: { query: { cursor: 0 } } })).data!;
+  const attempts = changes.flatMap((change) => (change.kind === "attempt" && change.data) || []);
+  const sessions = changes.flatMap((change) => (change.kind === "session" && change.data) || []);
+  return Promise.all(
+    sessions.map(async (session) => ({
+      ...session,
+      attempts: attempts.filter(({ sessionId }) => sessionId === session.id).sort((a, b) => a.at - b.at),
+      track: (await api.GET("/sessions/{id}/track", { params: { path: { id: session.id } } })).data!.points,
+    })),
+  );
+}
 
 export async function setLocationAccess(page: Page, access: LocationAccess): Promise<void> {
   await page.waitForFunction(() => window.spindrift);

@@ -1,19 +1,22 @@
 import { describe, expect, it, jest } from "@jest/globals";
 import { setTelemetryEnabled } from "@rnmapbox/maps";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { useImperativeHandle } from "react";
+import { View } from "react-native";
 
 import type { MapViewProps } from "../services/map";
 import { createMapService } from "./map";
 
+function MockMapView({ ref, ...props }: { ref: never }) {
+  useImperativeHandle(ref, () => ({ takeSnap: async () => "file:///map.png" }));
+  return <View {...props} testID="mapbox" />;
+}
+
 jest.mock("@rnmapbox/maps", () => {
-  const { createElement, useImperativeHandle } = require("react");
   const hostNames = ["Camera", "HeatmapLayer", "Image", "Images", "LineLayer", "ShapeSource", "SymbolLayer"];
   return {
     ...Object.fromEntries(hostNames.map((name) => [name, `Mapbox${name}`])),
-    MapView: ({ ref, ...props }: { ref: never }) => {
-      useImperativeHandle(ref, () => ({ takeSnap: async () => "file:///map.png" }));
-      return createElement("MapboxMapView", { ...props, testID: "mapbox" });
-    },
+    MapView: MockMapView,
     StyleURL: { Satellite: "satellite" },
     setAccessToken: async () => null,
     setTelemetryEnabled: jest.fn(),

@@ -1,8 +1,18 @@
 import { expect, test } from "./support/fixtures";
 import { advanceClock, openTab } from "./support/phone";
-import { createEmptyRider, endSession, fetchServerSessions, holdButton, logAttempt, rideFor, startSession } from "./support/recording";
+import {
+  createEmptyRider,
+  endSession,
+  fetchServerSessions,
+  holdButton,
+  logAttempt,
+  rideFor,
+  startSession,
+} from "./support/recording";
 
-test("a session resumed after a crash uploads as one session with nothing missing", async ({ openPhone }) => {
+test("a session resumed after a crash uploads as one session with nothing missing", async ({
+  openPhone,
+}) => {
   const rider = await createEmptyRider();
   const page = await openPhone(rider);
   await page.waitForFunction(() => window.spindrift);

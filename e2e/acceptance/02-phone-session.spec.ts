@@ -3,7 +3,9 @@ import { openTab } from "../support/phone";
 import { endSession, logAttempt, pickTrick, rideFor, startSession } from "../support/recording";
 import { createRider } from "../support/riders";
 
-test("a first landing in a phone session gets a pin on the review map and a new card", async ({ openPhone }) => {
+test("a first landing in a phone session gets a pin on the review map and a new card", async ({
+  openPhone,
+}) => {
   const page = await openPhone(await createRider({ preset: "beginner" }));
   await startSession(page);
   await rideFor(page, 180);

@@ -1,8 +1,18 @@
 import { expect, test } from "../support/fixtures";
 import { openTab, setConnected } from "../support/phone";
-import { createEmptyRider, endSession, fetchServerSessions, logAttempt, pickTrick, rideFor, startSession } from "../support/recording";
+import {
+  createEmptyRider,
+  endSession,
+  fetchServerSessions,
+  logAttempt,
+  pickTrick,
+  rideFor,
+  startSession,
+} from "../support/recording";
 
-test("a session recorded in airplane mode reaches the history and then the server", async ({ openPhone }) => {
+test("a session recorded in airplane mode reaches the history and then the server", async ({
+  openPhone,
+}) => {
   const rider = await createEmptyRider();
   const page = await openPhone(rider);
   await openTab(page, "Sessions");

@@ -2,7 +2,14 @@ import { randomUUID } from "node:crypto";
 
 import { expect, test } from "../support/fixtures";
 import { navigateTo, setConnected } from "../support/phone";
-import { holdButton, logAttempt, pickTrick, rideFor, setLocationAccess, startSession } from "../support/recording";
+import {
+  holdButton,
+  logAttempt,
+  pickTrick,
+  rideFor,
+  setLocationAccess,
+  startSession,
+} from "../support/recording";
 import { createRider } from "../support/riders";
 import { captureScreen } from "../support/screenshots";
 
@@ -47,7 +54,9 @@ test("heart-rate sensor", async ({ openPhone }) => {
   await expect(page.getByText("Add your heart rate")).toBeVisible();
   await captureScreen(page, "heart-rate-sensor", "empty");
 
-  await page.evaluate(() => window.spindrift.heartRate.store.setState({ bluetoothState: "unauthorized" }));
+  await page.evaluate(() =>
+    window.spindrift.heartRate.store.setState({ bluetoothState: "unauthorized" }),
+  );
   await page.getByRole("button", { name: "Find my sensor" }).click();
   await expect(page.getByText("Allow Bluetooth")).toBeVisible();
   await captureScreen(page, "heart-rate-sensor", "permission-denied");

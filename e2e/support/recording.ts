@@ -24,8 +24,11 @@ export async function fetchServerSessions({ api }: Rider): Promise<ServerSession
   return Promise.all(
     sessions.map(async (session) => ({
       ...session,
-      attempts: attempts.filter(({ sessionId }) => sessionId === session.id).sort((a, b) => a.at - b.at),
-      track: (await api.GET("/sessions/{id}/track", { params: { path: { id: session.id } } })).data!.points,
+      attempts: attempts
+        .filter(({ sessionId }) => sessionId === session.id)
+        .sort((a, b) => a.at - b.at),
+      track: (await api.GET("/sessions/{id}/track", { params: { path: { id: session.id } } })).data!
+        .points,
     })),
   );
 }

@@ -45,7 +45,11 @@ export function CoastImagery({ viewport, ...props }: MapLayerProps & MapViewProp
   const id = useId();
   const { width, height } = viewport;
   const { center } = createViewport(props.camera, { width, height });
-  const content = getBounds([...(props.route ?? []), ...(props.heatPoints ?? []), ...(props.pins ?? [])]);
+  const content = getBounds([
+    ...(props.route ?? []),
+    ...(props.heatPoints ?? []),
+    ...(props.pins ?? []),
+  ]);
   const anchor = projectPosition(viewport, { lat: center.lat, lon: content?.east ?? center.lon });
   const shoreX = anchor.x + 32;
 
@@ -53,7 +57,8 @@ export function CoastImagery({ viewport, ...props }: MapLayerProps & MapViewProp
     let path = `M${width + 1} ${-SAMPLE_SPACING}`;
     for (let y = -SAMPLE_SPACING; y <= height + SAMPLE_SPACING; y += SAMPLE_SPACING) {
       const worldY = y - anchor.y;
-      const x = shoreX + offset + getShoreOffset(worldY) + roughness * Math.sin(worldY / 31 + offset);
+      const x =
+        shoreX + offset + getShoreOffset(worldY) + roughness * Math.sin(worldY / 31 + offset);
       path += `L${Math.min(width + 1, x).toFixed(1)} ${y}`;
     }
     return `${path}H${width + 1}Z`;
@@ -64,7 +69,13 @@ export function CoastImagery({ viewport, ...props }: MapLayerProps & MapViewProp
     if (Platform.OS !== "web") return null;
     return (
       <G transform={`translate(${anchor.x} ${anchor.y})`}>
-        <Rect x={-anchor.x} y={-anchor.y} width={width} height={height} filter={`url(#${id}${name})`} />
+        <Rect
+          x={-anchor.x}
+          y={-anchor.y}
+          width={width}
+          height={height}
+          filter={`url(#${id}${name})`}
+        />
       </G>
     );
   }
@@ -72,7 +83,14 @@ export function CoastImagery({ viewport, ...props }: MapLayerProps & MapViewProp
   return (
     <G>
       <Defs>
-        <LinearGradient id={`${id}sea`} gradientUnits="userSpaceOnUse" x1={shoreX - 420} x2={shoreX} y1={0} y2={0}>
+        <LinearGradient
+          id={`${id}sea`}
+          gradientUnits="userSpaceOnUse"
+          x1={shoreX - 420}
+          x2={shoreX}
+          y1={0}
+          y2={0}
+        >
           <Stop offset={0} stopColor="#062B3D" />
           <Stop offset={1} stopColor="#0B5661" />
         </LinearGradient>
@@ -81,14 +99,29 @@ export function CoastImagery({ viewport, ...props }: MapLayerProps & MapViewProp
         </ClipPath>
         {Platform.OS === "web" ? (
           <>
-            <NoiseFilter id={`${id}swell`} frequency={0.014} rgb={[0.03, 0.3, 0.32]} alpha={[1.1, -0.42]} />
-            <NoiseFilter id={`${id}scrub`} frequency={0.07} rgb={[0.02, 0.04, 0.01]} alpha={[1.5, -0.55]} />
+            <NoiseFilter
+              id={`${id}swell`}
+              frequency={0.014}
+              rgb={[0.03, 0.3, 0.32]}
+              alpha={[1.1, -0.42]}
+            />
+            <NoiseFilter
+              id={`${id}scrub`}
+              frequency={0.07}
+              rgb={[0.02, 0.04, 0.01]}
+              alpha={[1.5, -0.55]}
+            />
           </>
         ) : null}
       </Defs>
       <Rect width={width} height={height} fill={`url(#${id}sea)`} />
       {SHALLOWS.map((distance) => (
-        <Path key={distance} d={createLandPath(-distance, distance / 12)} fill="#35B0A5" opacity={0.045} />
+        <Path
+          key={distance}
+          d={createLandPath(-distance, distance / 12)}
+          fill="#35B0A5"
+          opacity={0.045}
+        />
       ))}
       {renderNoise("swell")}
       <Path d={createLandPath(-3, 1.5)} fill="#E6F4F1" opacity={0.55} />

@@ -10,7 +10,11 @@ export const RIDE_START: RideState = { second: 0, eastM: 0, northM: 0, speed: 0 
 
 /** Outbound and inbound reaches come in pairs of one length, so the rider returns to the beach. */
 function getReachDurationS(reachIndex: number): number {
-  return Math.round(58 + 14 * Math.sin(Math.floor((reachIndex + 1) / 2) * 2.4) + 5 * Math.sin(Math.floor(reachIndex / 2) * 1.3));
+  return Math.round(
+    58 +
+      14 * Math.sin(Math.floor((reachIndex + 1) / 2) * 2.4) +
+      5 * Math.sin(Math.floor(reachIndex / 2) * 1.3),
+  );
 }
 
 function findReach(second: number): { index: number; elapsedS: number; durationS: number } {

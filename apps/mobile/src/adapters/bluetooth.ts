@@ -26,7 +26,8 @@ export function getBleManager(): BleManager {
 }
 
 async function requestAndroidPermissions(apiLevel: number): Promise<boolean> {
-  const { BLUETOOTH_SCAN, BLUETOOTH_CONNECT, ACCESS_FINE_LOCATION } = PermissionsAndroid.PERMISSIONS;
+  const { BLUETOOTH_SCAN, BLUETOOTH_CONNECT, ACCESS_FINE_LOCATION } =
+    PermissionsAndroid.PERMISSIONS;
   const results = await PermissionsAndroid.requestMultiple(
     apiLevel >= ANDROID_12_API_LEVEL ? [BLUETOOTH_SCAN, BLUETOOTH_CONNECT] : [ACCESS_FINE_LOCATION],
   );
@@ -66,7 +67,10 @@ export function scanForDevices(
     })
     .catch(onError);
   // Stopping rejects when Bluetooth is off, which has already ended the scan.
-  return () => void getBleManager().stopDeviceScan().catch(() => undefined);
+  return () =>
+    void getBleManager()
+      .stopDeviceScan()
+      .catch(() => undefined);
 }
 
 /** react-native-ble-plx passes characteristic values as base64. */

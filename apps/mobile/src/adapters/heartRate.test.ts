@@ -12,20 +12,29 @@ function createManager(states = ["Unknown", "PoweredOn"]) {
       for (const state of states) void Promise.resolve().then(() => listener(state));
       return subscription;
     },
-    startDeviceScan: jest.fn(async (_uuids: string[], _options: object, _listener: Listener) => undefined),
+    startDeviceScan: jest.fn(
+      async (_uuids: string[], _options: object, _listener: Listener) => undefined,
+    ),
     stopDeviceScan: jest.fn(async () => undefined),
     connectToDevice: jest.fn(async () => undefined),
     discoverAllServicesAndCharacteristicsForDevice: jest.fn(async () => undefined),
     cancelDeviceConnection: jest.fn(async () => undefined),
     onDeviceDisconnected: jest.fn((_id: string, _listener: Listener) => subscription),
-    monitorCharacteristicForDevice: jest.fn((_id: string, _service: string, _uuid: string, _listener: Listener) => subscription),
+    monitorCharacteristicForDevice: jest.fn(
+      (_id: string, _service: string, _uuid: string, _listener: Listener) => subscription,
+    ),
   };
 }
 
 const mockManager = createManager();
 jest.mock("react-native-ble-plx", () => ({
   BleManager: jest.fn(() => mockManager),
-  State: { PoweredOn: "PoweredOn", PoweredOff: "PoweredOff", Unauthorized: "Unauthorized", Unsupported: "Unsupported" },
+  State: {
+    PoweredOn: "PoweredOn",
+    PoweredOff: "PoweredOff",
+    Unauthorized: "Unauthorized",
+    Unsupported: "Unsupported",
+  },
 }));
 
 beforeEach(() => void Object.assign(mockManager, createManager()));
@@ -68,7 +77,9 @@ describe("connections", () => {
   });
 
   it("cancels the connection when discovery fails", async () => {
-    mockManager.discoverAllServicesAndCharacteristicsForDevice.mockRejectedValue(new Error("GATT error"));
+    mockManager.discoverAllServicesAndCharacteristicsForDevice.mockRejectedValue(
+      new Error("GATT error"),
+    );
     await expect(connectSensor()).rejects.toThrow("GATT error");
     expect(mockManager.cancelDeviceConnection).toHaveBeenCalled();
   });
@@ -84,10 +95,15 @@ it("scans for the Heart Rate service", () => {
   heartRateService.scan(onSensor, jest.fn());
   const [uuids, , listener] = mockManager.startDeviceScan.mock.calls[0]!;
   listener(null, { id: "sensor", name: "Strap", localName: null });
-  expect([uuids, onSensor.mock.calls]).toEqual([["0000180d-0000-1000-8000-00805f9b34fb"], [[{ id: "sensor", name: "Strap" }]]]);
+  expect([uuids, onSensor.mock.calls]).toEqual([
+    ["0000180d-0000-1000-8000-00805f9b34fb"],
+    [[{ id: "sensor", name: "Strap" }]],
+  ]);
 });
 
 it("needs the runtime permissions only on Android", async () => {
   jest.spyOn(PermissionsAndroid, "requestMultiple").mockResolvedValue({ scan: "denied" } as never);
-  expect(await heartRateService.requestAccess()).toBe(Platform.OS === "android" ? "unauthorized" : "ready");
+  expect(await heartRateService.requestAccess()).toBe(
+    Platform.OS === "android" ? "unauthorized" : "ready",
+  );
 });

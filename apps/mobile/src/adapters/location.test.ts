@@ -23,7 +23,10 @@ const native = jest.mocked(Location);
 const [taskName, runTask] = jest.mocked(defineTask).mock.calls[0]!;
 
 function createLocation(coords = {}) {
-  return { timestamp: 1000.4, coords: { latitude: 36, longitude: -5.6, speed: 8, accuracy: 4, ...coords } } as never;
+  return {
+    timestamp: 1000.4,
+    coords: { latitude: 36, longitude: -5.6, speed: 8, accuracy: 4, ...coords },
+  } as never;
 }
 
 async function deliver(body: object) {
@@ -55,11 +58,15 @@ describe("tracking", () => {
     [{ speed: -1 }, { speed: null }],
     [{ accuracy: -1 }, { lat: null, lon: null, accuracyM: null }],
   ])("converts the coordinates %j", async (coords, expected) => {
-    expect(await deliver({ data: { locations: [createLocation(coords)] } })).toMatchObject([expected]);
+    expect(await deliver({ data: { locations: [createLocation(coords)] } })).toMatchObject([
+      expected,
+    ]);
   });
 
   it("delivers nothing for a task error", async () => {
-    expect(await deliver({ data: null, error: { code: 0, message: "unknown location" } })).toEqual([]);
+    expect(await deliver({ data: null, error: { code: 0, message: "unknown location" } })).toEqual(
+      [],
+    );
   });
 
   it.each([
@@ -77,13 +84,22 @@ describe("getPermission", () => {
   it.each([
     [{ granted: false, canAskAgain: true }, { foreground: "undetermined" }],
     [{ granted: false, canAskAgain: false }, { foreground: "denied" }],
-    [{ granted: true, ios: { accuracy: "full" } }, { foreground: "granted", isPrecise: true }],
+    [
+      { granted: true, ios: { accuracy: "full" } },
+      { foreground: "granted", isPrecise: true },
+    ],
     [{ granted: true, ios: { accuracy: "reduced" } }, { isPrecise: false }],
     [{ granted: true, android: { accuracy: "coarse" } }, { isPrecise: false }],
   ])("maps %j", async (response, expected) => {
     native.getForegroundPermissionsAsync.mockResolvedValue(response as never);
-    native.getBackgroundPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false } as never);
-    expect(await locationService.getPermission()).toMatchObject({ ...expected, background: "denied" });
+    native.getBackgroundPermissionsAsync.mockResolvedValue({
+      granted: false,
+      canAskAgain: false,
+    } as never);
+    expect(await locationService.getPermission()).toMatchObject({
+      ...expected,
+      background: "denied",
+    });
   });
 });
 

@@ -85,8 +85,10 @@ async function getCurrentPosition(): Promise<Position | null> {
 
 export const locationService: LocationService = {
   getPermission,
-  requestForegroundPermission: () => Location.requestForegroundPermissionsAsync().then(getPermission),
-  requestBackgroundPermission: () => Location.requestBackgroundPermissionsAsync().then(getPermission),
+  requestForegroundPermission: () =>
+    Location.requestForegroundPermissionsAsync().then(getPermission),
+  requestBackgroundPermission: () =>
+    Location.requestBackgroundPermissionsAsync().then(getPermission),
   openSettings: () => Linking.openSettings(),
   getCurrentPosition,
 

@@ -13,7 +13,15 @@ function MockMapView({ ref, ...props }: { ref: never }) {
 }
 
 jest.mock("@rnmapbox/maps", () => {
-  const hostNames = ["Camera", "HeatmapLayer", "Image", "Images", "LineLayer", "ShapeSource", "SymbolLayer"];
+  const hostNames = [
+    "Camera",
+    "HeatmapLayer",
+    "Image",
+    "Images",
+    "LineLayer",
+    "ShapeSource",
+    "SymbolLayer",
+  ];
   return {
     ...Object.fromEntries(hostNames.map((name) => [name, `Mapbox${name}`])),
     MapView: MockMapView,
@@ -23,11 +31,24 @@ jest.mock("@rnmapbox/maps", () => {
   };
 });
 
-const PIN = { id: "pin", kind: "landed", lat: 36, lon: -5.6, accessibilityLabel: "Back roll" } as const;
+const PIN = {
+  id: "pin",
+  kind: "landed",
+  lat: 36,
+  lon: -5.6,
+  accessibilityLabel: "Back roll",
+} as const;
 
 function renderMap(props: Partial<MapViewProps>, accessToken: string | undefined = "token") {
   const { MapView } = createMapService(accessToken);
-  const createMap = () => <MapView accessibilityLabel="Map" camera={{ center: { ...PIN }, zoom: 14 }} pins={[PIN]} {...props} />;
+  const createMap = () => (
+    <MapView
+      accessibilityLabel="Map"
+      camera={{ center: { ...PIN }, zoom: 14 }}
+      pins={[PIN]}
+      {...props}
+    />
+  );
   render(createMap());
   return { rerender: () => screen.rerender(createMap()) };
 }

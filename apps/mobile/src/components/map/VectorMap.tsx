@@ -29,7 +29,9 @@ export function VectorMap({ Background, ...props }: VectorMapProps): ReactElemen
   }, [hasLayout]);
 
   function handlePress({ nativeEvent }: GestureResponderEvent): void {
-    props.onPress?.(unprojectPoint(viewport, { x: nativeEvent.locationX, y: nativeEvent.locationY }));
+    props.onPress?.(
+      unprojectPoint(viewport, { x: nativeEvent.locationX, y: nativeEvent.locationY }),
+    );
   }
 
   // The selected pin comes last, so that it is drawn on top.
@@ -72,7 +74,9 @@ export function VectorMap({ Background, ...props }: VectorMapProps): ReactElemen
         />
       ))}
       {props.hasCenterPin ? <CenterPin /> : null}
-      {isInteractive ? <ZoomButtons bottomInset={props.bottomInset ?? 0} onZoom={changeZoom} /> : null}
+      {isInteractive ? (
+        <ZoomButtons bottomInset={props.bottomInset ?? 0} onZoom={changeZoom} />
+      ) : null}
     </View>
   );
 }

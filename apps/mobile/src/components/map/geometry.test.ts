@@ -24,7 +24,10 @@ describe("viewport", () => {
   });
 
   it("fits bounds inside the padding", () => {
-    const viewport = createViewport({ bounds: { south: 36, west: -5.6, north: 36.1, east: -5.59 }, padding }, SIZE);
+    const viewport = createViewport(
+      { bounds: { south: 36, west: -5.6, north: 36.1, east: -5.59 }, padding },
+      SIZE,
+    );
     expect(projectPosition(viewport, { lat: 36.1, lon: -5.6 }).y).toBeCloseTo(100);
     expect(projectPosition(viewport, CENTER).y).toBeCloseTo(380);
   });
@@ -37,12 +40,21 @@ describe("viewport", () => {
 
 describe("createRouteSegments", () => {
   it("colours slow and fast runs differently", () => {
-    const route = [5, 5, 5, 40, 40].map((speedKmh, index) => ({ ...CENTER, t: index * 1000, speedKmh }));
-    expect(createRouteSegments(route).map(({ color }) => color)).toEqual([MAP_COLORS.speeds[0], MAP_COLORS.speeds.at(-1)]);
+    const route = [5, 5, 5, 40, 40].map((speedKmh, index) => ({
+      ...CENTER,
+      t: index * 1000,
+      speedKmh,
+    }));
+    expect(createRouteSegments(route).map(({ color }) => color)).toEqual([
+      MAP_COLORS.speeds[0],
+      MAP_COLORS.speeds.at(-1),
+    ]);
   });
 
   it("draws at most 1,500 points of a 4-hour ride", () => {
-    const route = computeRoute(createRideTrack({ launch: CENTER, startedAt: 0, durationS: 14_400 }));
+    const route = computeRoute(
+      createRideTrack({ launch: CENTER, startedAt: 0, durationS: 14_400 }),
+    );
     const { size } = new Set(createRouteSegments(route).flatMap(({ positions }) => positions));
     expect(size).toBeGreaterThan(500);
     expect(size).toBeLessThanOrEqual(1500);

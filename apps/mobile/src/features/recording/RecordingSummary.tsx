@@ -8,7 +8,13 @@ import type { Recording } from "./recorder/Recording";
 import { useSessionAttempts } from "./useSessionAttempts";
 
 /** What `recording` holds up to the time `until`. */
-export function RecordingSummary({ recording, until }: { recording: Recording; until: number }): ReactElement {
+export function RecordingSummary({
+  recording,
+  until,
+}: {
+  recording: Recording;
+  until: number;
+}): ReactElement {
   const { t } = useTranslation("recording");
   const { units } = useProfile();
   const { session } = recording;
@@ -16,7 +22,10 @@ export function RecordingSummary({ recording, until }: { recording: Recording; u
   return (
     <Panel className="flex-row flex-wrap justify-between gap-3">
       <Stat label={t("stat.time")} value={formatDuration(until - session.startedAt)} />
-      <Stat label={t("stat.distance")} {...formatDistance(recording.getLiveReading(until).distanceM, units)} />
+      <Stat
+        label={t("stat.distance")}
+        {...formatDistance(recording.getLiveReading(until).distanceM, units)}
+      />
       <Stat
         label={t("stat.landed")}
         value={attempts.filter(({ result }) => result === "landed").length}

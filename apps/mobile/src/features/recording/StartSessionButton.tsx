@@ -16,7 +16,10 @@ type StyleProps = Pick<ButtonProps, "variant" | "size" | "className">;
 type StartSessionButtonProps = StyleProps & { params?: RootStackParams["StartSession"] };
 
 /** Opens Start session, or returns to the session that is running. */
-export function StartSessionButton({ params, ...styleProps }: StartSessionButtonProps): ReactElement {
+export function StartSessionButton({
+  params,
+  ...styleProps
+}: StartSessionButtonProps): ReactElement {
   const { t } = useTranslation("recording");
   const navigation = useNavigation();
   const { recording } = useRecorderState();
@@ -31,7 +34,10 @@ export function StartSessionButton({ params, ...styleProps }: StartSessionButton
   );
 }
 
-function ReturnButton({ startedAt, ...styleProps }: StyleProps & { startedAt: number }): ReactElement {
+function ReturnButton({
+  startedAt,
+  ...styleProps
+}: StyleProps & { startedAt: number }): ReactElement {
   const { t } = useTranslation("recording");
   const navigation = useNavigation();
   const duration = formatDuration(useNow(1000) - startedAt);

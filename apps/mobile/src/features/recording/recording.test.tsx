@@ -26,7 +26,10 @@ async function pressButton(name: string | RegExp) {
   await act(async () => fireEvent.press(button));
 }
 
-async function openLiveSession(data: RiderData = {}, access: "always" | "whileUsing" | "denied" = "always") {
+async function openLiveSession(
+  data: RiderData = {},
+  access: "always" | "whileUsing" | "denied" = "always",
+) {
   const app = await openApp({ plans: [buildPlan({ plannedAt: Date.now() })], ...data });
   app.controls.location.setAccess(access);
   await app.navigate("StartSession");
@@ -47,7 +50,10 @@ describe("Start session", () => {
     await screen.findByText("Ride with it locked");
     await pressButton("Continue");
     await screen.findByRole("timer");
-    expect(await app.services.location.getPermission()).toMatchObject({ foreground: "granted", background: "granted" });
+    expect(await app.services.location.getPermission()).toMatchObject({
+      foreground: "granted",
+      background: "granted",
+    });
   });
 
   it("starts tracking when the rider allows location mid-session", async () => {
@@ -143,7 +149,12 @@ describe("Live session", () => {
     const app = await openLiveSession();
     const sessionId = (await findRecordingSession(app.database))?.id;
     fireEvent(screen.getByRole("button", { name: "Hold to end" }), "longPress");
-    await waitFor(() => expect(app.navigation.getCurrentRoute()).toMatchObject({ name: "SessionReview", params: { sessionId } }));
+    await waitFor(() =>
+      expect(app.navigation.getCurrentRoute()).toMatchObject({
+        name: "SessionReview",
+        params: { sessionId },
+      }),
+    );
   });
 
   it("asks before ending on a short press", async () => {
@@ -219,7 +230,9 @@ describe("Heart-rate sensor", () => {
 
   it("forgets the sensor", async () => {
     const app = await openApp();
-    await act(() => getRecorder(app.services).sensors.heartRate.setSensor({ id: "armband", name: null }));
+    await act(() =>
+      getRecorder(app.services).sensors.heartRate.setSensor({ id: "armband", name: null }),
+    );
     await app.navigate("HeartRateSensor");
     await pressButton("Forget this sensor");
     expect(await screen.findByText("Add your heart rate")).toBeTruthy();

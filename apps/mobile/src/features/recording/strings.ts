@@ -12,12 +12,13 @@ export const recordingStrings = {
   start: {
     title: "Start session",
     sport: "What are you riding?",
+    onlySport: "Ready to ride?",
     button: "Start {{sport}} session",
     failed: "The session didn’t start. Check that your phone has free storage, then try again.",
     plan: "Today’s plan",
     planDetail_one: "{{name}} · {{count}} trick",
     planDetail_other: "{{name}} · {{count}} tricks",
-    noPlan: "None yet. You’ll pick from Up next and your bag.",
+    noPlan: "None yet. Make one, or just ride.",
     location: "Route and speed",
     locationState: {
       unasked: "Needs your location. We’ll ask when you start.",
@@ -45,9 +46,9 @@ export const recordingStrings = {
       title: "Ride with it locked",
       message: "On the next screen, allow location all the time.",
       points: [
-        "Keeps recording in a pouch or a pocket",
+        "Keeps recording in a pouch",
         "Saves battery with the screen off",
-        "Tracking stops when the session ends",
+        "Stops when your session ends",
       ],
     },
   },
@@ -109,7 +110,8 @@ export const recordingStrings = {
     connectedAt: "{{name}} · {{bpm}} bpm",
     searchingFor: "Looking for {{name}}",
     connecting: "Connecting… Put it on and keep it close.",
-    reconnectHint: "It connects by itself in every session, and again after a dropout.",
+    reconnectHint:
+      "It connects by itself in every session, and reconnects if the water cuts it off.",
     forget: "Forget this sensor",
     introTitle: "Add your heart rate",
     introMessage:

@@ -8,19 +8,35 @@ import Animated, { FadeIn, FadeOut, FlipInEasyY } from "react-native-reanimated"
 import { Text, TrickCard } from "../../../components";
 
 /** Covers the statistics for a moment and takes no touches, so logging carries on. */
-export function AwardBanner({ award, isCompact }: { award: CardAward; isCompact: boolean }): ReactElement {
+export function AwardBanner({
+  award,
+  isCompact,
+}: {
+  award: CardAward;
+  isCompact: boolean;
+}): ReactElement {
   const { t } = useTranslation("recording");
   const trick = getTrick(award.trickId);
   const isGold = award.kind === "gold";
   return (
-    <Animated.View entering={FadeIn} exiting={FadeOut} pointerEvents="none" style={StyleSheet.absoluteFill}>
+    <Animated.View
+      entering={FadeIn}
+      exiting={FadeOut}
+      pointerEvents="none"
+      style={StyleSheet.absoluteFill}
+    >
       <View
         accessible
         role="alert"
         className={`flex-1 flex-row items-center gap-4 rounded-[28px] border-2 bg-surface px-4 ${isGold ? "border-gold" : "border-accent"}`}
       >
         <Animated.View entering={FlipInEasyY.duration(500)}>
-          <TrickCard trick={trick} state={isGold ? "mastered" : "landed"} width={isCompact ? 66 : 108} hasMovingSheen />
+          <TrickCard
+            trick={trick}
+            state={isGold ? "mastered" : "landed"}
+            width={isCompact ? 66 : 108}
+            hasMovingSheen
+          />
         </Animated.View>
         <View className="flex-1">
           <Text variant="overline" tone={isGold ? "gold" : "link"}>

@@ -62,7 +62,9 @@ export function EndControl({ recording, onFinished }: EndControlProps): ReactEle
             {t("end.failed")}
           </Text>
         )}
-        {!isDiscarding && <Button variant="text" label={t("end.discard")} onPress={() => setQuestion("discard")} />}
+        {!isDiscarding && (
+          <Button variant="text" label={t("end.discard")} onPress={() => setQuestion("discard")} />
+        )}
       </Dialog>
     </>
   );

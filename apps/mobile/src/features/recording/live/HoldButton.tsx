@@ -1,6 +1,12 @@
 import type { ReactElement, ReactNode } from "react";
 import { Pressable, StyleSheet } from "react-native";
-import Animated, { Easing, ReduceMotion, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import Animated, {
+  Easing,
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
 
 import { FIXED_COLORS } from "../../../theme";
 
@@ -18,13 +24,22 @@ type HoldButtonProps = {
 };
 
 /** A button that splashes cannot trigger: it fills while held, and acts when full. */
-export function HoldButton({ label, onHold, onPress, isDisabled, className, children }: HoldButtonProps): ReactElement {
+export function HoldButton({
+  label,
+  onHold,
+  onPress,
+  isDisabled,
+  className,
+  children,
+}: HoldButtonProps): ReactElement {
   const progress = useSharedValue(0);
   const fillStyle = useAnimatedStyle(() => ({ width: `${progress.get() * 100}%` }));
 
   // The fill reports progress, so it also runs with reduced motion.
   function animateFill(target: number, duration: number): void {
-    progress.set(withTiming(target, { duration, easing: Easing.linear, reduceMotion: ReduceMotion.Never }));
+    progress.set(
+      withTiming(target, { duration, easing: Easing.linear, reduceMotion: ReduceMotion.Never }),
+    );
   }
 
   return (
@@ -48,5 +63,12 @@ export function HoldButton({ label, onHold, onPress, isDisabled, className, chil
 }
 
 const styles = StyleSheet.create({
-  fill: { position: "absolute", top: 0, bottom: 0, left: 0, opacity: 0.35, backgroundColor: FIXED_COLORS.accent },
+  fill: {
+    position: "absolute",
+    top: 0,
+    bottom: 0,
+    left: 0,
+    opacity: 0.35,
+    backgroundColor: FIXED_COLORS.accent,
+  },
 });

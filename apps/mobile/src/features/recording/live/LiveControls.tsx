@@ -32,7 +32,12 @@ type LiveControlsProps = {
   onFinished: (sessionId: string | null) => void;
 };
 
-export function LiveControls({ recording, attempts, firstTrickId, onFinished }: LiveControlsProps): ReactElement {
+export function LiveControls({
+  recording,
+  attempts,
+  firstTrickId,
+  onFinished,
+}: LiveControlsProps): ReactElement {
   const { t } = useTranslation("recording");
   const navigation = useNavigation();
   const { haptics } = useServices();
@@ -55,7 +60,10 @@ export function LiveControls({ recording, attempts, firstTrickId, onFinished }: 
     <>
       <View pointerEvents={isLocked ? "none" : "auto"} className="flex-1">
         {/* Scrolls only when large text and a warning do not fit a small screen. */}
-        <ScrollView bounces={false} contentContainerClassName={`grow px-4 ${isCompact ? "gap-1" : "gap-2"}`}>
+        <ScrollView
+          bounces={false}
+          contentContainerClassName={`grow px-4 ${isCompact ? "gap-1" : "gap-2"}`}
+        >
           <View className="flex-row items-center gap-1.5">
             <GpsPill recording={recording} />
             <HeartRatePill />
@@ -65,12 +73,28 @@ export function LiveControls({ recording, attempts, firstTrickId, onFinished }: 
           </View>
           <View>
             <View className="flex-row items-center">
-              <IconButton icon={ChevronDown} label={t("live.minimize")} isDisabled={isLocked} onPress={navigation.goBack} />
+              <IconButton
+                icon={ChevronDown}
+                label={t("live.minimize")}
+                isDisabled={isLocked}
+                onPress={navigation.goBack}
+              />
               <LiveTimer recording={recording} isCompact={isCompact} />
-              <IconButton icon={LockOpen} label={t("live.lock")} isDisabled={isLocked} onPress={() => changeLock(true)} />
+              <IconButton
+                icon={LockOpen}
+                label={t("live.lock")}
+                isDisabled={isLocked}
+                onPress={() => changeLock(true)}
+              />
             </View>
             <LiveStats recording={recording} isCompact={isCompact} />
-            {award && <AwardBanner key={`${award.trickId}.${award.kind}`} award={award} isCompact={isCompact} />}
+            {award && (
+              <AwardBanner
+                key={`${award.trickId}.${award.kind}`}
+                award={award}
+                isCompact={isCompact}
+              />
+            )}
           </View>
           <LiveWarning />
           <TrickSelector sport={sport} selection={selection} />
@@ -79,7 +103,11 @@ export function LiveControls({ recording, attempts, firstTrickId, onFinished }: 
       </View>
       <View className={`px-4 ${isCompact ? "mt-2 h-[120px]" : "mt-3 h-[148px]"}`}>
         {isLocked ? (
-          <HoldButton label={t("live.holdToUnlock")} onHold={() => changeLock(false)} className="flex-1 gap-1 rounded-[28px]">
+          <HoldButton
+            label={t("live.holdToUnlock")}
+            onHold={() => changeLock(false)}
+            className="flex-1 gap-1 rounded-[28px]"
+          >
             <Lock size={28} color={FIXED_COLORS.accent} />
             <Text variant="titleSmall">{t("live.locked")}</Text>
             <Text variant="label" tone="muted">
@@ -87,7 +115,12 @@ export function LiveControls({ recording, attempts, firstTrickId, onFinished }: 
             </Text>
           </HoldButton>
         ) : (
-          trick && <ResultButtons trickName={trick.name} onPress={(result) => logAttempt(trick.id, result)} />
+          trick && (
+            <ResultButtons
+              trickName={trick.name}
+              onPress={(result) => logAttempt(trick.id, result)}
+            />
+          )
         )}
       </View>
     </>

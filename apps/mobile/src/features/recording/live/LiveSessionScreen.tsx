@@ -26,13 +26,20 @@ export function LiveSessionScreen(props: LiveSessionScreenProps): ReactElement {
       <EmptyState
         title={t("live.noSessionTitle")}
         message={t("live.noSessionMessage")}
-        action={{ label: t("start.title"), onPress: () => props.navigation.replace("StartSession") }}
+        action={{
+          label: t("start.title"),
+          onPress: () => props.navigation.replace("StartSession"),
+        }}
       />
     </Screen>
   );
 }
 
-function LiveSession({ navigation, route, recording }: LiveSessionScreenProps & { recording: Recording }): ReactElement {
+function LiveSession({
+  navigation,
+  route,
+  recording,
+}: LiveSessionScreenProps & { recording: Recording }): ReactElement {
   const { t } = useTranslation("recording");
   const insets = useSafeAreaInsets();
   const recorder = useRecorder();
@@ -67,7 +74,9 @@ function LiveSession({ navigation, route, recording }: LiveSessionScreenProps & 
           onFinished={handleFinished}
         />
       )}
-      {attempts.isLoadingError && <ErrorState message={t("live.loadFailed")} onRetry={attempts.refetch} />}
+      {attempts.isLoadingError && (
+        <ErrorState message={t("live.loadFailed")} onRetry={attempts.refetch} />
+      )}
     </ThemeScope>
   );
 }

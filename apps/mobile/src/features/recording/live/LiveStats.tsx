@@ -22,7 +22,10 @@ export function LiveTimer({ recording, isCompact }: LiveStatsProps): ReactElemen
   const { width } = useWindowDimensions();
   const duration = formatDuration(useNow(REFRESH_INTERVAL_MS) - recording.session.startedAt);
   const maxFontSize = isCompact ? 56 : 104;
-  const fontSize = Math.min(maxFontSize, (width - TIMER_MARGIN) / duration.length / CHARACTER_WIDTH_EM);
+  const fontSize = Math.min(
+    maxFontSize,
+    (width - TIMER_MARGIN) / duration.length / CHARACTER_WIDTH_EM,
+  );
   return (
     <Text
       variant="numberHuge"
@@ -44,7 +47,7 @@ export function LiveStats({ recording, isCompact }: LiveStatsProps): ReactElemen
   const speed = formatSpeed(speedKmh ?? 0, units);
   const size = isCompact ? "medium" : "large";
   return (
-    <View className="flex-row">
+    <View className={`flex-row ${isCompact ? "" : "pt-2"}`}>
       <Stat
         label={t("stat.speed")}
         value={speedKmh === null ? "– –" : speed.value}
@@ -52,7 +55,12 @@ export function LiveStats({ recording, isCompact }: LiveStatsProps): ReactElemen
         size={size}
         className="flex-1 items-center"
       />
-      <Stat label={t("stat.distance")} {...formatDistance(distanceM, units)} size={size} className="flex-1 items-center" />
+      <Stat
+        label={t("stat.distance")}
+        {...formatDistance(distanceM, units)}
+        size={size}
+        className="flex-1 items-center"
+      />
     </View>
   );
 }

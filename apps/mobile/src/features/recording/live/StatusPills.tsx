@@ -13,8 +13,14 @@ import type { Recording } from "../recorder/Recording";
 import { useLocationPermission } from "../useLocationPermission";
 import { useHeartRate } from "../useRecorder";
 
-const PILL_CLASSES = "h-9 flex-row items-center gap-1.5 rounded-full border border-border bg-surface px-2.5";
-const GPS_TONES = { good: "success", weak: "warning", searching: "warning", off: "danger" } as const;
+const PILL_CLASSES =
+  "h-9 flex-row items-center gap-1.5 rounded-full border border-border bg-surface px-2.5";
+const GPS_TONES = {
+  good: "success",
+  weak: "warning",
+  searching: "warning",
+  off: "danger",
+} as const;
 
 export function GpsPill({ recording }: { recording: Recording }): ReactElement {
   const { t } = useTranslation("recording");
@@ -27,7 +33,13 @@ export function GpsPill({ recording }: { recording: Recording }): ReactElement {
   return (
     <View className={`${PILL_CLASSES} shrink`}>
       <Satellite size={15} color={colors[tone]} />
-      <Text variant="captionStrong" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.15} className="shrink">
+      <Text
+        variant="captionStrong"
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.15}
+        className="shrink"
+      >
         {t(`live.gps.${status}`)}
       </Text>
     </View>

@@ -2,14 +2,20 @@ import { getTrickState, type Trick } from "@spindrift/domain";
 import { type ReactElement, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Animated, { interpolate, type SharedValue, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import Animated, {
+  interpolate,
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
 
 import { CARD_ASPECT_RATIO, TrickCard } from "../../../components";
 import { useBag } from "../../../hooks/riderData";
 import { useServices } from "../../../services/ServicesContext";
 import type { TrickSelection } from "./useTrickSelection";
 
-const MAX_CARD_WIDTH = 176;
+const MAX_CARD_WIDTH = 152;
 const RING_INSET = 4;
 const NEIGHBOUR_SCALE = 0.68;
 const CARD_GAP = 12;
@@ -32,14 +38,25 @@ function getCardPitch(cardWidth: number): number {
   return (cardWidth * (1 + NEIGHBOUR_SCALE)) / 2 + CARD_GAP;
 }
 
-function CarouselCard({ trick, index, position, width, isSelected, onPress }: CarouselCardProps): ReactElement {
+function CarouselCard({
+  trick,
+  index,
+  position,
+  width,
+  isSelected,
+  onPress,
+}: CarouselCardProps): ReactElement {
   const state = getTrickState(trick, useBag());
   const pitch = getCardPitch(width);
   const outerPitch = width * NEIGHBOUR_SCALE + CARD_GAP;
   const style = useAnimatedStyle(() => {
     const offset = index - position.get();
     const distance = Math.min(1, Math.abs(offset));
-    const translateX = interpolate(offset, [-2, -1, 1, 2], [-pitch - outerPitch, -pitch, pitch, pitch + outerPitch]);
+    const translateX = interpolate(
+      offset,
+      [-2, -1, 1, 2],
+      [-pitch - outerPitch, -pitch, pitch, pitch + outerPitch],
+    );
     return {
       opacity: 1 - 0.45 * distance,
       transform: [{ translateX }, { scale: 1 - (1 - NEIGHBOUR_SCALE) * distance }],
@@ -52,17 +69,29 @@ function CarouselCard({ trick, index, position, width, isSelected, onPress }: Ca
         style={{ borderRadius: width * 0.09 + RING_INSET }}
       >
         {/* Every card is shown in colour: a locked trick can be attempted too. */}
-        <TrickCard trick={trick} state={state === "locked" ? "available" : state} width={width} onPress={isSelected ? undefined : onPress} />
+        <TrickCard
+          trick={trick}
+          state={state === "locked" ? "available" : state}
+          width={width}
+          onPress={isSelected ? undefined : onPress}
+        />
       </View>
     </Animated.View>
   );
 }
 
 /** The selected trick's card between its neighbours. Swiping or tapping a neighbour selects it. */
-export function TrickCarousel({ entries, selectedIndex, selectTrick }: TrickSelection): ReactElement {
+export function TrickCarousel({
+  entries,
+  selectedIndex,
+  selectTrick,
+}: TrickSelection): ReactElement {
   const { haptics } = useServices();
   const [height, setHeight] = useState(200);
-  const cardWidth = Math.min(MAX_CARD_WIDTH, Math.floor((height - 2 * RING_INSET) / CARD_ASPECT_RATIO));
+  const cardWidth = Math.min(
+    MAX_CARD_WIDTH,
+    Math.floor((height - 2 * RING_INSET) / CARD_ASPECT_RATIO),
+  );
   const pitch = getCardPitch(cardWidth);
   const position = useSharedValue(selectedIndex);
 
@@ -83,7 +112,9 @@ export function TrickCarousel({ entries, selectedIndex, selectTrick }: TrickSele
     .activeOffsetX([-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE])
     .onUpdate(({ translationX }) => position.set(selectedIndex - translationX / pitch))
     .onEnd(({ translationX, velocityX }) =>
-      selectIndex(Math.round(selectedIndex - (translationX + velocityX * SWIPE_PROJECTION_S) / pitch)),
+      selectIndex(
+        Math.round(selectedIndex - (translationX + velocityX * SWIPE_PROJECTION_S) / pitch),
+      ),
     );
 
   return (

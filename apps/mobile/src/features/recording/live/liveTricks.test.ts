@@ -18,11 +18,17 @@ function describeEntries(list: LiveTrick[]) {
 
 describe("live tricks", () => {
   it("lists the plan, Up next and the bag, each known trick once", () => {
-    expect(describeEntries(entries)).toEqual(["plan kite-back-roll", "upNext kite-sent-jump", "bag kite-pop"]);
+    expect(describeEntries(entries)).toEqual([
+      "plan kite-back-roll",
+      "upNext kite-sent-jump",
+      "bag kite-pop",
+    ]);
   });
 
   it("inserts a picked trick after the plan", () => {
-    expect(describeEntries(addPickedTricks(entries, ["kite-front-roll"], "kite"))[1]).toBe("picked kite-front-roll");
+    expect(describeEntries(addPickedTricks(entries, ["kite-front-roll"], "kite"))[1]).toBe(
+      "picked kite-front-roll",
+    );
   });
 
   it("does not move a picked trick that is listed already", () => {

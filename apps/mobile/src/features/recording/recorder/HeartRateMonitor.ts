@@ -16,7 +16,11 @@ export type HeartRateState = {
 
 /** Keeps the paired sensor connected while anything holds the monitor. */
 export class HeartRateMonitor {
-  readonly state = createStore<HeartRateState>(() => ({ sensor: null, isConnected: false, bpm: null }));
+  readonly state = createStore<HeartRateState>(() => ({
+    sensor: null,
+    isConnected: false,
+    bpm: null,
+  }));
   private holderCount = 0;
   private connection: { disconnect: () => void } | null = null;
   private isConnecting = false;

@@ -18,7 +18,12 @@ async function startRecording(access: "always" | "whileUsing" | "denied" = "alwa
   phone.controls.location.store.setState({ playbackRate: 0 });
   const recorder = getRecorder(phone.services);
   await recorder.startSession(phone.userId, { sport: "kite", spotId: null, conditions: null });
-  return { phone, recorder, session: recorder.state.getState().recording!.session, ...phone.controls };
+  return {
+    phone,
+    recorder,
+    session: recorder.state.getState().recording!.session,
+    ...phone.controls,
+  };
 }
 
 /** A new process, `elapsedMs` after the old one was terminated. It mounts no component. */
@@ -44,7 +49,11 @@ describe("recording", () => {
     const { distanceM } = recorder.state.getState().recording!.getLiveReading(clock.getTime());
 
     expect(distanceM).toBeGreaterThan(800);
-    expect(await recorder.endSession()).toMatchObject({ distanceM, pointCount: 120, endedAt: clock.getTime() });
+    expect(await recorder.endSession()).toMatchObject({
+      distanceM,
+      pointCount: 120,
+      endedAt: clock.getTime(),
+    });
   });
 
   it("stops tracking at the end", async () => {
@@ -77,7 +86,10 @@ describe("recording", () => {
     const { phone, recorder, location, session } = await startRecording("denied");
     await location.ride(5);
     await recorder.logAttempt("kite-pop", "landed");
-    expect(await readStored(phone, session.id)).toMatchObject({ points: [], attempts: [{ lat: null, lon: null }] });
+    expect(await readStored(phone, session.id)).toMatchObject({
+      points: [],
+      attempts: [{ lat: null, lon: null }],
+    });
   });
 
   it("tracks without the background permission", async () => {
@@ -118,7 +130,11 @@ describe("recording", () => {
     await location.ride(3);
     await recorder.logAttempt("kite-pop", "landed");
     await recorder.discardSession();
-    expect(await readStored(phone, session.id)).toEqual({ runningSession: null, points: [], attempts: [] });
+    expect(await readStored(phone, session.id)).toEqual({
+      runningSession: null,
+      points: [],
+      attempts: [],
+    });
   });
 });
 
@@ -132,7 +148,10 @@ describe("after the process is terminated", () => {
     await recorder.openAccount(phone.userId);
 
     const { points, attempts } = await readStored(phone, first.session.id);
-    expect(recorder.state.getState()).toMatchObject({ isInterrupted: true, recording: { session: first.session } });
+    expect(recorder.state.getState()).toMatchObject({
+      isInterrupted: true,
+      recording: { session: first.session },
+    });
     expect([points.length, attempts.length]).toEqual([3, 1]);
   });
 
@@ -149,7 +168,10 @@ describe("after the process is terminated", () => {
     await first.location.ride(3);
     const { recorder, location } = relaunch(first.phone, 20 * HOUR_MS);
     await location.ride(4);
-    expect(await recorder.endSession()).toMatchObject({ pointCount: 3, endedAt: first.session.startedAt + 3000 });
+    expect(await recorder.endSession()).toMatchObject({
+      pointCount: 3,
+      endedAt: first.session.startedAt + 3000,
+    });
   });
 
   it("stops an orphaned task", async () => {
@@ -166,14 +188,20 @@ describe("accounts", () => {
   it("hides the session from another rider and stops tracking", async () => {
     const { recorder, location } = await startRecording();
     await recorder.openAccount("another-rider");
-    expect([recorder.state.getState().recording, location.store.getState().isTracking]).toEqual([null, false]);
+    expect([recorder.state.getState().recording, location.store.getState().isTracking]).toEqual([
+      null,
+      false,
+    ]);
   });
 
   it("offers the session again when its rider returns", async () => {
     const { phone, recorder, session } = await startRecording();
     await recorder.closeAccount();
     await recorder.openAccount(phone.userId);
-    expect(recorder.state.getState()).toMatchObject({ isInterrupted: true, recording: { session } });
+    expect(recorder.state.getState()).toMatchObject({
+      isInterrupted: true,
+      recording: { session },
+    });
   });
 });
 

@@ -5,7 +5,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Banner, Hero, ListRow, Panel, Screen, Text } from "../../../components";
+import { Banner, Button, Hero, Screen, Text } from "../../../components";
 import type { RootScreenProps } from "../../../navigation/params";
 import type { BluetoothDevice } from "../../../services/bluetooth";
 import { FIXED_COLORS } from "../../../theme";
@@ -28,12 +28,13 @@ export function HeartRateSensorScreen({
       {sensor ? (
         <>
           <Hero shape="panel" className="items-center gap-1">
-            <Heart
-              size={36}
-              color={FIXED_COLORS.bailed}
-              fill={isConnected ? FIXED_COLORS.bailed : "none"}
-              style={{ marginTop: 16 }}
-            />
+            <View className="mt-4">
+              <Heart
+                size={36}
+                color={FIXED_COLORS.bailed}
+                fill={isConnected ? FIXED_COLORS.bailed : "none"}
+              />
+            </View>
             <View accessible className="flex-row items-baseline gap-2">
               <Text variant="numberHuge">{bpm ?? "– –"}</Text>
               <Text variant="heading" tone="muted">
@@ -50,13 +51,13 @@ export function HeartRateSensorScreen({
           <Text variant="caption" tone="muted" className="px-1">
             {t("sensor.reconnectHint")}
           </Text>
-          <Panel padding="rows">
-            <ListRow
-              icon={Unlink}
-              title={t("sensor.forget")}
-              onPress={() => pairing.mutate(null)}
-            />
-          </Panel>
+          <Button
+            variant="outline"
+            icon={Unlink}
+            label={t("sensor.forget")}
+            onPress={() => pairing.mutate(null)}
+            className="mt-auto"
+          />
         </>
       ) : (
         <SensorSearch onPair={pairing.mutate} />

@@ -4,29 +4,56 @@ import { Fragment, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, Linking, View } from "react-native";
 
-import { Button, Divider, EmptyState, ListRow, Panel, SectionHeader, Text } from "../../../components";
+import {
+  Button,
+  Divider,
+  EmptyState,
+  ListRow,
+  Panel,
+  SectionHeader,
+  Text,
+} from "../../../components";
 import type { BluetoothDevice } from "../../../services/bluetooth";
 import { useThemeColors } from "../../../theme";
 import { type SensorProblem, useSensorSearch } from "./useSensorSearch";
 
-function ProblemState({ problem, onRetry }: { problem: SensorProblem; onRetry: () => void }): ReactElement {
+function ProblemState({
+  problem,
+  onRetry,
+}: {
+  problem: SensorProblem;
+  onRetry: () => void;
+}): ReactElement {
   const { t } = useTranslation(["recording", "shared"]);
+  const retry = { label: t("shared:action.retry"), onPress: onRetry };
+  const openSettings = {
+    label: t("sensor.openSettings"),
+    onPress: () => void Linking.openSettings(),
+  };
+  const actions = {
+    poweredOff: retry,
+    scanFailed: retry,
+    unauthorized: openSettings,
+    unsupported: undefined,
+  };
   return (
     <>
       <EmptyState
         icon={BluetoothOff}
         title={t(`sensor.problem.${problem}.title`)}
         message={t(`sensor.problem.${problem}.message`)}
-        action={problem === "unsupported" ? undefined : { label: t("shared:action.retry"), onPress: onRetry }}
+        action={actions[problem]}
       />
-      {problem === "unauthorized" && (
-        <Button variant="outline" label={t("sensor.openSettings")} onPress={() => void Linking.openSettings()} />
-      )}
+      {problem === "unauthorized" && <Button variant="outline" {...retry} />}
     </>
   );
 }
 
-export function SensorSearch({ onPair }: { onPair: (sensor: BluetoothDevice) => void }): ReactElement {
+export function SensorSearch({
+  onPair,
+}: {
+  onPair: (sensor: BluetoothDevice) => void;
+}): ReactElement {
   const { t } = useTranslation("recording");
   const colors = useThemeColors();
   const { status, sensors, startSearch } = useSensorSearch();
@@ -37,7 +64,11 @@ export function SensorSearch({ onPair }: { onPair: (sensor: BluetoothDevice) => 
         icon={HeartPulse}
         title={t("sensor.introTitle")}
         message={t("sensor.introMessage")}
-        action={{ label: t("sensor.search"), onPress: startSearch, isBusy: status === "requesting" }}
+        action={{
+          label: t("sensor.search"),
+          onPress: startSearch,
+          isBusy: status === "requesting",
+        }}
       />
     );
   }

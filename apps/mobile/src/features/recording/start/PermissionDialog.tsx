@@ -23,7 +23,12 @@ type PermissionDialogProps = {
   onClose: () => void;
 };
 
-export function PermissionDialog({ step, onContinue, onSkip, onClose }: PermissionDialogProps): ReactElement {
+export function PermissionDialog({
+  step,
+  onContinue,
+  onSkip,
+  onClose,
+}: PermissionDialogProps): ReactElement {
   const { t } = useTranslation("recording");
   return (
     <Dialog
@@ -32,7 +37,12 @@ export function PermissionDialog({ step, onContinue, onSkip, onClose }: Permissi
       onClose={onClose}
       footer={
         <View className="flex-row gap-2">
-          <Button label={t("permission.notNow")} variant="outline" onPress={onSkip} className="flex-1" />
+          <Button
+            label={t("permission.notNow")}
+            variant="outline"
+            onPress={onSkip}
+            className="flex-1"
+          />
           <Button label={t("permission.continue")} onPress={onContinue} className="flex-1" />
         </View>
       }

@@ -14,7 +14,9 @@ import { findLocationProblem } from "../locationProblem";
 import { useLocationPermission } from "../useLocationPermission";
 import { useHeartRate } from "../useRecorder";
 
-function getLocationState(permission: LocationPermission): "unasked" | "ready" | "screenOn" | "off" {
+function getLocationState(
+  permission: LocationPermission,
+): "unasked" | "ready" | "screenOn" | "off" {
   const problem = findLocationProblem(permission);
   if (problem === "denied" && permission.foreground === "undetermined") return "unasked";
   if (problem === "backgroundDenied") return "screenOn";
@@ -26,7 +28,9 @@ function HeartRateRow(): ReactElement {
   const navigation = useNavigation();
   const { sensor, bpm } = useHeartRate();
   const name = sensor?.name ?? t("sensor.unnamed");
-  const sensorStatus = bpm ? t("sensor.connectedAt", { name, bpm }) : t("sensor.searchingFor", { name });
+  const sensorStatus = bpm
+    ? t("sensor.connectedAt", { name, bpm })
+    : t("sensor.searchingFor", { name });
   return (
     <ListRow
       icon={Heart}
@@ -59,7 +63,11 @@ export function ReadinessPanel({ sport }: { sport: Sport }): ReactElement {
         <ListRow
           icon={ListChecks}
           title={t("start.plan")}
-          subtitle={plan ? t("start.planDetail", { name: plan.name, count: plan.trickIds.length }) : t("start.noPlan")}
+          subtitle={
+            plan
+              ? t("start.planDetail", { name: plan.name, count: plan.trickIds.length })
+              : t("start.noPlan")
+          }
           onPress={() => navigation.navigate("Planner", plan ? { planId: plan.id } : { sport })}
         />
       </Panel>

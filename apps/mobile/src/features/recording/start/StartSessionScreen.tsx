@@ -3,7 +3,7 @@ import Play from "lucide-react-native/icons/play";
 import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Banner, Button, Screen, SectionHeader } from "../../../components";
+import { Banner, Button, Screen } from "../../../components";
 import { useProfile } from "../../../hooks/riderData";
 import { useIsOffline } from "../../../hooks/useIsOffline";
 import { useTodaysPlan } from "../../../hooks/useTodaysPlan";
@@ -57,7 +57,6 @@ export function StartSessionScreen({
         </>
       }
     >
-      {sports.length > 1 && <SectionHeader title={t("start.sport")} />}
       <SportPicker sports={sports} value={sport} onChange={setSport} />
       {isOffline && <Banner kind="offline" message={t("start.offline")} />}
       <ReadinessPanel sport={sport} />

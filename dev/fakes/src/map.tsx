@@ -13,6 +13,7 @@ export type FakeMap = MapService & { store: StoreApi<{ areTilesFailing: boolean 
 export function createFakeMap(network: FakeNetwork): FakeMap {
   const store = createStore(() => ({ areTilesFailing: false }));
 
+  // biome-ignore lint/correctness/noComponentHookFactories: the factory runs once per launch.
   function MapView(props: MapViewProps): ReactElement {
     const { areTilesFailing } = useStore(store);
     const isConnected = useSyncExternalStore(network.subscribe, network.isConnected);

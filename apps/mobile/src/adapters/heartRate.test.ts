@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it, jest } from "@jest/globals";
+// biome-ignore lint/correctness/useReactNativePlatformComponents: the test runs on both platforms.
 import { PermissionsAndroid, Platform } from "react-native";
 
 import { heartRateService } from "./heartRate";

@@ -47,6 +47,9 @@ export function TabNavigator(): ReactElement {
           ),
           tabBarActiveTintColor: colors.link,
           tabBarInactiveTintColor: colors.textMuted,
+          tabBarButtonTestID: `tab-${route.name}`,
+          // Five scaled labels do not fit a narrow phone.
+          tabBarAllowFontScaling: false,
           tabBarLabelPosition: "below-icon",
           tabBarLabelStyle: {
             fontFamily: FONTS.strong,

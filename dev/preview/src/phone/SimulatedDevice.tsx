@@ -9,8 +9,10 @@ const NOTCHED_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 const HOME_BUTTON_INSETS = { top: 20, right: 0, bottom: 0, left: 0 };
 
 // react-native-web sets dir="auto" on each outermost Text and on each TextInput.
+// It ignores allowFontScaling, which card labels and tab labels turn off.
 const DEVICE_CSS = `
   [dir="auto"] { zoom: ${textScale}; }
+  :is([data-testid="card-label"], [data-testid^="tab-"]) [dir="auto"] { zoom: 1; }
   * { scrollbar-width: none; }
   input:focus, textarea:focus { outline: none; }
 `;

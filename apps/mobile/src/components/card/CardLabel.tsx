@@ -15,7 +15,11 @@ export function CardLabel({ trick, width }: { trick: CardTrick; width: number })
   const fontSize = fitCardName(trick.name).fontSize * scale;
   const markSize = 7 * scale;
   return (
-    <View className="absolute" style={{ left: 10 * scale, right: 6 * scale, bottom: 8 * scale }}>
+    <View
+      testID="card-label"
+      className="absolute"
+      style={{ left: 10 * scale, right: 6 * scale, bottom: 8 * scale }}
+    >
       <Text
         allowFontScaling={false}
         className="font-title uppercase text-white"

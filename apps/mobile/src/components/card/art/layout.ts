@@ -52,17 +52,22 @@ function getFlightAngleDeg(motion: Motion, random: Random): number {
   return motion.grab === "nose" ? random(-55, -25) : random(-38, 14);
 }
 
+function easeInOut(time: number): number {
+  return (1 - Math.cos(Math.PI * time)) / 2;
+}
+
 /** A rising arc from `start` to `end`, with one loop per flip: above it for back, below for front. */
 function buildFlightTrail(start: Point, end: Point, { flipCount, flipDirection }: Motion): string {
-  const radius = flipCount > 1 ? 13 : 19;
+  const radius = flipCount > 1 ? 12 : 19;
+  const slowdown = flipCount === 1 ? 0.13 : 0;
   const loopSide = flipDirection === "front" ? 1 : -1;
   const stepCount = TRAIL_STEPS_PER_LOOP * (flipCount + 1);
   const points = Array.from({ length: stepCount + 1 }, (_, index): Point => {
     const time = index / stepCount;
     const loopTime = Math.min(1, Math.max(0, (time - 0.15) / 0.75));
-    // Progress along the arc slows during the loops, so that each one closes.
-    const progress = flipCount > 0 ? time + 0.13 * Math.sin(2 * Math.PI * time) : time;
-    const angle = Math.PI * flipCount * (1 - Math.cos(Math.PI * loopTime));
+    // Progress along the arc slows during a single loop, so that it closes.
+    const progress = time + slowdown * Math.sin(2 * Math.PI * time);
+    const angle = 2 * Math.PI * flipCount * (flipCount > 1 ? loopTime : easeInOut(loopTime));
     const origin: Point = [
       start[0] + (end[0] - start[0]) * progress,
       start[1] + (end[1] - start[1]) * Math.sin((progress * Math.PI) / 2),

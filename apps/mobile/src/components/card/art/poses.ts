@@ -50,9 +50,12 @@ type PoseName = keyof typeof POSES;
 // `motion` does not distinguish these skills from plain riding, so the trick id selects the pose.
 const POSES_BY_ID_PATTERN: readonly [RegExp, PoseName][] = [
   [/body-drag|self-rescue|relaunch|board-recovery/, "bodyDrag"],
-  [/paddle|duck-dive|turtle-roll|push-through|coffin/, "prone"],
+  [/prone-paddle|paddle-up|belly|duck-dive|turtle-roll|push-through|coffin/, "prone"],
   [/water-start|sitting/, "seated"],
-  [/wind-window|quick-release|launch|flying|power-|neutral|wing-flip|hand-swap/, "standing"],
+  [
+    /wind-window|quick-release|launch|self-landing|flying|power-|neutral|wing-flip|hand-swap/,
+    "standing",
+  ],
   [/hang-(five|ten|heels)|noseride|cheater/, "noseRide"],
   [/hand-drag|body-slide|layback|butt-drag/, "handDrag"],
 ];

@@ -1,4 +1,3 @@
-import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import X from "lucide-react-native/icons/x";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -91,7 +90,6 @@ export function CardViewer({ card, onOpenTrick, onClose }: CardViewerProps): Rea
           />
           <Button
             label={t(isFlipped ? "viewer.showFront" : "viewer.showHistory")}
-            icon={RefreshCw}
             onPress={flipCard}
             className="flex-1"
           />

@@ -1,12 +1,21 @@
 import { StatusBar } from "expo-status-bar";
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from "react";
-import { AccessibilityInfo, BackHandler, Platform, ScrollView, View } from "react-native";
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Platform,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button, Text } from "../../../components";
 import { useServices } from "../../../services/ServicesContext";
 import { FIXED_COLORS, ThemeScope } from "../../../theme";
 import { Rays } from "./Rays";
+
+const MIN_DISPLAY_TITLE_SCREEN_HEIGHT = 660;
 
 type RevealStageProps = {
   overline: string;
@@ -30,6 +39,7 @@ export function RevealStage({
 }: RevealStageProps): ReactElement {
   const { haptics } = useServices();
   const insets = useSafeAreaInsets();
+  const isShortScreen = useWindowDimensions().height < MIN_DISPLAY_TITLE_SCREEN_HEIGHT;
   const handleBackPress = useEffectEvent(onContinue);
 
   useEffect(() => {
@@ -57,12 +67,16 @@ export function RevealStage({
     >
       <StatusBar style="light" />
       <Rays color={isGold ? FIXED_COLORS.gold : FIXED_COLORS.accent} />
-      <ScrollView contentContainerClassName="grow items-center justify-evenly gap-4 px-4 py-3">
+      <ScrollView contentContainerClassName="grow items-center justify-evenly gap-3 px-4 py-3">
         <View className="items-center gap-1">
           <Text variant="overline" tone={isGold ? "gold" : "link"}>
             {overline}
           </Text>
-          <Text variant="display" role="heading" className="text-center">
+          <Text
+            variant={isShortScreen ? "title" : "display"}
+            role="heading"
+            className="text-center"
+          >
             {title}
           </Text>
         </View>

@@ -14,6 +14,7 @@ import { TaskQueue } from "./taskQueue";
 import { getMaxFrameSize, type Transport } from "./transport";
 
 const WINDOW_FRAME_COUNT = 32;
+/** Multiplied by the count of rounds without progress, so that a slow link is not flooded. */
 const ACK_TIMEOUT_MS = 2_000;
 const MAX_STALLED_ROUND_COUNT = 8;
 
@@ -66,7 +67,7 @@ export class Channel {
 
     while (stalledRoundCount++ < MAX_STALLED_ROUND_COUNT) {
       if (this.isClosed) throw new LinkError("The connection is closed.");
-      const offset = await this.requestOffset(offer);
+      const offset = await this.requestOffset(offer, ACK_TIMEOUT_MS * stalledRoundCount);
       if (offset === null) continue;
       if (offset === bytes.length) return;
       if (offset > furthestOffset) {
@@ -80,13 +81,16 @@ export class Channel {
   }
 
   /** Resolves with the receiver's offset, or with null on a timeout or a closed connection. */
-  private async requestOffset(offer: Omit<OfferFrame, "type" | "round">): Promise<number | null> {
+  private async requestOffset(
+    offer: Omit<OfferFrame, "type" | "round">,
+    timeoutMs: number,
+  ): Promise<number | null> {
     this.round = (this.round + 1) % 256;
     const ack = new Promise<number | null>((resolve) => {
       this.resolveAck = resolve;
     });
     await this.sendFrame({ type: "offer", round: this.round, ...offer });
-    const timer = setTimeout(() => this.resolveAck?.(null), ACK_TIMEOUT_MS);
+    const timer = setTimeout(() => this.resolveAck?.(null), timeoutMs);
     const offset = await ack;
     clearTimeout(timer);
     return offset;

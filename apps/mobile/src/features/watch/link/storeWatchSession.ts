@@ -1,8 +1,9 @@
-import type { CardAward, TrackPoint } from "@spindrift/domain";
+import { type CardAward, computeRoute, type TrackPoint } from "@spindrift/domain";
 import type { WatchSession } from "@spindrift/watch-protocol";
 
 import type { Database } from "../../../db/database";
 import { importSession } from "../../../repositories/sessions";
+import { findSessionContext } from "../../conditions";
 
 /** Resolves, with the cards dealt, once the session is durable or is known to be a duplicate. */
 export async function storeWatchSession(
@@ -10,9 +11,11 @@ export async function storeWatchSession(
   { attempts, ...session }: WatchSession,
   track: TrackPoint[],
 ): Promise<CardAward[]> {
+  const position = computeRoute(track)[0] ?? null;
+  const context = await findSessionContext(database, { position, at: session.startedAt });
   return importSession(
     database,
-    { ...session, spotId: null, conditions: null, name: "", source: "watch" },
+    { ...session, ...context, name: "", source: "watch" },
     track,
     attempts.map((attempt) => ({ ...attempt, sessionId: session.id, edited: false })),
   );

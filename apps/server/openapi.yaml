@@ -252,10 +252,12 @@ components:
             - free_limit_reached
             - internal
             - invalid_code
+            - invalid_receipt
             - invalid_request
             - not_found
             - payload_too_large
             - rate_limited
+            - receipt_in_use
             - subscription_required
             - too_many_attempts
             - unauthorized
@@ -679,6 +681,16 @@ components:
           type: boolean
       required:
         - isRedisAvailable
+      type: object
+    ReceiptSubmission:
+      additionalProperties: false
+      properties:
+        receipt:
+          maxLength: 50000
+          minLength: 1
+          type: string
+      required:
+        - receipt
       type: object
     SaveGoalInputBody:
       additionalProperties: false
@@ -1714,6 +1726,29 @@ paths:
                 $ref: "#/components/schemas/Error"
           description: Error
       summary: Create or replace a spot
+  /subscription/receipts:
+    post:
+      operationId: submitReceipt
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ReceiptSubmission"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Profile"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Verify a store receipt and tie its subscription to the caller
   /sync:
     get:
       description: Each entity appears once, at its latest version, so an attempt can precede its session. A session's tombstone implies those of its attempts.

@@ -1,4 +1,10 @@
+import { createFakeSubscription } from "@spindrift/fakes/src/subscription";
 import { createNativeServices } from "@spindrift/mobile/src/adapters/createNativeServices";
 import { registerApp } from "@spindrift/mobile/src/adapters/registerApp";
 
-registerApp(createNativeServices());
+const services = createNativeServices();
+
+registerApp({
+  ...services,
+  subscription: createFakeSubscription(services.clock, services.createId),
+});

@@ -44,6 +44,7 @@ func runServer(ctx context.Context) error {
 	p, err := app.New(settings, clock.System{}, logger, app.Adapters{
 		Mailer:   mailbox,
 		Forecast: forecast,
+		Receipts: trustingVerifier{},
 	}, allowPreview)
 	if err != nil {
 		return err

@@ -36,6 +36,7 @@ type Server struct {
 	Clock    *fakes.Clock
 	Mailbox  *fakes.Mailbox
 	Forecast *fakes.Forecast
+	Store    *fakes.Store
 	// Stop shuts the instance down gracefully. The test's cleanup calls it too.
 	Stop func()
 
@@ -51,7 +52,7 @@ func NewServer(t testing.TB, configure ...func(options *Options)) *Server {
 	t.Cleanup(func() { assert.NoError(t, cleanUp()) })
 	settings.DatabasePoolSize = poolSize
 
-	server := &Server{t: t, Clock: &fakes.Clock{}, Mailbox: &fakes.Mailbox{}}
+	server := &Server{t: t, Clock: &fakes.Clock{}, Mailbox: &fakes.Mailbox{}, Store: &fakes.Store{}}
 	server.Forecast = &fakes.Forecast{Clock: server.Clock}
 	server.options = Options{
 		Config: settings,
@@ -59,6 +60,7 @@ func NewServer(t testing.TB, configure ...func(options *Options)) *Server {
 		Adapters: app.Adapters{
 			Mailer:   server.Mailbox,
 			Forecast: server.Forecast,
+			Receipts: server.Store,
 		},
 	}
 	return server.StartInstance(configure...)

@@ -16,6 +16,7 @@ import { createFakeNetwork, type FakeNetwork } from "./network";
 import { createFakePreferenceStore } from "./preferences";
 import { createFakeSharing, type FakeSharing } from "./sharing";
 import type { KeyValueStorage } from "./storage";
+import { createFakeSubscription, type FakeSubscription } from "./subscription";
 import type { Radio } from "./watch/radio";
 import { createFakeWatchLink, type FakeWatchLink } from "./watch/watchLink";
 
@@ -40,6 +41,7 @@ export type FakeControls = {
   map: FakeMap;
   network: FakeNetwork;
   sharing: FakeSharing;
+  subscription: FakeSubscription;
   watchLink: FakeWatchLink;
 };
 
@@ -61,6 +63,7 @@ export function createFakeServices(options: FakeServicesOptions): {
     map: createFakeMap(network),
     network,
     sharing: createFakeSharing(),
+    subscription: createFakeSubscription(clock, options.createId),
     watchLink: createFakeWatchLink(options.radio, options.createId),
   };
 

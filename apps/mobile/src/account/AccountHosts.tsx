@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { CardRevealHost } from "../features/bag";
 import { TravelHost } from "../features/conditions";
 import { RecordingHost } from "../features/recording";
-import { UpgradePromptHost } from "../features/subscription";
+import { ReceiptSyncHost, UpgradePromptHost } from "../features/subscription";
 import { WatchLinkHost } from "../features/watch";
 
 /** Overlays and background work that live as long as the rider is signed in. */
@@ -13,6 +13,7 @@ export function AccountHosts(): ReactElement {
       <RecordingHost />
       <TravelHost />
       <WatchLinkHost />
+      <ReceiptSyncHost />
       <UpgradePromptHost />
       <CardRevealHost />
     </>

@@ -15,6 +15,7 @@ import { createNetworkService } from "./network";
 import { readSettings } from "./settings";
 import { sharingService } from "./sharing";
 import { sqliteService } from "./sqlite";
+import { subscriptionService } from "./subscription";
 import { watchLinkService } from "./watchLink";
 
 export function createNativeServices(): Services {
@@ -36,6 +37,7 @@ export function createNativeServices(): Services {
     preferences: AsyncStorage,
     sharing: sharingService,
     sqlite: sqliteService,
+    subscription: subscriptionService,
     watchLink: watchLinkService,
   };
 }

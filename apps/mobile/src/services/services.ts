@@ -11,6 +11,7 @@ import type { NetworkService } from "./network";
 import type { PreferenceStore } from "./preferences";
 import type { SharingService } from "./sharing";
 import type { SqliteService } from "./sqlite";
+import type { SubscriptionService } from "./subscription";
 import type { WatchLinkService } from "./watchLink";
 
 export type Clock = { getTime: () => number };
@@ -34,5 +35,6 @@ export type Services = {
   preferences: PreferenceStore;
   sharing: SharingService;
   sqlite: SqliteService;
+  subscription: SubscriptionService;
   watchLink: WatchLinkService;
 };

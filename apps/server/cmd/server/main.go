@@ -14,6 +14,7 @@ import (
 	"spindrift/server/internal/config"
 	"spindrift/server/internal/database"
 	"spindrift/server/internal/mail"
+	"spindrift/server/internal/subscription"
 )
 
 func main() {
@@ -41,6 +42,7 @@ func runServer(ctx context.Context) error {
 	p, err := app.New(settings, clock.System{}, logger, app.Adapters{
 		Mailer:   mailer,
 		Forecast: forecast,
+		Receipts: subscription.RefusingVerifier{},
 	})
 	if err != nil {
 		return err

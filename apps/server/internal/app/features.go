@@ -13,6 +13,7 @@ import (
 	"spindrift/server/internal/sessions"
 	"spindrift/server/internal/signin"
 	"spindrift/server/internal/spots"
+	"spindrift/server/internal/subscription"
 )
 
 // Adapters are the external services. Each entry point supplies its own implementations.
@@ -20,6 +21,7 @@ type Adapters struct {
 	Mailer mail.Sender
 	// Forecast is nil when no feed is configured.
 	Forecast conditions.Provider
+	Receipts subscription.ReceiptVerifier
 }
 
 // registerFeatures must do no I/O, because cmd/openapi calls it with no database and zero Adapters.
@@ -34,4 +36,5 @@ func registerFeatures(p *platform.Platform, adapters Adapters) {
 	plans.Register(p)
 	sessions.Register(p)
 	conditions.Register(p, adapters.Forecast)
+	subscription.Register(p, adapters.Receipts)
 }

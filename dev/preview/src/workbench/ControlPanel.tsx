@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import type { SectionProps } from "./Section";
+import { BillingSection } from "./sections/BillingSection";
 import { ClockSection } from "./sections/ClockSection";
 import { HeartRateSection } from "./sections/HeartRateSection";
 import { LocationSection } from "./sections/LocationSection";
@@ -19,6 +20,7 @@ export function ControlPanel({ phone }: SectionProps): ReactElement {
       <ClockSection phone={phone} />
       <LocationSection phone={phone} />
       <HeartRateSection phone={phone} />
+      <BillingSection phone={phone} />
       <SharingSection phone={phone} />
     </aside>
   );

@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { create } from "zustand";
 
-import { Dialog, Text } from "../../components";
-
-type PaidFeature = "plans" | "clips" | "watch" | "briefing" | "analytics" | "earlyAccess";
+import { Dialog, Hero, Text } from "../../components";
+import { FIXED_COLORS } from "../../theme";
+import { FEATURE_ICONS, type PaidFeature } from "./benefits";
 
 const usePromptedFeature = create<PaidFeature | null>(() => null);
 
@@ -22,6 +22,7 @@ export function UpgradePromptHost(): ReactElement | null {
   const navigation = useNavigation();
   const feature = usePromptedFeature();
   if (!feature) return null;
+  const Icon = FEATURE_ICONS[feature];
 
   function openOffers(): void {
     closeUpgradePrompt();
@@ -36,6 +37,12 @@ export function UpgradePromptHost(): ReactElement | null {
       confirm={{ label: t("upgrade.confirm"), onPress: openOffers }}
       onClose={closeUpgradePrompt}
     >
+      <Hero shape="panel" className="items-center gap-2">
+        <Icon size={44} color={FIXED_COLORS.accent} />
+        <Text variant="titleSmall" className="text-center">
+          {t(`benefits.${feature}.title`)}
+        </Text>
+      </Hero>
       <Text>{t(`upgrade.reason.${feature}`)}</Text>
     </Dialog>
   );

@@ -1,1 +1,2 @@
+export { ReceiptSyncHost } from "./ReceiptSyncHost";
 export { showUpgradePrompt, UpgradePromptHost } from "./UpgradePrompt";

@@ -1,5 +1,8 @@
 import type { ReactElement } from "react";
 
 import { RootStack } from "../../navigation/RootStack";
+import { SubscriptionScreen } from "./SubscriptionScreen";
 
-export const subscriptionRoutes: ReactElement = <RootStack.Group>{null}</RootStack.Group>;
+export const subscriptionRoutes: ReactElement = (
+  <RootStack.Screen name="Subscription" component={SubscriptionScreen} />
+);

@@ -12,4 +12,60 @@ export const subscriptionStrings = {
       earlyAccess: "Members ride new decks before everyone else.",
     },
   },
+  overline: "Spindrift membership",
+  title: { free: "Ride with more", member: "You’re a member", lapsed: "Come back in" },
+  status: {
+    free: "Your watch, your data and no limits.",
+    renews: "Renews on {{date}}.",
+    ends: "Cancelled. Yours until {{date}}.",
+    paidUntil: "Paid until {{date}}.",
+    lapsed:
+      "Your membership ended on {{date}}. Your cards, sessions, plans and clips are all still here.",
+  },
+  benefitsTitle: "What members get",
+  benefits: {
+    watch: {
+      title: "Watch sessions",
+      message: "Log tricks from your wrist, with a suggestion after each one.",
+    },
+    briefing: {
+      title: "A briefing before you ride",
+      message: "The best window, your plan and what to try first.",
+    },
+    analytics: {
+      title: "Analytics",
+      message: "Trends, heatmaps, spot insights and cross-training.",
+    },
+    plans: { title: "Unlimited plans", message: "Free riders keep 3." },
+    clips: { title: "Unlimited clips", message: "Free riders keep 10." },
+    earlyAccess: {
+      title: "Early access and a badge",
+      message: "New decks first, and the member badge on your profile.",
+    },
+  },
+  plan: { monthly: "Monthly", annual: "Annual" },
+  period: { monthly: "a month", annual: "a year" },
+  saving: "Save {{percent}}%",
+  purchase: "Join for {{price}} {{period}}",
+  restore: "Restore purchases",
+  manage: "Manage in the store",
+  terms:
+    "Payment goes through your app store account. The membership renews automatically at the same price unless you cancel it in the store at least 24 hours before the period ends.",
+  offline: "You’re offline. Connect to join or restore.",
+  notice: {
+    joined: "Welcome aboard. Everything is unlocked.",
+    pending: "Your purchase is waiting for approval. Your membership starts once it goes through.",
+    cancelled: "Purchase cancelled. You weren’t charged.",
+    refused: "The store declined the payment. Check your payment method there and try again.",
+    nothingToRestore: "This store account has no running membership.",
+    storeUnavailable:
+      "The store isn’t available right now, so memberships can’t be bought or restored.",
+    unconfirmed:
+      "The store has your purchase, but Spindrift couldn’t confirm it yet. It will try again by itself, and you won’t be charged twice.",
+    invalidReceipt:
+      "Spindrift couldn’t verify this purchase with the store. Try Restore purchases, or ask the store for a refund.",
+    receiptInUse:
+      "This membership belongs to another Spindrift account. Sign in to that one to use it.",
+    failed: "Something went wrong with the store. Try again.",
+  },
 } as const;

@@ -1,0 +1,8 @@
+import type { Account } from "../../account/account";
+import { callApi } from "../../api/client";
+
+/** Has the server verify `receipt`, then pulls the profile that it changed. */
+export async function submitReceipt({ api, sync }: Account, receipt: string): Promise<void> {
+  await callApi(api.POST("/subscription/receipts", { body: { receipt } }));
+  await sync.syncNow();
+}

@@ -57,20 +57,23 @@ function findGoalPathIds({ tricks, bag, goalTrickId }: PlanInput): Set<string> {
   return new Set(goal ? findGoalPath(goal, bag, findTrick).map((trick) => trick.id) : []);
 }
 
-/** Returns the function that says why a trick is in the rider's plan. */
-export function createPlanExplainer(input: PlanInput): (trick: Trick) => PlanReason {
+/** Gives each of `planTricks` its reason, in a generated plan or one that the rider has edited. */
+export function explainPlan(planTricks: readonly Trick[], input: PlanInput): PlanItem[] {
   const { bag, conditions, goalTrickId, recentlyBailedIds } = input;
   const goalPathIds = findGoalPathIds(input);
-  return (trick) => {
+
+  function getReason(trick: Trick, index: number): PlanReason {
     const state = bag.get(trick.id)?.state;
     if (!isTrickSuitable(trick, conditions)) return "outsideConditions";
-    if (state === "mastered") return "fromBag";
-    if (state === "landed") return "roadToGold";
+    if (state && index < WARM_UP_COUNT) return "warmUp";
+    if (state) return state === "mastered" ? "fromBag" : "roadToGold";
     if (!trick.prerequisiteIds.every((id) => bag.has(id))) return "nextStep";
     if (trick.id === goalTrickId) return "goal";
     if (goalPathIds.has(trick.id)) return "goalPath";
     return recentlyBailedIds.has(trick.id) ? "recentBail" : "upNext";
-  };
+  }
+
+  return planTricks.map((trick, index) => ({ trick, reason: getReason(trick, index) }));
 }
 
 /** A stable sort that puts the tricks that satisfy `predicate` first. */
@@ -112,7 +115,8 @@ function selectTricks(landed: Trick[], unlanded: Trick[], input: PlanInput): Tri
 
 /** Adds tricks that follow from the bag and the plan, for a rider whose bag is almost empty. */
 function addNextSteps(plan: Set<Trick>, { tricks, bag, isPaid }: PlanInput): void {
-  const isKnown = (id: string): boolean => bag.has(id) || [...plan].some((t) => t.id === id);
+  const isKnown = (id: string): boolean =>
+    bag.has(id) || [...plan].some((trick) => trick.id === id);
   while (plan.size < MIN_PLAN_TRICK_COUNT) {
     const [next] = tricks
       .filter((trick) => !plan.has(trick) && isTrickOpen(trick, isPaid))
@@ -147,21 +151,10 @@ export function generatePlan(input: PlanInput): GeneratedPlan {
   }
   addNextSteps(plan, input);
 
-  const explainTrick = createPlanExplainer(input);
   const warmUps = [...plan].filter((trick) => bag.has(trick.id)).slice(0, WARM_UP_COUNT);
   const others = [...plan].filter((trick) => !warmUps.includes(trick));
   return {
-    items: [
-      ...warmUps
-        .sort(compareBands)
-        .map(
-          (trick): PlanItem => ({
-            trick,
-            reason: isSuitable(trick) ? "warmUp" : explainTrick(trick),
-          }),
-        ),
-      ...others.sort(compareBands).map((trick) => ({ trick, reason: explainTrick(trick) })),
-    ],
+    items: explainPlan([...warmUps.sort(compareBands), ...others.sort(compareBands)], input),
     isFilledUp: qualifying.length < MIN_PLAN_TRICK_COUNT,
   };
 }

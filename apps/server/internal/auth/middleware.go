@@ -15,7 +15,7 @@ import (
 )
 
 // RenewedTokenHeader is the response header that carries a renewed token.
-const RenewedTokenHeader = "X-Renewed-Token" //nolint:gosec // A header name, not a credential.
+const RenewedTokenHeader = "X-Renewed-Token"
 
 type principalKey struct{}
 

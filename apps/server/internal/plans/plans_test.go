@@ -7,6 +7,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"spindrift/server/internal/apierror"
 	"spindrift/server/internal/plans"
@@ -36,7 +37,7 @@ func TestEditReplacesEveryField(t *testing.T) {
 	rider.Put("/plans/"+planID, expected).RequireSuccess()
 
 	var stored plans.Plan
-	assert.NoError(t, server.DB.Take(&stored).Error)
+	require.NoError(t, server.DB.Take(&stored).Error)
 	assert.Equal(t, expected, stored.PlanFields)
 	assert.Equal(t, &expected, test.PullEntities[plans.PlanFields](rider, "plan")[planID])
 }

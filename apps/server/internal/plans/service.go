@@ -17,10 +17,11 @@ import (
 	"spindrift/server/internal/user"
 )
 
+const changeKind changefeed.Kind = "plan"
+
 const (
-	changeKind    changefeed.Kind = "plan"
-	maxNameLength                 = 60
-	freePlanLimit                 = 3
+	maxNameLength = 60
+	freePlanLimit = 3
 )
 
 // PlanFields is the editable part of a plan.

@@ -15,10 +15,11 @@ import (
 	"spindrift/server/internal/user"
 )
 
+const changeKind changefeed.Kind = "spot"
+
 const (
-	changeKind    changefeed.Kind = "spot"
-	maxNameLength                 = 40
-	maxSpotCount                  = 500
+	maxNameLength = 40
+	maxSpotCount  = 500
 )
 
 // SportRange is the wind in which a spot works for one sport.

@@ -4,6 +4,7 @@ package access_test
 
 import (
 	"maps"
+	"net/http"
 	"os"
 	"regexp"
 	"slices"
@@ -76,7 +77,7 @@ func TestEveryRouteIsInTheOpenAPIFile(t *testing.T) {
 		expected = append(expected, operation.method+" "+strings.NewReplacer("{", ":", "}", "").Replace(operation.path))
 	}
 	for _, route := range test.NewServer(t).Router.GetRoutes(true) {
-		if route.Method != "HEAD" {
+		if route.Method != http.MethodHead {
 			actual = append(actual, route.Method+" "+route.Path)
 		}
 	}

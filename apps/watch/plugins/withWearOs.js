@@ -3,6 +3,7 @@ const {
   withAndroidManifest,
   withAndroidStyles,
   withGradleProperties,
+  withPlugins,
 } = require("expo/config-plugins");
 
 /** Wear OS 4. */
@@ -24,14 +25,13 @@ function withWatchManifest(config) {
   });
 }
 
-/** Water on the display would otherwise swipe the app away during a ride. */
-function withoutSwipeToDismiss(config) {
+function withThemeItem(config, { name, value }) {
   return withAndroidStyles(config, (stylesConfig) => {
     stylesConfig.modResults = AndroidConfig.Styles.assignStylesValue(stylesConfig.modResults, {
       add: true,
       parent: AndroidConfig.Styles.getAppThemeGroup(),
-      name: "android:windowSwipeToDismiss",
-      value: "false",
+      name,
+      value,
     });
     return stylesConfig;
   });
@@ -48,4 +48,11 @@ function withMinSdkVersion(config) {
   });
 }
 
-module.exports = (config) => withMinSdkVersion(withoutSwipeToDismiss(withWatchManifest(config)));
+module.exports = (config) =>
+  withPlugins(config, [
+    withWatchManifest,
+    withMinSdkVersion,
+    // Water on the display would otherwise swipe the app away during a ride.
+    [withThemeItem, { name: "android:windowSwipeToDismiss", value: "false" }],
+    [withThemeItem, { name: "android:windowBackground", value: "@android:color/black" }],
+  ]);

@@ -21,6 +21,7 @@ export function useWatchData(): WatchData {
   useStore(data.library.catalog);
   useStore(data.library.rider);
   useStore(data.sessions.store);
+  useStore(data.link);
   return data;
 }
 

@@ -160,7 +160,7 @@ describe("cards and suggestions", () => {
     const watch = await launchRide();
     await watch.click();
     await watch.endSession();
-    for (const label of ["Done", "Done", "Kite"]) await watch.choose(label);
+    for (const label of ["Done", "Done", "Roll day"]) await watch.choose(label);
     await watch.click();
     expect(getNotices(watch, "card")).toEqual([]);
   });

@@ -23,7 +23,7 @@ export class WatchController {
   readonly data: WatchData;
   readonly recorder: Recorder;
   readonly navigator: Navigator;
-  readonly link: PhoneLink;
+  private readonly link: PhoneLink;
   private readonly ride: RideActions;
   private readonly pairing: PairingActions;
 
@@ -41,6 +41,7 @@ export class WatchController {
     });
 
     this.data.subscribe(() => this.reconcileScreen());
+    this.data.link.subscribe(() => this.reconcileScreen());
     this.ride.recover();
   }
 
@@ -120,7 +121,7 @@ export class WatchController {
       case "unpair":
         return this.pairing.unpair(false);
       case "openSettings":
-        return this.services.device.openSettings();
+        return this.services.device.openSettings(action.page);
     }
   }
 

@@ -8,7 +8,10 @@ const BATTERY_POLL_INTERVAL_MS = 60_000;
 
 export const deviceService: DeviceService = {
   isInForeground: () => AppState.currentState === "active",
-  openSettings: () => void Linking.openSettings(),
+  openSettings: (page) =>
+    void (page === "bluetooth"
+      ? Linking.sendIntent("android.settings.BLUETOOTH_SETTINGS")
+      : Linking.openSettings()),
   vibrate: (patternMs) => Vibration.vibrate(patternMs),
 
   subscribeToBattery: (listener) => {

@@ -43,8 +43,7 @@ export const strings = {
   "bluetooth.denied.title": "Not allowed",
   "bluetooth.denied.body": "Allow Nearby devices to reach your phone.",
 
-  "home.plan_one": "Plan · {{count}} trick",
-  "home.plan_other": "Plan · {{count}} tricks",
+  "home.plan": "{{sport}} plan",
   "home.freeRide": "Free ride",
   "home.upNext": "Your next tricks",
   "home.sync": "Sync",

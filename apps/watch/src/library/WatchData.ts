@@ -1,12 +1,21 @@
 import { type Bag, type Sport, type Suggestion, suggestTrick } from "@spindrift/domain";
 import type { WatchTrick } from "@spindrift/watch-protocol";
+import { createStore } from "zustand/vanilla";
 
 import type { SessionRepository, StoredSession } from "../recording/SessionRepository";
+import type { PeripheralState } from "../services/services";
 import type { Library } from "./Library";
 import { mergeBag } from "./mergeBag";
 
+type LinkState = { peripheralState: PeripheralState; isConnected: boolean };
+
 /** Queries that combine the library with the sessions of the paired account. */
 export class WatchData {
+  readonly link = createStore<LinkState>(() => ({
+    peripheralState: "advertising",
+    isConnected: false,
+  }));
+
   constructor(
     readonly library: Library,
     readonly sessions: SessionRepository,

@@ -5,20 +5,13 @@ import {
   type Transport,
   type WatchStatus,
 } from "@spindrift/watch-protocol";
-import { createStore } from "zustand/vanilla";
 
 import type { WatchData } from "../library/WatchData";
-import type { PeripheralState, WatchServices } from "../services/services";
+import type { WatchServices } from "../services/services";
 import { type LinkDelegate, RequestHandler } from "./RequestHandler";
-
-type LinkState = { peripheralState: PeripheralState; isConnected: boolean };
 
 /** Accepts phones, and tells the paired one when the watch's status changes. */
 export class PhoneLink {
-  readonly store = createStore<LinkState>(() => ({
-    peripheralState: "advertising",
-    isConnected: false,
-  }));
   private readonly reassembler = new Reassembler();
   private readonly connections = new Map<RequestHandler, PhoneConnection>();
   private batteryPercent: number | null = null;
@@ -40,7 +33,7 @@ export class PhoneLink {
         this.publishStatus();
       }),
       peripheral.start({
-        onStateChange: (peripheralState) => this.store.setState({ peripheralState }),
+        onStateChange: (peripheralState) => this.data.link.setState({ peripheralState }),
         onConnection: (transport) => this.acceptConnection(transport),
       }),
     ];
@@ -84,7 +77,7 @@ export class PhoneLink {
 
   private updateIsConnected(): void {
     const isConnected = [...this.connections.keys()].some((handler) => handler.isAuthorized());
-    this.store.setState({ isConnected });
+    this.data.link.setState({ isConnected });
   }
 
   private publishStatus(): void {

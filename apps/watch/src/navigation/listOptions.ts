@@ -28,15 +28,23 @@ function createStartOption(id: string, sport: Sport, shortlistIds: string[]): Op
   };
 }
 
+function listBluetoothOptions(data: WatchData): Option[] {
+  const { peripheralState } = data.link.getState();
+  if (peripheralState === "advertising") return [];
+  const page = peripheralState === "off" ? "bluetooth" : "permissions";
+  return [createOption("openSettings", { type: "openSettings", page })];
+}
+
 function listHomeOptions(data: WatchData): Option[] {
-  if (!data.getAccountId()) return [createOption("openSettings", { type: "openSettings" })];
+  if (!data.getAccountId()) return listBluetoothOptions(data);
   const { plans = [], sports = [] } = data.library.getRider() ?? {};
   const pendingCount = data.listPendingSessions().length;
   return [
     ...plans.map((plan) => ({
       ...createStartOption(plan.id, plan.sport, plan.trickIds),
-      heading: translate("home.plan", { count: plan.trickIds.length }),
-      detail: plan.name,
+      label: plan.name,
+      heading: translate("home.plan", { sport: translate(`sport.${plan.sport}`) }),
+      detail: translate("menu.trickCount", { count: plan.trickIds.length }),
     })),
     ...sports.map((sport) => ({
       ...createStartOption(sport, sport, data.listUpNextIds(sport)),
@@ -62,6 +70,7 @@ export function listOptions(screen: Screen, data: WatchData): Option[] {
         createOption("pairRequest.decline", { type: "answerPairing", isAccepted: false }),
       ];
     case "sync":
+      return [...listBluetoothOptions(data), createHomeOption("done")];
     case "subscription":
     case "saveFailed":
       return [createHomeOption("done")];
@@ -73,7 +82,7 @@ export function listOptions(screen: Screen, data: WatchData): Option[] {
     case "permission":
       return [
         createOption("permission.rideAnyway", { type: "start", setup: screen.setup }),
-        createOption("openSettings", { type: "openSettings" }),
+        createOption("openSettings", { type: "openSettings", page: "permissions" }),
         createHomeOption("back"),
       ];
     case "resume":

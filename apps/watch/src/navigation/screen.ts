@@ -1,6 +1,7 @@
 import type { AttemptResult, CardAward, Sport, Suggestion } from "@spindrift/domain";
 
 import type { SessionSummary } from "../recording/Recorder";
+import type { SettingsPage } from "../services/services";
 
 /** Shown for a moment during a ride. The keys work as on the live screen meanwhile. */
 export type Notice =
@@ -60,7 +61,7 @@ export type Action =
   | { type: "end" }
   | { type: "answerPairing"; isAccepted: boolean }
   | { type: "unpair" }
-  | { type: "openSettings" };
+  | { type: "openSettings"; page: SettingsPage };
 
 export type Option = {
   id: string;

@@ -63,6 +63,14 @@ it("drops a cached fix and a repeated one", async () => {
   expect(readTrack(watch)).toEqual([{ ...fix, hr: null }]);
 });
 
+it("keeps recording after a fix with a time far in the future", async () => {
+  const watch = await launchRide();
+  const t = watch.clock.getTime() + 1_000 * HOUR_MS;
+  watch.sensors.getListener().onFixes([{ t, lat: 36, lon: -5.6, speed: 1, accuracyM: 4 }]);
+  watch.sensors.ride(3);
+  expect(readFixes(watch)).toHaveLength(3);
+});
+
 it("records heart rate without a position", async () => {
   const watch = await launchRide();
   watch.sensors.store.setState({ accuracyM: null });

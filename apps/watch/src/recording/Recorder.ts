@@ -57,7 +57,7 @@ export class Recorder {
     sensors
       .start({
         onFixes: (fixes) => {
-          for (const fix of fixes) this.updateTrack((track) => track.addFix(fix));
+          for (const fix of fixes) this.updateTrack((track) => track.addFix(clock.getTime(), fix));
         },
         onHeartRate: (bpm) => this.updateTrack((track) => track.addHeartRate(clock.getTime(), bpm)),
       })
@@ -89,12 +89,12 @@ export class Recorder {
 
   logAttempt(trickId: string, result: AttemptResult): void {
     const session = this.getSession();
-    const at = this.services.clock.getTime();
-    const { lat = null, lon = null } = this.getLiveValues(at).position ?? {};
-    const attempt = { id: this.services.createId(), trickId, result, at, lat, lon };
     if (session.attempts.length >= MAX_ATTEMPT_COUNT) {
       throw new RangeError(`A session holds at most ${MAX_ATTEMPT_COUNT} attempts.`);
     }
+    const at = this.services.clock.getTime();
+    const { lat = null, lon = null } = this.getLiveValues(at).position ?? {};
+    const attempt = { id: this.services.createId(), trickId, result, at, lat, lon };
     this.repository.save({ ...session, attempts: [...session.attempts, attempt] });
   }
 

@@ -4,6 +4,8 @@ import { MAX_POINT_COUNT } from "@spindrift/watch-protocol";
 import type { LocationFix } from "../services/services";
 import type { SessionRepository, StoredSession } from "./SessionRepository";
 
+const MAX_CLOCK_SKEW_MS = 10 * 60 * 1000;
+
 /** The track of the recording session. It starts from the points that are already stored. */
 export class TrackRecording {
   readonly accumulator = new TrackAccumulator();
@@ -24,9 +26,10 @@ export class TrackRecording {
     return this.pointCount >= MAX_POINT_COUNT;
   }
 
-  /** Drops a repeated fix, and a cached one that predates the session. */
-  addFix(fix: LocationFix): void {
-    if (fix.t > this.lastFixAt) this.addPoint(this.heartRateMerger.addFix(fix));
+  /** Drops a repeated fix, a cached one that predates the session, and one from the future. */
+  addFix(now: number, fix: LocationFix): void {
+    if (fix.t <= this.lastFixAt || fix.t > now + MAX_CLOCK_SKEW_MS) return;
+    this.addPoint(this.heartRateMerger.addFix(fix));
   }
 
   addHeartRate(now: number, bpm: number): void {

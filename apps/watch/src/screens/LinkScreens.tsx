@@ -5,14 +5,13 @@ import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { useStore } from "zustand";
 
 import { Column, Row } from "../components/Layout";
 import { Choice, ChoiceDots, Prompt } from "../components/Prompt";
 import { Text } from "../components/Text";
 import { translate } from "../i18n/i18n";
 import { COLORS } from "../theme/theme";
-import { useController, useWatchData } from "../WatchContext";
+import { useWatchData } from "../WatchContext";
 import { ListScreen } from "./ListScreen";
 
 function BluetoothPrompt({ state }: { state: "off" | "denied" }): ReactElement {
@@ -27,8 +26,9 @@ function BluetoothPrompt({ state }: { state: "off" | "denied" }): ReactElement {
 }
 
 export function HomeScreen(): ReactElement {
-  const isPaired = useWatchData().getAccountId() !== undefined;
-  const { peripheralState, isConnected } = useStore(useController().link.store);
+  const data = useWatchData();
+  const isPaired = data.getAccountId() !== undefined;
+  const { peripheralState, isConnected } = data.link.getState();
 
   if (isPaired) {
     const linkLabel = translate(isConnected ? "pairing.phoneConnected" : "pairing.phoneAway");
@@ -79,8 +79,9 @@ export function PairRequestScreen(props: { riderName: string; code: string }): R
 }
 
 export function SyncScreen(): ReactElement {
-  const count = useWatchData().listPendingSessions().length;
-  const { peripheralState, isConnected } = useStore(useController().link.store);
+  const data = useWatchData();
+  const count = data.listPendingSessions().length;
+  const { peripheralState, isConnected } = data.link.getState();
 
   if (peripheralState !== "advertising") return <BluetoothPrompt state={peripheralState} />;
   if (count === 0) {

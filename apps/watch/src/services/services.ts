@@ -44,9 +44,11 @@ export type PeripheralListener = {
 
 export type PeripheralService = { start: (listener: PeripheralListener) => () => void };
 
+export type SettingsPage = "bluetooth" | "permissions";
+
 export type DeviceService = {
   isInForeground: () => boolean;
-  openSettings: () => void;
+  openSettings: (page: SettingsPage) => void;
   /** Calls `listener` with the current percentage and on each change. */
   subscribeToBattery: (listener: (percent: number) => void) => () => void;
   /** `patternMs` alternates pause and vibration, starting with a pause. */

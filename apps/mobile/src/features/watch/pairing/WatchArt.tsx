@@ -8,8 +8,8 @@ const WIDTH = 176;
 const HEIGHT = 196;
 const CENTER_X = WIDTH / 2;
 const CENTER_Y = HEIGHT / 2;
-const CASE_COLOR = "#2A3A44";
-const STRAP_COLOR = "#16262F";
+const CASE_COLOR = "#64808F";
+const STRAP_COLOR = "#33505F";
 const CAPTION_COLOR = "#9DB2BE";
 
 type WatchArtProps = { heading: string; value: string; caption: string; ringColor?: string };
@@ -40,7 +40,7 @@ export function WatchArt({ heading, value, caption, ringColor }: WatchArtProps):
           fill={STRAP_COLOR}
         />
         <Rect x={156} y={CENTER_Y - 13} width={14} height={26} rx={4} fill={accent} />
-        <Circle cx={CENTER_X} cy={CENTER_Y} r={76} fill={CASE_COLOR} />
+        <Circle cx={CENTER_X} cy={CENTER_Y} r={74} fill={CASE_COLOR} />
         <Circle
           cx={CENTER_X}
           cy={CENTER_Y}

@@ -42,6 +42,7 @@ const POSES = {
   extended:  { head: [-3, -45], neck: [1, -38], hip: [3, -23], legs: [[[-1, -12], [-7, -2]], [[6, -12], [7, -2]]], leadArm: [[5, -48], [6, -59]], freeArm: [[7, -46], [7, -57]] },
   pass:      { head: [3, -42], neck: [0, -34], hip: [-2, -19], legs: [[[2, -11], [-7, -2]], [[9, -14], [8, -2]]], leadArm: [[-12, -32], [-16, -22]], freeArm: [[-7, -26], [-15, -20]], },
   boardOff:  { head: [-3, -44], neck: [-3, -36], hip: [-2, -21], legs: [[[5, -12], [2, 0]], [[10, -20], [18, -11]]], leadArm: [[6, -38], [13, -46]], freeArm: [[-13, -31], [-23, -26]], board: { origin: [-26, -19], angleDeg: 68 } },
+  oneFooter: { head: [-8, -42], neck: [-7, -34], hip: [-5, -19], legs: [[[-16, -17], [-27, -12]], [[5, -14], [8, -2]]], leadArm: [[3, -35], [12, -40]], freeArm: [[-17, -34], [-25, -41]] },
   boardFlip: { head: [1, -44], neck: [0, -36], hip: [-2, -22], legs: [[[-10, -17], [-17, -10]], [[9, -20], [13, -11]]], leadArm: [[10, -37], [19, -43]], freeArm: [[-10, -36], [-19, -42]], board: { origin: [0, 3], angleDeg: 16 } },
 } as const satisfies Record<string, Pose>;
 
@@ -62,6 +63,7 @@ const POSES_BY_ID_PATTERN: readonly [RegExp, PoseName][] = [
 
 function selectPoseName({ id, sport, motion }: CardTrick, isVariant: boolean): PoseName {
   const isAirborne = motion.kind === "air" || motion.kind === "invert";
+  if (motion.isBoardOff && /one-foot|judo/.test(id)) return "oneFooter";
   if (motion.isBoardOff)
     return sport === "surf" || motion.board === "directional" ? "boardFlip" : "boardOff";
   if (motion.grab) return motion.grab;

@@ -63,7 +63,7 @@ function DealtCard({
     opacity: Math.min(1, progress.get() * 2),
     transform: [
       { translateX: offsetX * progress.get() },
-      { translateY: 160 * (1 - progress.get()) + Math.abs(offsetX) * 0.16 },
+      { translateY: 160 * (1 - progress.get()) + Math.abs(offsetX) * 0.26 },
       { rotate: `${tiltDeg * progress.get()}deg` },
       { scale: 0.6 + 0.4 * progress.get() },
     ],
@@ -118,7 +118,7 @@ export function DealtCards({
   return (
     <View
       className="w-full items-center justify-center"
-      style={{ height: width * CARD_ASPECT_RATIO + 20 }}
+      style={{ height: width * CARD_ASPECT_RATIO + (isSingle ? 20 : 44) }}
     >
       {fanTricks
         .map((trick, index) => {

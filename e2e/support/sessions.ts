@@ -28,7 +28,11 @@ export async function uploadRide(
 ): Promise<string> {
   const id = randomUUID();
   const startedAt = Date.now() - 3_600_000;
-  const track = createRideTrack({ launch: DEFAULT_POSITION, startedAt, durationS: RIDE_DURATION_S });
+  const track = createRideTrack({
+    launch: DEFAULT_POSITION,
+    startedAt,
+    durationS: RIDE_DURATION_S,
+  });
   const attempts = ATTEMPTS.map(([trickId, result], index) => {
     const { t = startedAt, lat = null, lon = null } = track[170 + index * 235] ?? {};
     return { id: randomUUID(), trickId, result, at: t, lat, lon, edited: false };
@@ -81,6 +85,8 @@ export async function logPastLandings(
 }
 
 export async function waitForSharedItem(page: Page): Promise<SharedItem> {
-  const handle = await page.waitForFunction(() => window.spindrift.sharing.store.getState().items.at(-1));
+  const handle = await page.waitForFunction(() =>
+    window.spindrift.sharing.store.getState().items.at(-1),
+  );
   return (await handle.jsonValue()) as SharedItem;
 }

@@ -12,7 +12,7 @@ export async function pressButton(name: string | RegExp): Promise<void> {
 /** Picks from the open trick picker. */
 export async function chooseTrick(trickName: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText("Search tricks"), trickName);
-  await pressButton(new RegExp(`^${trickName}\\s*(Grom|Am|Advanced|Pro)`));
+  fireEvent.press(await screen.findByText(trickName));
 }
 
 export type RidePhone = { phone: TestPhone; session: Schemas["Session"]; landing: Attempt };

@@ -31,9 +31,10 @@ export const sessionsStrings = {
     title: "Sessions",
     analytics: "Analytics",
     logPast: "Log a past session",
+    logPastShort: "Log past",
     offline: "You’re offline. Sessions still record.",
     allSports: "All",
-    emptyTitle: "Your first session starts here",
+    emptyTitle: "Your first session starts\u00a0here",
     emptyMessage:
       "Record a ride to see your route, your top speed and where you landed each trick.",
     noMatchTitle: "No {{sport}} sessions yet",

@@ -47,7 +47,7 @@ export const RouteThumbnail = memo(function RouteThumbnail({
               fill="none"
               stroke={FIXED_COLORS.white}
               strokeOpacity={0.9}
-              strokeWidth={1.1}
+              strokeWidth={0.8}
               strokeLinecap="round"
               strokeLinejoin="round"
             />

@@ -7,7 +7,7 @@ import {
   type Measurement,
 } from "@spindrift/domain";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
-import CloudCheck from "lucide-react-native/icons/cloud-check";
+import CircleCheck from "lucide-react-native/icons/circle-check";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -23,7 +23,7 @@ import { useSpotName } from "../useSpotName";
 import { RouteThumbnail } from "./RouteThumbnail";
 
 const SYNC_STYLES = {
-  synced: { icon: CloudCheck, color: "textMuted" },
+  synced: { icon: CircleCheck, color: "textMuted" },
   pending: { icon: CloudUpload, color: "warning" },
   failed: { icon: CircleAlert, color: "danger" },
 } as const;

@@ -25,7 +25,9 @@ it("invites a rider without sessions to start one", async () => {
 it("dates a Brisbane session at 2025-08-24T21:00Z on Monday 25 August", async () => {
   const startedAt = Date.parse("2025-08-24T21:00Z");
   await openHistory({ sessions: [buildSession({ startedAt, timeZone: "Australia/Brisbane" })] });
-  expect(await screen.findByRole("button", { name: /^Morning kite · Mon 25 Aug/ })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole("button", { name: /^Morning kite · Mon 25 Aug/ }),
+  ).toBeOnTheScreen();
 });
 
 it("heads a session with its local month", async () => {
@@ -42,7 +44,10 @@ it("counts the landings of a session", async () => {
 });
 
 it("filters by sport", async () => {
-  const sessions = [buildSession({ name: "Poniente" }), buildSession({ name: "Glassy", sport: "surf" })];
+  const sessions = [
+    buildSession({ name: "Poniente" }),
+    buildSession({ name: "Glassy", sport: "surf" }),
+  ];
   await openHistory({ sessions });
 
   fireEvent.press(await screen.findByRole("radio", { name: "Surf" }));
@@ -85,7 +90,9 @@ it("pulls new sessions on refresh", async () => {
   const session = buildSession({ name: "Levante" });
   app.api.publishChanges({ kind: "session", id: session.id, data: session });
 
-  await act(() => screen.getByTestId("session-history").findByType(RefreshControl).props.onRefresh());
+  await act(() =>
+    screen.getByTestId("session-history").findByType(RefreshControl).props.onRefresh(),
+  );
 
   expect(await screen.findByText("Levante")).toBeOnTheScreen();
 });
@@ -95,7 +102,11 @@ it("pages through sessions with one start time without a gap or a repeat", async
   const { database } = await renderApp({ sessions });
 
   const firstPage = await listHistoryPage(database, null, FIRST_HISTORY_CURSOR);
-  const secondPage = await listHistoryPage(database, null, firstPage.at(-1) ?? FIRST_HISTORY_CURSOR);
+  const secondPage = await listHistoryPage(
+    database,
+    null,
+    firstPage.at(-1) ?? FIRST_HISTORY_CURSOR,
+  );
 
   const actualIds = [...firstPage, ...secondPage].map(({ id }) => id);
   expect(actualIds.sort()).toEqual(sessions.map(({ id }) => id).sort());

@@ -6,7 +6,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { RefreshControl, View } from "react-native";
 
-import { Banner, Chip, ChipRow, IconButton, Screen } from "../../../components";
+import { Banner, Button, Chip, ChipRow, IconButton, Screen } from "../../../components";
 import { useIsOffline } from "../../../hooks/useIsOffline";
 import { getAggregateSyncState, useOutboxEntries } from "../../../hooks/useOutbox";
 import { useThemeColors } from "../../../theme";
@@ -33,26 +33,29 @@ export function SessionsScreen(): ReactElement {
   );
 
   const actions = (
-    <>
-      {hasHistory && (
-        <IconButton
-          icon={NotebookPen}
-          label={t("history.logPast")}
-          onPress={() => navigation.navigate("LogPastSession")}
-        />
-      )}
-      <IconButton
-        icon={ChartColumn}
-        label={t("history.analytics")}
-        onPress={() => navigation.navigate("Analytics")}
-      />
-    </>
+    <IconButton
+      icon={ChartColumn}
+      label={t("history.analytics")}
+      onPress={() => navigation.navigate("Analytics")}
+    />
   );
 
   const listHeader = (
     <>
       {isOffline && <Banner kind="offline" message={t("history.offline")} />}
-      {hasHistory && <StartSessionButton />}
+      {hasHistory && (
+        <View className="flex-row flex-wrap gap-2">
+          <StartSessionButton className="grow" />
+          <Button
+            variant="outline"
+            icon={NotebookPen}
+            label={t("history.logPastShort")}
+            accessibilityLabel={t("history.logPast")}
+            onPress={() => navigation.navigate("LogPastSession")}
+            className="grow"
+          />
+        </View>
+      )}
       {hasHistory && history.sports.length > 1 && (
         <ChipRow>
           {[null, ...history.sports].map((sport) => (

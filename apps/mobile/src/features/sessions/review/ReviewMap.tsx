@@ -14,7 +14,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Text } from "../../../components";
 import type { MapPin } from "../../../services/map";
 import { useServices } from "../../../services/ServicesContext";
-import { SPORT_COLORS } from "../../../theme";
+import { HERO_GRADIENT } from "../../../theme";
 import { createAttemptPins } from "../attemptPins";
 import type { SessionTrack } from "../useSessionTrack";
 import type { ReviewSelection } from "./useReviewSelection";
@@ -23,7 +23,7 @@ import type { ReviewSelection } from "./useReviewSelection";
 export const SHEET_OVERLAP = 24;
 
 const TOOLBAR_HEIGHT = 60;
-const MAP_HEIGHT_FRACTION = 0.36;
+const MAP_HEIGHT_FRACTION = 0.31;
 const POSITION_PIN_ID = "position";
 
 type ReviewMapProps = {
@@ -36,13 +36,12 @@ type ReviewMapProps = {
 function NoRouteHeader({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation("sessions");
   const insets = useSafeAreaInsets();
-  const { base, deep } = SPORT_COLORS[session.sport];
   return (
     <View
       className="px-4"
       style={{ paddingTop: insets.top + TOOLBAR_HEIGHT + 4, paddingBottom: SHEET_OVERLAP + 14 }}
     >
-      <LinearGradient colors={[deep, base]} style={StyleSheet.absoluteFill} />
+      <LinearGradient colors={HERO_GRADIENT} style={StyleSheet.absoluteFill} />
       <Text variant="overline" tone="white">
         {t("review.noRoute")}
       </Text>
@@ -76,9 +75,9 @@ export function ReviewMap({ session, attempts, track, selection }: ReviewMapProp
     accessibilityLabel: t("review.position", { time: formatLocalTime(position.t, timeZone) }),
   };
   const padding = {
-    top: insets.top + TOOLBAR_HEIGHT,
+    top: insets.top + TOOLBAR_HEIGHT - 8,
     right: 36,
-    bottom: SHEET_OVERLAP + 28,
+    bottom: SHEET_OVERLAP + 22,
     left: 36,
   };
 

@@ -20,9 +20,9 @@ function CardRow({ award: { trickId, kind } }: { award: CardAward }): ReactEleme
       role="button"
       aria-label={t("cards.label", { kind: t(`cards.${kind}`), trick: trick.name, points })}
       onPress={() => navigation.navigate("TrickDetail", { trickId })}
-      className="flex-row items-center gap-3 py-1.5 active:opacity-60"
+      className="flex-row items-center min-h-11 gap-3 py-1 active:opacity-60"
     >
-      <TrickCard trick={trick} state={kind === "gold" ? "mastered" : "landed"} width={42} />
+      <TrickCard trick={trick} state={kind === "gold" ? "mastered" : "landed"} width={36} />
       <View className="flex-1">
         <Text variant="overline" tone={kind === "gold" ? "gold" : "link"}>
           {t(`cards.${kind}`)}

@@ -130,7 +130,9 @@ it("explains a missing route", async () => {
   const app = await renderApp({ sessions: [session] });
   await app.navigate("SessionReview", { sessionId: session.id });
 
-  expect(await screen.findByText("Location was off, or there was no GPS signal.")).toBeOnTheScreen();
+  expect(
+    await screen.findByText("Location was off, or there was no GPS signal."),
+  ).toBeOnTheScreen();
 });
 
 it("loads the track once the phone is back online", async () => {

@@ -54,7 +54,6 @@ function SessionReview({ session, attempts, cards }: SessionContents): ReactElem
     <View className="gap-3 px-2 pb-1 pt-3">
       <SessionSummary session={session} attempts={attempts} />
       <ReviewNotices session={session} trackQuery={track.query} />
-      <SessionCards cards={cards} />
       {session.pointCount > 0 && (
         <SegmentedControl
           options={REVIEW_TABS.map((tab) => ({ value: tab, label: t(`review.tabs.${tab}`) }))}
@@ -62,6 +61,7 @@ function SessionReview({ session, attempts, cards }: SessionContents): ReactElem
           onChange={selection.selectTab}
         />
       )}
+      {isAttemptsTab && <SessionCards cards={cards} />}
       {isAttemptsTab ? (
         <AttemptListHeader attempts={attempts} onAdd={() => setEditedAttempt("new")} />
       ) : (

@@ -38,7 +38,7 @@ export function SessionSummary(props: SessionSummaryProps): ReactElement {
     <>
       <View>
         <View className="flex-row items-center">
-          <Text variant="titleSmall" role="heading" className="shrink">
+          <Text variant="titleSmall" role="heading" className="shrink py-1.5">
             {getSessionTitle(session)}
           </Text>
           <IconButton

@@ -60,7 +60,10 @@ it("pins an added attempt where the rider was at its time", async () => {
   await addFrontRoll("14:12");
 
   await waitFor(async () =>
-    expect((await app.listAttempts())[1]).toMatchObject({ trickId: "kite-front-roll", lat: 36.05024 }),
+    expect((await app.listAttempts())[1]).toMatchObject({
+      trickId: "kite-front-roll",
+      lat: 36.05024,
+    }),
   );
 });
 

@@ -1,5 +1,5 @@
 import { expect, it } from "@jest/globals";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildSpot } from "../../../../test/builders";
 import { renderApp } from "../../../../test/renderApp";
@@ -15,7 +15,9 @@ async function openShare() {
 }
 
 function finishDrawingMap() {
-  fireEvent(screen.getByTestId("map"), "layout", { nativeEvent: { layout: { width: 360, height: 640 } } });
+  // fireEvent skips a view that refuses touches, as a snapshot map does.
+  const layout = { width: 360, height: 640 };
+  act(() => screen.getByTestId("map").props.onLayout({ nativeEvent: { layout } }));
 }
 
 it("shows the name, spot, stats and new cards", async () => {
@@ -37,7 +39,11 @@ it("shares a capture of 1080 x 1920 pixels", async () => {
 
   await waitFor(() =>
     expect(app.controls.sharing.store.getState().items).toEqual([
-      { kind: "image", uri: "file:///capture-1080x1920.jpg", fileName: "sunday-poniente-2026-05-16.jpg" },
+      {
+        kind: "image",
+        uri: "file:///capture-1080x1920.jpg",
+        fileName: "sunday-poniente-2026-05-16.jpg",
+      },
     ]),
   );
 });

@@ -32,9 +32,9 @@ function DeckTile({ deck }: { deck: Deck }): ReactElement {
           </View>
         )}
       </View>
-      <View className="grow justify-between gap-2 p-3">
+      <View className="grow justify-between gap-2 px-2.5 py-3">
         <View>
-          <Text variant="numberSmall">{deck.name}</Text>
+          <Text variant="label">{deck.name}</Text>
           <Text variant="caption" tone="muted">
             {progressLabel}
           </Text>

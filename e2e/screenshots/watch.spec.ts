@@ -1,9 +1,10 @@
 import type { Page } from "@playwright/test";
+import { buildAttempt, buildSession } from "@spindrift/mobile/test/builders";
 import type { InputEvent } from "@spindrift/watch/src/services/services";
 
 import { expect, test } from "../support/fixtures";
-import { advanceClock, navigateTo } from "../support/phone";
-import { createRider } from "../support/riders";
+import { advanceClock, navigateTo, openTab } from "../support/phone";
+import { createRider, type Rider } from "../support/riders";
 import { captureScreen } from "../support/screenshots";
 import {
   createMemberWithPlan,
@@ -14,7 +15,7 @@ import {
   type Watch,
 } from "../support/watch";
 
-const PLAN = ["kite-back-roll-to-toeside", "kite-indy-grab", "kite-sent-jump"];
+const PLAN = ["kite-grabbed-back-roll", "kite-back-roll-to-toeside", "kite-back-roll"];
 const DAY_MS = 86_400_000;
 
 async function capturePairing(phone: Page, stateName: string, text: string | RegExp) {
@@ -27,6 +28,16 @@ async function captureWatch(watch: Watch, stateName: string, text: string | RegE
   await watch.waitForText(text);
   const path = `screenshots/watch.${stateName}.dark.png`;
   await watch.page.locator(".watch-case").screenshot({ path });
+}
+
+async function logBackRolls({ api }: Rider, landCount: number) {
+  const at = Date.now() - DAY_MS;
+  const { pointCount: _, ...session } = buildSession({ startedAt: at });
+  const attempts = Array.from({ length: landCount }, () => {
+    const { sessionId: _, ...attempt } = buildAttempt(session);
+    return attempt;
+  });
+  await api.POST("/sessions", { body: { ...session, track: [], attempts } });
 }
 
 /** Stops the watch's timers, so that a notice stays for its screenshot. */
@@ -92,6 +103,12 @@ test("a paired watch", async ({ openPhone }) => {
   const phone = await openPhone(await createMemberWithPlan(PLAN));
   const watch = await pairWatch(phone);
   await capturePairing(phone, "connected", /^Sent /);
+  await openTab(phone, "Home");
+  await phone
+    .getByRole("button", { name: /^Watch connected · plan sent/ })
+    .scrollIntoViewIfNeeded();
+  await captureScreen(phone, "home", "watch-connected");
+  await navigateTo(phone, "WatchPairing");
 
   await setWatchLink(phone, { isInRange: false });
   await capturePairing(phone, "disconnected", /records on its own/);
@@ -108,9 +125,12 @@ test("a paired watch", async ({ openPhone }) => {
   await watch.endSession();
   await watch.clickKey();
   await setWatchLink(phone, { isInRange: true, frameDelayMs: 700 });
+  await phone.getByText(/Receiving your session · [1-9]/).waitFor({ timeout: 60_000 });
+  await setWatchLink(phone, { frameDelayMs: 8_000 });
   await capturePairing(phone, "transfer", /Receiving your session · [1-9]/);
   await captureWatch(watch, "sync-sending", "Sending");
-  await setWatchLink(phone, { frameDelayMs: 0 });
+  await setWatchLink(phone, { isInRange: false });
+  await setWatchLink(phone, { isInRange: true, frameDelayMs: 0 });
   await captureWatch(watch, "sync-done", "All synced");
 
   await advanceClock(phone, 400 * DAY_MS);
@@ -155,7 +175,10 @@ test("the watch before a ride", async ({ openPhone }) => {
 });
 
 test("the watch during a ride", async ({ openPhone }) => {
-  const phone = await openPhone(await createMemberWithPlan(PLAN, ["kite-back-roll"]));
+  const rider = await createMemberWithPlan(PLAN);
+  await logBackRolls(rider, 4);
+  await logBackRolls(rider, 5);
+  const phone = await openPhone(rider);
   const watch = await pairWatch(phone);
   await phone.close();
   const { click, doubleClick, hold, rotate, wait } = await pauseWatch(watch);
@@ -183,9 +206,16 @@ test("the watch during a ride", async ({ openPhone }) => {
   await hold();
   await captureWatch(watch, "undone", "Undone");
   await hold();
+  await rotate(1, 1);
+  await captureWatch(watch, "trick-choice", "Not landed yet");
+  await rotate(1);
+  await hold();
   await click();
-  await captureWatch(watch, "trick-choice", "landed it once");
-  await rotate(1, 1, 1);
+  await wait(2_000);
+  await captureWatch(watch, "gold-card", "Gold card");
+  await wait(12_000);
+  await hold();
+  await rotate(-1, -1, -1, -1);
   await hold();
   await captureWatch(watch, "decks", "Foundations");
   await wait(15_000);

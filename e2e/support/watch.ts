@@ -43,7 +43,7 @@ export class Watch {
   }
 
   waitForLiveScreen(): Promise<void> {
-    return this.waitForText("1× landed");
+    return this.waitForText("Press twice");
   }
 
   /** Simulates `durationS` of riding at once. */
@@ -96,12 +96,22 @@ export function setWatchLink(phone: Page, state: Partial<FakeWatchLinkState>): P
 }
 
 /** A member whose plan for today is `trickIds`, and who has marked `markedIds` as landed. */
-export async function createMemberWithPlan(trickIds: string[], markedIds: string[] = []): Promise<Rider> {
+export async function createMemberWithPlan(
+  trickIds: string[],
+  markedIds: string[] = [],
+): Promise<Rider> {
   const rider = await createRider({ preset: "beginner", isPaid: true, displayName: "Maya Torres" });
   const now = Date.now();
   await rider.api.PUT("/plans/{id}", {
     params: { path: { id: randomUUID() } },
-    body: { name: "Roll day", sport: "kite", trickIds, createdAt: now, plannedAt: now, sentToWatchAt: null },
+    body: {
+      name: "Roll day",
+      sport: "kite",
+      trickIds,
+      createdAt: now,
+      plannedAt: now,
+      sentToWatchAt: null,
+    },
   });
   for (const trickId of markedIds) {
     await rider.api.PUT("/marks/{trickId}", {

@@ -1,6 +1,8 @@
 import { formatDistance, formatDuration, formatSpeed, type GpsQuality } from "@spindrift/domain";
+import Check from "lucide-react-native/icons/check";
 import Heart from "lucide-react-native/icons/heart";
 import Satellite from "lucide-react-native/icons/satellite";
+import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -46,6 +48,23 @@ function SensorStatus({
   );
 }
 
+function KeyHint(): ReactElement {
+  return (
+    <View accessible role="img" aria-label={translate("hint.key.log")}>
+      <Row gap={10}>
+        <Row gap={2}>
+          <Check size={13} strokeWidth={3} color={COLORS.landed} />
+          <Text variant="caption">{translate("hint.key.click")}</Text>
+        </Row>
+        <Row gap={2}>
+          <X size={13} strokeWidth={3} color={COLORS.bailed} />
+          <Text variant="caption">{translate("hint.key.doubleClick")}</Text>
+        </Row>
+      </Row>
+    </View>
+  );
+}
+
 export function LiveScreen(): ReactElement {
   const data = useWatchData();
   const { inputMode } = useNavigationState();
@@ -80,7 +99,11 @@ export function LiveScreen(): ReactElement {
       <Text variant="title" color={COLORS.accent} style={styles.trick}>
         {trick?.name ?? translate("live.noTrick")}
       </Text>
-      <Text variant="caption">{translate(`hint.${inputMode}.log`)}</Text>
+      {inputMode === "key" ? (
+        <KeyHint />
+      ) : (
+        <Text variant="caption">{translate("hint.rotary.log")}</Text>
+      )}
     </Column>
   );
 }

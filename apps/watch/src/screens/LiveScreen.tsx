@@ -13,6 +13,9 @@ import { COLORS } from "../theme/theme";
 import { useNavigationState, useWatchData } from "../WatchContext";
 import { useLiveValues } from "./useLiveValues";
 
+const HOUR_MS = 3_600_000;
+const LONG_NAME_LENGTH = 22;
+
 const GPS_COLORS: Record<GpsQuality, string> = {
   good: COLORS.go,
   weak: COLORS.marginal,
@@ -71,6 +74,7 @@ export function LiveScreen(): ReactElement {
   const { speedKmh, distanceM, durationMs, gpsQuality, hr } = useLiveValues();
   const units = data.library.getRider()?.units ?? "metric";
   const trick = data.findTrick(data.sessions.findRecording()?.selectedTrickId);
+  const trickName = trick?.name ?? translate("live.noTrick");
   const speed = speedKmh === null ? null : formatSpeed(speedKmh, units);
   const distance = formatDistance(distanceM, units);
 
@@ -90,14 +94,20 @@ export function LiveScreen(): ReactElement {
         </>
       ) : (
         <>
-          <Text variant="numberHuge">{formatDuration(durationMs)}</Text>
+          <Text variant={durationMs < HOUR_MS ? "numberHuge" : "numberLarge"}>
+            {formatDuration(durationMs)}
+          </Text>
           <Text variant="body" style={styles.noGps}>
             {translate("live.withoutGps")}
           </Text>
         </>
       )}
-      <Text variant="title" color={COLORS.accent} style={styles.trick}>
-        {trick?.name ?? translate("live.noTrick")}
+      <Text
+        variant="title"
+        color={COLORS.accent}
+        style={{ ...styles.trick, fontSize: trickName.length < LONG_NAME_LENGTH ? 17 : 13 }}
+      >
+        {trickName}
       </Text>
       {inputMode === "key" ? (
         <KeyHint />
@@ -111,5 +121,5 @@ export function LiveScreen(): ReactElement {
 const styles = StyleSheet.create({
   measurement: { flexDirection: "row", alignItems: "baseline", gap: 3 },
   noGps: { lineHeight: 28 },
-  trick: { marginTop: 8, fontSize: 17, lineHeight: 21 },
+  trick: { marginTop: 8, lineHeight: 21 },
 });

@@ -14,6 +14,7 @@ import {
   SectionHeader,
   Text,
 } from "../../../components";
+import { useIsPaid } from "../../../hooks/useIsPaid";
 import { useServices } from "../../../services/ServicesContext";
 import { FIXED_COLORS } from "../../../theme";
 import { useLinkState } from "../link/linkState";
@@ -91,6 +92,7 @@ type PairedWatchScreenProps = { pairing: WatchPairing; onBack: () => void };
 
 export function PairedWatchScreen({ pairing, onBack }: PairedWatchScreenProps): ReactElement {
   const { t } = useTranslation(["watch", "shared"]);
+  const isPaid = useIsPaid();
   const { preferences } = useServices();
   const [isConfirming, setIsConfirming] = useState(false);
   const unpair = useMutation({
@@ -102,7 +104,7 @@ export function PairedWatchScreen({ pairing, onBack }: PairedWatchScreenProps): 
       <StatusHero watchName={pairing.watchName ?? t("unnamedWatch")} />
       <LinkBanners />
       <TransferPanel />
-      <PlanList />
+      {isPaid && <PlanList />}
       <KeyGuide />
       <Panel padding="rows">
         <ListRow

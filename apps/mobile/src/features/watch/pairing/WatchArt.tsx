@@ -1,11 +1,13 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import Svg, { Circle, Path, Rect, Text as SvgText } from "react-native-svg";
 
 import { FIXED_COLORS, FONTS } from "../../../theme";
 
 const WIDTH = 176;
 const HEIGHT = 196;
+/** Below it, the full size would push the found watch out of view. */
+const SHORT_WINDOW_HEIGHT = 700;
 const CENTER_X = WIDTH / 2;
 const CENTER_Y = HEIGHT / 2;
 const CASE_COLOR = "#64808F";
@@ -32,9 +34,10 @@ function Line(props: {
 /** A drawn watch with three lines on its face. It is decorative: the screen repeats its text. */
 export function WatchArt({ heading, value, caption, ringColor }: WatchArtProps): ReactElement {
   const { accent, black, white } = FIXED_COLORS;
+  const scale = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 0.55 : 1;
   return (
     <View aria-hidden className="items-center">
-      <Svg width={WIDTH} height={HEIGHT}>
+      <Svg width={WIDTH * scale} height={HEIGHT * scale} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
         <Path
           d="M58 8q0-8 8-8h44q8 0 8 8l8 90-8 90q0 8-8 8H66q-8 0-8-8l-8-90z"
           fill={STRAP_COLOR}

@@ -18,8 +18,14 @@ function getCredentialItems(rider: Rider | undefined): { name: string; value: st
   return [{ name: CREDENTIALS_KEY, value: JSON.stringify(credentials) }];
 }
 
+/** The error boundary hides a render error from `pageerror`, but reports it. */
+async function printReportedErrors(page: Page): Promise<void> {
+  const errors = await page.evaluate(() => window.spindrift?.crashReporter.reportedErrors ?? []);
+  for (const error of errors) console.error("The app reported:", error);
+}
+
 export const test = baseTest.extend<Fixtures>({
-  openPhone: async ({ browser }, provide) => {
+  openPhone: async ({ browser }, provide, testInfo) => {
     const contexts: BrowserContext[] = [];
     const uncaughtErrors: string[] = [];
 
@@ -35,6 +41,9 @@ export const test = baseTest.extend<Fixtures>({
       return page;
     });
 
+    if (testInfo.status !== testInfo.expectedStatus) {
+      await Promise.all(contexts.flatMap((context) => context.pages()).map(printReportedErrors));
+    }
     await Promise.all(contexts.map((context) => context.close()));
     expect(uncaughtErrors, "uncaught page errors").toEqual([]);
   },

@@ -1,4 +1,3 @@
-import { NavigationContainer } from "@react-navigation/native";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -38,11 +37,7 @@ export function AccountGate({
           <ErrorState message={t("storageFailed")} onRetry={store.restoreAccount} />
         </Screen>
       )}
-      {state.status === "signedOut" && (
-        <NavigationContainer>
-          <SignInScreen />
-        </NavigationContainer>
-      )}
+      {state.status === "signedOut" && <SignInScreen />}
       {state.status === "signedIn" && (
         <AccountContext key={state.account.userId} value={state.account}>
           <QueryClientProvider client={state.account.queryClient}>

@@ -32,7 +32,7 @@ export function SportTile({ sport, isSelected, onPress }: SportTileProps): React
         style={{ backgroundColor: SPORT_COLORS[sport].deep }}
       >
         <View className="aspect-[5/4] w-full overflow-hidden">
-          <View className="absolute inset-x-0 -top-[16%] aspect-[5/7]">
+          <View className="absolute inset-x-0 -top-[4%] aspect-[5/7]">
             <CardArt trick={getTrick(ARTWORK_TRICK_IDS[sport])} />
           </View>
         </View>

@@ -19,6 +19,7 @@ test("an expert's plan", async ({ openPhone }) => {
     .click();
   await page.getByRole("button", { name: "Save plan" }).click();
   await expect(page.getByRole("button", { name: "Send to watch" })).toBeVisible();
+  await expect(page.getByText("Plan saved")).toBeHidden();
   await captureScreen(page, "planner", "saved");
   await page.getByRole("button", { name: "Saved plans" }).click();
   await captureScreen(page, "saved-plans", "default");
@@ -53,6 +54,7 @@ test("unknown conditions and a draft", async ({ openPhone }) => {
   await setConnected(page, true);
   await expect(page.getByText("Only on this phone")).toBeVisible();
   await page.getByRole("button", { name: "Saved plans" }).click();
-  await page.getByText("Draft", { exact: true }).scrollIntoViewIfNeeded();
+  await expect(page.getByText("Draft", { exact: true })).toBeVisible();
+  await expect(page.getByText("Plan saved")).toBeHidden();
   await captureScreen(page, "saved-plans", "draft");
 });

@@ -2,7 +2,8 @@ import { randomInt, randomUUID } from "node:crypto";
 
 import type { Conditions, Position, Spot } from "@spindrift/domain";
 
-import { callDevRoute, type Rider } from "./riders";
+import { apiUrl } from "./environment";
+import type { Rider } from "./riders";
 
 type FixedForecast = {
   /** They repeat from the current hour. The default is 18 kt gusting 22, without waves or tide. */
@@ -12,8 +13,13 @@ type FixedForecast = {
 };
 
 /** Replaces the dev server's simulated forecast at `position`. */
-export function fixForecast(position: Position, forecast: FixedForecast = {}): Promise<void> {
-  return callDevRoute("/dev/forecast", { lat: position.lat, lon: position.lon, ...forecast });
+export async function fixForecast(position: Position, forecast: FixedForecast = {}): Promise<void> {
+  const response = await fetch(`${apiUrl}/dev/forecast`, {
+    method: "PUT",
+    headers: { "Content-Type": "application/json" },
+    body: JSON.stringify({ lat: position.lat, lon: position.lon, ...forecast }),
+  });
+  if (!response.ok) throw new Error(`PUT /dev/forecast answered ${response.status}.`);
 }
 
 /** Gives `rider` a home spot at a random position, so that no other test shares its forecast. */

@@ -50,7 +50,7 @@ func simulateHour(location conditions.ForecastLocation, hourStart time.Time) con
 		GustKt:  roundToHundredth(windKt * (1.28 + 0.1*getCycle(31))),
 		WindDir: int(255 + 35*getCycle(110) + 2*seaBreezeKt),
 		WaveM:   new(roundToHundredth(0.85 + 0.5*getCycle(61) + 0.1*getCycle(17))),
-		PeriodS: new(math.Round(9 + 3*getCycle(97))),
+		PeriodS: new(roundToHundredth(9 + 3*getCycle(97))),
 		TideM:   new(roundToHundredth(1 + (0.6+0.2*getCycle(354))*getCycle(12.42))),
 	}
 }

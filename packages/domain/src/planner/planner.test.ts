@@ -92,6 +92,12 @@ describe("with many qualifying tricks", () => {
     expect(items).toContainEqual({ trick: omittedTrick, reason: "recentBail" });
   });
 
+  it("fills the plan with landed tricks when no new ones are left", () => {
+    const plan = createPlan("kite", createBag(getSportTricks("kite")));
+
+    expect(listReasons(plan)).toEqual([...Array(2).fill("warmUp"), ...Array(6).fill("roadToGold")]);
+  });
+
   it("regenerates with tricks that were not shown", () => {
     const regeneratedIds = listIds(createPlan("kite", bag, { shownIds: new Set(defaultIds) }));
 

@@ -66,7 +66,8 @@ export function explainPlan(planTricks: readonly Trick[], input: PlanInput): Pla
     const state = bag.get(trick.id)?.state;
     if (!isTrickSuitable(trick, conditions)) return "outsideConditions";
     if (state && index < WARM_UP_COUNT) return "warmUp";
-    if (state) return state === "mastered" ? "fromBag" : "roadToGold";
+    if (state === "mastered") return "fromBag";
+    if (state) return recentlyBailedIds.has(trick.id) ? "recentBail" : "roadToGold";
     if (!trick.prerequisiteIds.every((id) => bag.has(id))) return "nextStep";
     if (trick.id === goalTrickId) return "goal";
     if (goalPathIds.has(trick.id)) return "goalPath";
@@ -110,7 +111,8 @@ function selectTricks(landed: Trick[], unlanded: Trick[], input: PlanInput): Tri
   // The last preference applied is the strongest.
   const targets = prefer(prefer(prefer(relevant, isRecentlyBailed), isUnseen), isOnGoalPath);
   const warmUps = prefer(prefer(landed, isUnseen), isNearTopBand).slice(0, WARM_UP_COUNT);
-  return [...warmUps, ...targets].slice(0, MAX_PLAN_TRICK_COUNT);
+  const practice = prefer(prefer(landed.filter(isNearTopBand), isRecentlyBailed), isUnseen);
+  return [...new Set([...warmUps, ...targets, ...practice])].slice(0, MAX_PLAN_TRICK_COUNT);
 }
 
 /** Adds tricks that follow from the bag and the plan, for a rider whose bag is almost empty. */

@@ -4,6 +4,8 @@ import { Circle, G, Path } from "react-native-svg";
 import { useThemeColors } from "../../theme";
 import type { ChartScale } from "./chartScale";
 
+const MARKER_RADIUS = 5;
+
 type Point = { x: number; y: number };
 
 type LineSeriesProps = {
@@ -66,9 +68,12 @@ export function LineSeries({
       />
       {markedValue !== null && (
         <Circle
-          cx={scale.getX(markedIndex)}
+          cx={Math.min(
+            Math.max(scale.getX(markedIndex), MARKER_RADIUS),
+            scale.width - MARKER_RADIUS,
+          )}
           cy={scale.getY(markedValue)}
-          r={5}
+          r={MARKER_RADIUS}
           fill={colors.text}
           stroke={colors.surface}
           strokeWidth={2}

@@ -3,6 +3,7 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View } from "react-native";
 
 import { Chip, ListRow, Panel, Screen } from "../../components";
 import { useProfile, useSpots } from "../../hooks/riderData";
@@ -16,12 +17,17 @@ import { useActiveSpot } from "./travel/useTravel";
 import { usePullToRefresh } from "./usePullToRefresh";
 import { useSpotConditions } from "./useSpotConditions";
 
+// The spot's name gets the width that the padding, the back button and the title leave.
+const HEADER_CHROME_WIDTH = 96;
+const TITLE_WIDTH = 120;
+
 /** Shows the active spot, or the saved spot that `spotId` names. */
 export function ConditionsScreen({
   navigation,
   route,
 }: RootScreenProps<"Conditions">): ReactElement {
   const { t } = useTranslation("conditions");
+  const { width, fontScale } = useWindowDimensions();
   const hasWindSport = useProfile().sports.some(isWindSport);
   const activeSpot = useActiveSpot();
   const pickedSpot = useSpots().find(({ id }) => id === route.params?.spotId);
@@ -52,13 +58,14 @@ export function ConditionsScreen({
       refreshControl={refreshControl}
       actions={
         spot && (
-          <Chip
-            icon={MapPin}
-            label={name}
-            accessibilityLabel={t("picker.open", { name })}
-            onPress={() => setIsPickerOpen(true)}
-            className="max-w-[40%]"
-          />
+          <View style={{ maxWidth: width - HEADER_CHROME_WIDTH - TITLE_WIDTH * fontScale }}>
+            <Chip
+              icon={MapPin}
+              label={name}
+              accessibilityLabel={t("picker.open", { name })}
+              onPress={() => setIsPickerOpen(true)}
+            />
+          </View>
         )
       }
     >

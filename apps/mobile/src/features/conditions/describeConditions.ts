@@ -55,14 +55,18 @@ function getSportNames({ sport }: Pick<SportOutlook, "sport">): {
   return { sport: name, lowerSport: name.toLowerCase() };
 }
 
+/** "Wing and wake are on too. Surf is marginal." */
 function describeOthers(others: readonly SportOutlook[]): string {
-  return others
-    .flatMap((outlook) =>
-      outlook.verdict === "go" || outlook.verdict === "marginal"
-        ? i18n.t(`conditions:summary.other.${outlook.verdict}`, getSportNames(outlook))
-        : [],
-    )
-    .join(" ");
+  const sentences = (["go", "marginal"] as const).flatMap((verdict) => {
+    const names = others
+      .filter((outlook) => outlook.verdict === verdict)
+      .map((outlook, index) => getSportNames(outlook)[index === 0 ? "sport" : "lowerSport"]);
+    const last = names.pop();
+    if (!last) return [];
+    const values = { count: names.length + 1, first: names.join(", "), last };
+    return i18n.t(`conditions:summary.other.${verdict}`, values);
+  });
+  return sentences.join(" ");
 }
 
 /** What is possible today: the best sport, then the other sports or the next Go window. */

@@ -35,11 +35,16 @@ export const conditionsStrings = {
     noWaveData: "No swell forecast for this spot.",
     noForecast: "No forecast yet.",
     stale: "The forecast is too old to call it.",
-    other: { go: "{{sport}} is on too.", marginal: "{{sport}} is marginal." },
+    other: {
+      go_one: "{{last}} is on too.",
+      go_other: "{{first}} and {{last}} are on too.",
+      marginal_one: "{{last}} is marginal.",
+      marginal_other: "{{first}} and {{last}} are marginal.",
+    },
     nextWindow: "Next {{lowerSport}} window {{window}}.",
     noWindow: "No Go window in the next 48 hours.",
   },
-  window: { open: "On until {{time}}", next: "Next {{window}}" },
+  window: { open: "On until {{time}}", next: "On {{window}}" },
   day: { today: "today", tomorrow: "tomorrow" },
   age: {
     now: "Updated just now",
@@ -92,7 +97,7 @@ export const conditionsStrings = {
   travel: {
     title: "Travel mode",
     status: {
-      off: "Follow your location more than {{distance}} from home",
+      off: "Follows you beyond {{distance}} from home",
       blocked: "Waiting for access to your location",
       locating: "Finding your location…",
       away: "Showing conditions where you are",

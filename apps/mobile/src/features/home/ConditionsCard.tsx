@@ -25,7 +25,7 @@ const VERDICT_STYLES: Record<Verdict, { tone: TextTone; fontSize: number }> = {
 function CardSkeleton(): ReactElement {
   const { t } = useTranslation();
   return (
-    <View role="progressbar" aria-label={t("loading")} className="gap-3">
+    <View role="progressbar" aria-label={t("loading")} className="gap-3 opacity-60">
       <Skeleton height={72} width={240} />
       <Skeleton height={48} />
       <Skeleton height={86} />

@@ -12,7 +12,7 @@ export const homeStrings = {
     briefing: "Briefing",
     nothingNext: "You’ve landed every trick in this sport. Time to turn them gold.",
     create: "Plan today’s session",
-    createHint: "Tricks picked from your bag and the conditions",
+    createHint: "Picked from your bag and the forecast",
     edit: "Open the plan",
   },
 } as const;

@@ -9,6 +9,7 @@ import { usePlans } from "../../hooks/riderData";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useIsPaid } from "../../hooks/useIsPaid";
 import { useLocalWrite } from "../../hooks/useLocalWrite";
+import { useTodaysPlan } from "../../hooks/useTodaysPlan";
 import type { RootScreenProps } from "../../navigation/params";
 import { deletePlan } from "../../repositories/plans";
 import { showUpgradePrompt } from "../subscription";
@@ -34,6 +35,7 @@ function FreeLimitNotice(): ReactElement {
 export function SavedPlansScreen({ navigation }: RootScreenProps<"SavedPlans">): ReactElement {
   const { t } = useTranslation(["planner", "shared"]);
   const plans = usePlans();
+  const todaysPlan = useTodaysPlan();
   const isPaid = useIsPaid();
   const isOffline = useIsOffline();
   const deletion = useLocalWrite(deletePlan);
@@ -57,7 +59,7 @@ export function SavedPlansScreen({ navigation }: RootScreenProps<"SavedPlans">):
         />
       ) : (
         <FlashList
-          data={plans}
+          data={todaysPlan ? [todaysPlan, ...plans.filter((plan) => plan !== todaysPlan)] : plans}
           keyExtractor={(plan) => plan.id}
           maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={isPaid ? null : FreeLimitNotice}

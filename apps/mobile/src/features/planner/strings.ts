@@ -14,7 +14,7 @@ export const plannerStrings = {
   filledUp:
     "Fewer than three of your next tricks fit right now, so the plan is filled up from your bag and what follows it.",
   reason: {
-    warmUp: "Warm up on one you’ve landed",
+    warmUp: "Warm-up from your bag",
     goal: "Your goal trick",
     goalPath: "On the path to your goal",
     recentBail: "You bailed it last time",

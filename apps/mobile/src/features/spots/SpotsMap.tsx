@@ -7,7 +7,7 @@ import type { MapCamera, MapPin } from "../../services/map";
 import { useServices } from "../../services/ServicesContext";
 import { SPOT_ZOOM } from "./PositionPicker";
 
-const PADDING = { top: 48, right: 64, bottom: 48, left: 64 };
+const PADDING = { top: 32, right: 72, bottom: 72, left: 72 };
 
 function getCamera(spots: readonly Spot[]): MapCamera | null {
   const bounds = getBounds(spots);

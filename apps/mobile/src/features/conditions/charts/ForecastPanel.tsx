@@ -81,7 +81,7 @@ export function ForecastPanel(props: ForecastPanelProps): ReactElement {
                     width={length * scale.columnWidth}
                     height={scale.height}
                     fill={colors.background}
-                    opacity={0.8}
+                    opacity={0.6}
                   />
                 ))}
                 {renderChart(scale)}

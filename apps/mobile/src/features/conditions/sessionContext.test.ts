@@ -1,0 +1,58 @@
+import { offsetPosition } from "@spindrift/domain";
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
+
+import { buildSpot } from "../../../test/builders";
+import { createForecastPhone, HOME_SPOT } from "../../../test/forecast";
+import { renderApp } from "../../../test/renderApp";
+import { findRecordingSession } from "../../repositories/recording";
+import { findSessionContext } from "./sessionContext";
+import { listSnapshots, saveSnapshot } from "./snapshotRepository";
+
+const getPositionAtKm = (km) => offsetPosition(HOME_SPOT, 0, km * 1000);
+const OTHER_SPOT = buildSpot({ ...getPositionAtKm(30), name: "Other beach" });
+
+async function loadHomeForecast() {
+  const app = await renderApp(createForecastPhone({ spots: [HOME_SPOT, OTHER_SPOT] }));
+  await screen.findByRole("heading", { name: "Go" });
+  return { ...app, at: app.services.clock.getTime() };
+}
+
+describe("findSessionContext", () => {
+  it.each([
+    ["no position", null, HOME_SPOT.id, 18],
+    ["a position near the home spot", getPositionAtKm(2), HOME_SPOT.id, 18],
+    ["a spot without a snapshot", getPositionAtKm(29), OTHER_SPOT.id, undefined],
+    ["a position far from every spot", getPositionAtKm(100), null, undefined],
+  ])("handles %s", async (_, position, spotId, windKt) => {
+    const { database, at } = await loadHomeForecast();
+
+    const context = await findSessionContext(database, { position, at });
+
+    expect([context.spotId, context.conditions?.windKt]).toEqual([spotId, windKt]);
+  });
+
+  it("uses the snapshot of an unsaved position", async () => {
+    const { database, at } = await loadHomeForecast();
+    const [{ snapshot }] = await listSnapshots(database);
+    await saveSnapshot(database, { ...getPositionAtKm(200), tideStationId: null }, snapshot);
+
+    const context = await findSessionContext(database, { position: getPositionAtKm(203), at });
+
+    expect(context).toMatchObject({ spotId: null, conditions: { windKt: 18 } });
+  });
+});
+
+it("gives a phone session the spot where it starts", async () => {
+  const app = await loadHomeForecast();
+  app.controls.location.setAccess("always");
+  app.controls.location.setPosition(OTHER_SPOT);
+  app.controls.location.store.setState({ playbackRate: 0 });
+  await app.navigate("StartSession");
+
+  await userEvent.press(await screen.findByRole("button", { name: /^Start/ }));
+
+  await waitFor(async () =>
+    expect((await findRecordingSession(app.database))?.spotId).toBe(OTHER_SPOT.id),
+  );
+  await app.services.location.stopTracking();
+});

@@ -196,6 +196,33 @@ components:
         - sessionCount
         - source
       type: object
+    BlockList:
+      additionalProperties: false
+      properties:
+        riders:
+          items:
+            $ref: "#/components/schemas/BlockedRider"
+          type: array
+      required:
+        - riders
+      type: object
+    BlockedRider:
+      additionalProperties: false
+      properties:
+        avatarUrl:
+          type:
+            - string
+            - "null"
+        displayName:
+          type: string
+        userId:
+          format: uuid
+          type: string
+      required:
+        - userId
+        - displayName
+        - avatarUrl
+      type: object
     Change:
       oneOf:
         - $ref: "#/components/schemas/ProfileChange"
@@ -691,6 +718,104 @@ components:
           type: string
       required:
         - receipt
+      type: object
+    Report:
+      additionalProperties: false
+      properties:
+        content:
+          $ref: "#/components/schemas/ReportedContent"
+          description: Absent when the target has been deleted.
+        createdAt:
+          format: int64
+          type: integer
+        id:
+          format: uuid
+          type: string
+        reason:
+          maxLength: 2000
+          type: string
+        reporterId:
+          format: uuid
+          type: string
+        targetId:
+          format: uuid
+          type: string
+        targetType:
+          enum:
+            - clip
+            - message
+            - user
+          type: string
+      required:
+        - id
+        - reporterId
+        - createdAt
+        - targetType
+        - targetId
+        - reason
+      type: object
+    ReportFields:
+      additionalProperties: false
+      properties:
+        reason:
+          maxLength: 2000
+          type: string
+        targetId:
+          format: uuid
+          type: string
+        targetType:
+          enum:
+            - clip
+            - message
+            - user
+          type: string
+      required:
+        - targetType
+        - targetId
+        - reason
+      type: object
+    ReportPage:
+      additionalProperties: false
+      properties:
+        hasMore:
+          type: boolean
+        reports:
+          items:
+            $ref: "#/components/schemas/Report"
+          type: array
+      required:
+        - reports
+        - hasMore
+      type: object
+    ReportResolution:
+      additionalProperties: false
+      properties:
+        status:
+          enum:
+            - hidden
+            - dismissed
+          type: string
+      required:
+        - status
+      type: object
+    ReportedContent:
+      additionalProperties: false
+      properties:
+        authorId:
+          format: uuid
+          type:
+            - string
+            - "null"
+        mediaUrl:
+          type:
+            - string
+            - "null"
+        text:
+          type: string
+      required:
+        - authorId
+        - text
+        - mediaUrl
       type: object
     SaveGoalInputBody:
       additionalProperties: false
@@ -1299,6 +1424,62 @@ paths:
                 $ref: "#/components/schemas/Error"
           description: Error
       summary: Get the caller's bag, points and level
+  /blocks:
+    get:
+      operationId: listBlocks
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BlockList"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: List the riders whom the caller has blocked
+  /blocks/{userId}:
+    delete:
+      operationId: unblockRider
+      parameters:
+        - in: path
+          name: userId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Unblock a rider
+    put:
+      operationId: blockRider
+      parameters:
+        - in: path
+          name: userId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Block a rider
   /conditions:
     post:
       description: A POST keeps the position out of URLs, and so out of proxy logs and crash reports.
@@ -1536,6 +1717,25 @@ paths:
           description: Error
       security: []
       summary: Check that the server can reach PostgreSQL
+  /reports:
+    post:
+      operationId: createReport
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ReportFields"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Report a clip, a message or a rider
   /sessions:
     post:
       operationId: createSession
@@ -1726,6 +1926,68 @@ paths:
                 $ref: "#/components/schemas/Error"
           description: Error
       summary: Create or replace a spot
+  /staff/reports:
+    get:
+      operationId: listReports
+      parameters:
+        - explode: false
+          in: query
+          name: status
+          schema:
+            default: open
+            enum:
+              - open
+              - hidden
+              - dismissed
+            type: string
+        - description: The id of the last report of the previous page.
+          explode: false
+          in: query
+          name: after
+          schema:
+            description: The id of the last report of the previous page.
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ReportPage"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: List reports with their content (moderators only)
+  /staff/reports/{id}:
+    patch:
+      operationId: resolveReport
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ReportResolution"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Hide a report's target or dismiss its reports (moderators only)
   /subscription/receipts:
     post:
       operationId: submitReceipt

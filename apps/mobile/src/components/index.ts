@@ -15,6 +15,7 @@ export { IconButton } from "./IconButton";
 export { ListRow, SwitchRow } from "./ListRow";
 export { Divider, Panel } from "./Panel";
 export { ProgressBar } from "./ProgressBar";
+export { QueryPlaceholder } from "./QueryPlaceholder";
 export { Screen } from "./Screen";
 export { SectionHeader } from "./SectionHeader";
 export { SegmentedControl, SportTabs } from "./SegmentedControl";

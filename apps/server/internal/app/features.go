@@ -7,6 +7,7 @@ import (
 	"spindrift/server/internal/goals"
 	"spindrift/server/internal/health"
 	"spindrift/server/internal/mail"
+	"spindrift/server/internal/moderation"
 	"spindrift/server/internal/plans"
 	"spindrift/server/internal/platform"
 	"spindrift/server/internal/profile"
@@ -37,4 +38,5 @@ func registerFeatures(p *platform.Platform, adapters Adapters) {
 	sessions.Register(p)
 	conditions.Register(p, adapters.Forecast)
 	subscription.Register(p, adapters.Receipts)
+	moderation.Register(p, moderation.Targets{})
 }

@@ -1,5 +1,8 @@
 import type { ReactElement } from "react";
 
 import { RootStack } from "../../navigation/RootStack";
+import { BlockedRidersScreen } from "./BlockedRidersScreen";
 
-export const moderationRoutes: ReactElement = <RootStack.Group>{null}</RootStack.Group>;
+export const moderationRoutes: ReactElement = (
+  <RootStack.Screen name="BlockedRiders" component={BlockedRidersScreen} />
+);

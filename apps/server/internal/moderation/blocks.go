@@ -1,0 +1,66 @@
+package moderation
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"spindrift/server/internal/apierror"
+	"spindrift/server/internal/user"
+)
+
+const maxBlockCount = 1000
+
+// BlockedRider is a rider whom the caller has blocked.
+type BlockedRider struct {
+	UserID      uuid.UUID `json:"userId" format:"uuid"`
+	DisplayName string    `json:"displayName"`
+	AvatarURL   *string   `json:"avatarUrl"`
+}
+
+// BlockList holds the caller's blocks, newest first.
+type BlockList struct {
+	Riders []BlockedRider `json:"riders"`
+}
+
+func (s *service) blockRider(ctx context.Context, blocker *user.User, blockedID uuid.UUID) error {
+	if blockedID == blocker.ID {
+		return apierror.New(apierror.InvalidRequest, "userId must not be the caller's id")
+	}
+	if _, err := s.targets[UserTarget].FindContent(ctx, blocker, blockedID); err != nil {
+		return err
+	}
+	return s.Users.RunWrite(ctx, blocker.ID, func(tx *user.Tx) error {
+		var otherCount int64
+		if err := tx.WhereOwned().Table("blocks").Where("blocked_id <> ?", blockedID).Count(&otherCount).Error; err != nil {
+			return fmt.Errorf("count blocks: %w", err)
+		}
+		if otherCount >= maxBlockCount {
+			return apierror.New(apierror.InvalidRequest, "a rider can block at most %d riders", maxBlockCount)
+		}
+		return tx.DB.Exec("INSERT INTO blocks (user_id, blocked_id, created_at) VALUES (?, ?, ?) ON CONFLICT DO NOTHING",
+			blocker.ID, blockedID, s.Clock.Now()).Error
+	})
+}
+
+func (s *service) unblockRider(ctx context.Context, blockerID, blockedID uuid.UUID) error {
+	return s.DB.WithContext(ctx).Exec("DELETE FROM blocks WHERE user_id = ? AND blocked_id = ?", blockerID, blockedID).Error
+}
+
+func (s *service) listBlocks(ctx context.Context, blockerID uuid.UUID) (BlockList, error) {
+	var accounts []user.User
+	err := s.DB.WithContext(ctx).Raw(`
+		SELECT id, display_name, avatar_key FROM blocks JOIN users ON id = blocked_id
+		WHERE user_id = ? AND deleted_at IS NULL ORDER BY blocks.created_at DESC, id`, blockerID).Find(&accounts).Error
+	if err != nil {
+		return BlockList{}, fmt.Errorf("list blocks: %w", err)
+	}
+	list := BlockList{Riders: make([]BlockedRider, len(accounts))}
+	for index, account := range accounts {
+		list.Riders[index] = BlockedRider{
+			UserID: account.ID, DisplayName: account.DisplayName, AvatarURL: s.Users.BuildAvatarURL(account.AvatarKey),
+		}
+	}
+	return list, nil
+}

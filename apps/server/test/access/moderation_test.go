@@ -1,0 +1,37 @@
+package access_test
+
+import (
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+
+	"spindrift/server/internal/apierror"
+	"spindrift/server/internal/moderation"
+	"spindrift/server/test"
+)
+
+func init() {
+	registerIsolation("createReport", func(t *testing.T, r riders) {
+		r.assertOwnerUnchanged(t, func() {
+			r.intruder.Post("/reports", test.JSON{"targetType": "user", "targetId": r.owner.UserID, "reason": "Spam"}).RequireSuccess()
+		})
+	})
+	registerIsolation("listReports", func(_ *testing.T, r riders) {
+		r.intruder.Get("/staff/reports").RequireError(apierror.Forbidden)
+	})
+	registerIsolation("resolveReport", func(_ *testing.T, r riders) {
+		r.intruder.Patch("/staff/reports/"+uuid.NewString(), test.JSON{"status": "dismissed"}).RequireError(apierror.Forbidden)
+	})
+	registerIsolation("listBlocks", func(t *testing.T, r riders) {
+		r.owner.Put("/blocks/"+r.intruder.UserID.String(), nil).RequireSuccess()
+		assert.Empty(t, test.DecodeBody[moderation.BlockList](r.intruder.Get("/blocks")).Riders)
+	})
+	registerIsolation("blockRider", func(t *testing.T, r riders) {
+		r.assertOwnerUnchanged(t, func() { r.intruder.Put("/blocks/"+r.owner.UserID.String(), nil).RequireSuccess() })
+	})
+	registerIsolation("unblockRider", func(t *testing.T, r riders) {
+		r.owner.Put("/blocks/"+r.intruder.UserID.String(), nil).RequireSuccess()
+		r.assertOwnerUnchanged(t, func() { r.intruder.Delete("/blocks/" + r.intruder.UserID.String()).RequireSuccess() })
+	})
+}

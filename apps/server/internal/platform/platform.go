@@ -24,6 +24,7 @@ import (
 	"spindrift/server/internal/jobs"
 	"spindrift/server/internal/ratelimit"
 	"spindrift/server/internal/user"
+	"spindrift/server/internal/userdata"
 )
 
 const shutdownTimeout = 20 * time.Second
@@ -45,6 +46,8 @@ type Platform struct {
 	Users  *user.Store
 	Tokens *auth.Tokens
 	Auth   *auth.Middleware
+	// UserData joins a feature to account deletion and the data export.
+	UserData userdata.Registry
 
 	Router *fiber.App
 	API    huma.API

@@ -1,0 +1,24 @@
+// Package purge_test checks that account deletion leaves no row and no file behind.
+// A feature joins it with a file in this directory that calls registerRows.
+package purge_test
+
+import (
+	"testing"
+
+	"spindrift/server/test"
+)
+
+// riders is the fixture of the purge tests: leaver's account is deleted, and other's stays.
+type riders struct {
+	server *test.Server
+	leaver *test.Client
+	other  *test.Client
+}
+
+var rowCreators []func(t *testing.T, r riders)
+
+// registerRows adds a function that gives r.leaver a row in each of a feature's tables, and a file
+// of each kind that it stores. It must store no file for r.other.
+func registerRows(createRows func(t *testing.T, r riders)) {
+	rowCreators = append(rowCreators, createRows)
+}

@@ -3,7 +3,7 @@
 import { writeFileSync } from "node:fs";
 import { resolve } from "node:path";
 
-import { allTricks } from "@spindrift/catalog";
+import { allTricks, getDeck } from "@spindrift/catalog";
 import releasedIds from "@spindrift/catalog/released-ids.gen.json";
 import { deckFiles } from "@spindrift/catalog/src/deckFiles";
 import { deckFileSchema } from "@spindrift/catalog/src/schema";
@@ -22,6 +22,20 @@ for (const file of deckFiles) {
 writeJsonRows(
   "apps/server/internal/catalog/tricks.gen.json",
   allTricks.map(({ id, sport, band, earlyAccess }) => ({ id, sport, band, earlyAccess })),
+);
+
+// The demo riders progress through the prerequisite graph.
+writeJsonRows(
+  "apps/server/dev/demo/prerequisites.gen.json",
+  allTricks
+    .filter(({ earlyAccess }) => !earlyAccess)
+    .map(({ id, sport, band, prerequisiteIds, deckId }) => ({
+      id,
+      sport,
+      band,
+      prerequisiteIds,
+      deckOrder: getDeck(deckId).order,
+    })),
 );
 
 // The list only grows, so the catalogue's tests fail when a trick is removed or its id changes.

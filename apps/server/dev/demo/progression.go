@@ -106,7 +106,7 @@ func (p *progression) refillPractice(count int) {
 func (p *progression) listAvailableIDs() []string {
 	var ids []string
 	for _, trick := range p.tricks {
-		isInReach := trick.Band.Weight() <= p.topBand.Weight() && trick.deckOrder <= practiceDeckCount
+		isInReach := trick.Band.Weight() <= p.topBand.Weight() && trick.DeckOrder <= practiceDeckCount
 		isStarted := slices.Contains(p.learnedIDs, trick.ID) || slices.Contains(p.practiceIDs, trick.ID)
 		if isInReach && !isStarted && p.hasPrerequisites(trick) {
 			ids = append(ids, trick.ID)

@@ -6,7 +6,7 @@ import Svg, { Line } from "react-native-svg";
 import { useThemeColors } from "../../theme";
 import { type ChartDomain, type ChartScale, createChartScale, getIndexAt } from "./chartScale";
 
-export type ChartScrubber = {
+type ChartScrubber = {
   index: number;
   onChange: (index: number) => void;
   /** The selected point, for screen readers. */

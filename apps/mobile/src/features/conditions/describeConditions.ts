@@ -13,7 +13,7 @@ import {
 import { i18n } from "../../i18n/i18n";
 import { type ForecastClock, formatWindow } from "./forecastTime";
 
-export type SummaryLines = { headline: string; detail: string };
+type SummaryLines = { headline: string; detail: string };
 
 /** Rounds away from a missed bound, so that 14.7 kt does not read "15 kt, just under 15". */
 function roundWind(windKt: number, reason: VerdictReason): number {

@@ -14,7 +14,7 @@ import { findRecordingSession } from "../../repositories/recording";
 import { listSpots } from "../../repositories/spots";
 import { getLocationKey, listSnapshots } from "./snapshotRepository";
 
-export type SessionContext = Pick<Session, "spotId" | "conditions">;
+type SessionContext = Pick<Session, "spotId" | "conditions">;
 
 async function findSessionSpot(reader: Reader, position: Position | null): Promise<Spot | null> {
   const spots = await listSpots(reader);

@@ -9,7 +9,7 @@ import { deleteSpot, saveSpot } from "../../repositories/spots";
 import { useServices } from "../../services/ServicesContext";
 import { spotNameSchema } from "./spotName";
 
-export type SpotForm = {
+type SpotForm = {
   name: string;
   position: Position | null;
   tideStationId: string;

@@ -9,7 +9,7 @@ import { useServices } from "../../../services/ServicesContext";
 import { travelPositionQuery } from "./travelPosition";
 
 /** What keeps travel mode from reading the phone's position. */
-export type TravelBlocker = "undetermined" | "denied" | "serviceOff";
+type TravelBlocker = "undetermined" | "denied" | "serviceOff";
 
 type Travel = {
   isEnabled: boolean;

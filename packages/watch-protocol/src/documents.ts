@@ -1,7 +1,5 @@
-import { BANDS, SPORTS } from "@spindrift/domain";
+import { BANDS, MAX_ATTEMPT_COUNT, SPORTS } from "@spindrift/domain";
 import { z } from "zod";
-
-export const MAX_ATTEMPT_COUNT = 2_000;
 
 export const idSchema = z.string().min(1).max(100);
 const nameSchema = z.string().max(200);

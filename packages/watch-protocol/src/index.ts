@@ -1,12 +1,11 @@
-export {
-  MAX_ATTEMPT_COUNT,
-  type WatchAttempt,
-  type WatchCatalog,
-  type WatchPlan,
-  type WatchRider,
-  type WatchSession,
-  type WatchStatus,
-  type WatchTrick,
+export type {
+  WatchAttempt,
+  WatchCatalog,
+  WatchPlan,
+  WatchRider,
+  WatchSession,
+  WatchStatus,
+  WatchTrick,
 } from "./documents";
 export { downloadSession } from "./downloadSession";
 export { LinkError, VersionError } from "./errors";

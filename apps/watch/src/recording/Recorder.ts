@@ -2,10 +2,11 @@ import {
   type AttemptResult,
   getDeviceTimeZone,
   type LiveReading,
+  MAX_ATTEMPT_COUNT,
   TrackAccumulator,
   type TrackStats,
 } from "@spindrift/domain";
-import { MAX_ATTEMPT_COUNT, type WatchAttempt } from "@spindrift/watch-protocol";
+import type { WatchAttempt } from "@spindrift/watch-protocol";
 
 import type { WatchServices } from "../services/services";
 import type { SessionRepository, StoredSession } from "./SessionRepository";

@@ -11,12 +11,12 @@ const ENTRY_POINTS = [
   { directory: "dev/device", platforms: ["android"], isProduction: false },
 ];
 
-function exportBundles(directory: string, platforms: string[]): string[] {
+function exportBundles(directory: string, platforms: string[], isProduction: boolean): string[] {
   const platformFlags = platforms.flatMap((platform) => ["--platform", platform]);
   // Hermes has no compiler for Linux on Arm.
   const hasHermesCompiler = process.platform !== "linux" || process.arch === "x64";
-  const bytecodeFlags = hasHermesCompiler ? [] : ["--no-bytecode"];
-  execFileSync("npx", ["expo", "export", ...platformFlags, ...bytecodeFlags, "--source-maps"], {
+  const outputFlags = isProduction && hasHermesCompiler ? [] : ["--no-bytecode", "--no-minify"];
+  execFileSync("npx", ["expo", "export", ...platformFlags, ...outputFlags, "--source-maps"], {
     cwd: directory,
     stdio: ["ignore", "ignore", "inherit"],
   });
@@ -34,7 +34,7 @@ function exportBundles(directory: string, platforms: string[]): string[] {
 }
 
 for (const { directory, platforms, isProduction } of ENTRY_POINTS) {
-  for (const sourceMapPath of exportBundles(directory, platforms)) {
+  for (const sourceMapPath of exportBundles(directory, platforms, isProduction)) {
     const { sources } = JSON.parse(readFileSync(sourceMapPath, "utf8")) as { sources: string[] };
     const sizeMb = statSync(sourceMapPath.replace(/\.map$/, "")).size / 1e6;
     const platform = path.basename(path.dirname(sourceMapPath));

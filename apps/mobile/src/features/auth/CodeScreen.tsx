@@ -25,8 +25,11 @@ function CodeHero({ email, onBack }: { email: string; onBack: () => void }): Rea
       <Text variant="title" role="heading">
         {t("code.title")}
       </Text>
-      <Text tone="muted" className="py-1">
-        {t("code.sentTo")} <Text variant="bodyStrong">{email}</Text>
+      <Text tone="muted" className="pt-1">
+        {t("code.sentTo")}
+      </Text>
+      <Text variant="bodyStrong" className="pb-1">
+        {email}
       </Text>
     </Hero>
   );

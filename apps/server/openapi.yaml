@@ -268,6 +268,36 @@ components:
         - timeZone
         - hours
       type: object
+    DataCount:
+      additionalProperties: false
+      properties:
+        count:
+          format: int64
+          type: integer
+        kind:
+          enum:
+            - sessions
+            - cards
+            - spots
+            - plans
+            - clips
+            - crews
+            - messages
+          type: string
+      required:
+        - kind
+        - count
+      type: object
+    DataCounts:
+      additionalProperties: false
+      properties:
+        counts:
+          items:
+            $ref: "#/components/schemas/DataCount"
+          type: array
+      required:
+        - counts
+      type: object
     Error:
       additionalProperties: false
       properties:
@@ -279,6 +309,7 @@ components:
             - free_limit_reached
             - internal
             - invalid_code
+            - invalid_id_token
             - invalid_receipt
             - invalid_request
             - not_found
@@ -414,6 +445,19 @@ components:
         - id
         - version
         - data
+      type: object
+    IdentityProviders:
+      additionalProperties: false
+      properties:
+        providers:
+          items:
+            enum:
+              - apple
+              - google
+            type: string
+          type: array
+      required:
+        - providers
       type: object
     MarkChange:
       properties:
@@ -1104,6 +1148,14 @@ components:
         - conditions
         - routePreview
       type: object
+    SignInNonce:
+      additionalProperties: false
+      properties:
+        nonce:
+          type: string
+      required:
+        - nonce
+      type: object
     SignInResult:
       additionalProperties: false
       properties:
@@ -1114,6 +1166,22 @@ components:
       required:
         - token
         - profile
+      type: object
+    SocialSignIn:
+      additionalProperties: false
+      properties:
+        idToken:
+          maxLength: 8192
+          minLength: 1
+          type: string
+        provider:
+          enum:
+            - apple
+            - google
+          type: string
+      required:
+        - provider
+        - idToken
       type: object
     SportRange:
       additionalProperties: false
@@ -1370,6 +1438,42 @@ paths:
           description: Error
       security: []
       summary: Send a sign-in code by email
+  /auth/nonce:
+    post:
+      operationId: createNonce
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SignInNonce"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      security: []
+      summary: Create a single-use nonce for a social sign-in
+  /auth/providers:
+    get:
+      operationId: listIdentityProviders
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/IdentityProviders"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      security: []
+      summary: List the configured social sign-in providers
   /auth/sign-out:
     post:
       operationId: signOut
@@ -1383,6 +1487,30 @@ paths:
                 $ref: "#/components/schemas/Error"
           description: Error
       summary: Revoke this device's tokens
+  /auth/social:
+    post:
+      operationId: verifyIdToken
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SocialSignIn"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SignInResult"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      security: []
+      summary: Exchange a provider's ID token for a token
   /auth/verify:
     post:
       operationId: verifyCode
@@ -1616,6 +1744,19 @@ paths:
           description: Error
       summary: Mark a trick as landed
   /me:
+    delete:
+      description: From then on every token of the account, in a repeated call too, gets 401 account_deleted.
+      operationId: deleteAccount
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Delete the account
     get:
       operationId: getProfile
       responses:
@@ -1654,6 +1795,41 @@ paths:
                 $ref: "#/components/schemas/Error"
           description: Error
       summary: Change the given fields of the caller's profile
+  /me/data-counts:
+    get:
+      operationId: countAccountData
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DataCounts"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Count what deleting the account removes
+  /me/export:
+    get:
+      operationId: exportAccountData
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                additionalProperties: true
+                type: object
+          description: formatVersion, exportedAt, profile and one array for each kind of data. A failure during the transfer aborts the connection.
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Download all of the caller's data
   /plans/{id}:
     delete:
       operationId: deletePlan

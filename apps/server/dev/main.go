@@ -38,6 +38,10 @@ func runServer(ctx context.Context) error {
 	logger := slog.New(slog.NewTextHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel}))
 	mailbox := &loggingMailbox{logger: logger}
 	forecast := &simulatedForecast{}
+	providers, err := startIdentityProviders()
+	if err != nil {
+		return err
+	}
 
 	// The browser preview has another origin. Phones do not use CORS.
 	allowPreview := cors.New(cors.Config{ExposeHeaders: []string{auth.RenewedTokenHeader, fiber.HeaderRetryAfter}, MaxAge: 7200})
@@ -45,6 +49,8 @@ func runServer(ctx context.Context) error {
 		Mailer:   mailbox,
 		Forecast: forecast,
 		Receipts: trustingVerifier{},
+
+		IdentityProviders: providers.listSettings(),
 	}, allowPreview)
 	if err != nil {
 		return err
@@ -59,6 +65,7 @@ func runServer(ctx context.Context) error {
 
 	p.Router.Get("/dev/mail", mailbox.serveCode)
 	p.Router.Put("/dev/forecast", forecast.handleOverride(p.DB))
+	p.Router.Post("/dev/id-tokens", providers.serveIDToken)
 	p.Router.Post("/dev/riders", handleCreateRider(p))
 	if err := seedDemoRiders(ctx, p); err != nil {
 		return err

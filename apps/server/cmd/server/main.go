@@ -14,6 +14,7 @@ import (
 	"spindrift/server/internal/config"
 	"spindrift/server/internal/database"
 	"spindrift/server/internal/mail"
+	"spindrift/server/internal/socialsignin"
 	"spindrift/server/internal/subscription"
 )
 
@@ -43,6 +44,8 @@ func runServer(ctx context.Context) error {
 		Mailer:   mailer,
 		Forecast: forecast,
 		Receipts: subscription.RefusingVerifier{},
+
+		IdentityProviders: socialsignin.ListProviders(settings),
 	})
 	if err != nil {
 		return err

@@ -4,6 +4,8 @@ import (
 	"spindrift/server/internal/bag"
 	"spindrift/server/internal/changefeed"
 	"spindrift/server/internal/conditions"
+	"spindrift/server/internal/deletion"
+	"spindrift/server/internal/export"
 	"spindrift/server/internal/goals"
 	"spindrift/server/internal/health"
 	"spindrift/server/internal/mail"
@@ -13,13 +15,15 @@ import (
 	"spindrift/server/internal/profile"
 	"spindrift/server/internal/sessions"
 	"spindrift/server/internal/signin"
+	"spindrift/server/internal/socialsignin"
 	"spindrift/server/internal/spots"
 	"spindrift/server/internal/subscription"
 )
 
 // Adapters are the external services. Each entry point supplies its own implementations.
 type Adapters struct {
-	Mailer mail.Sender
+	Mailer            mail.Sender
+	IdentityProviders []socialsignin.Provider
 	// Forecast is nil when no feed is configured.
 	Forecast conditions.Provider
 	Receipts subscription.ReceiptVerifier
@@ -29,7 +33,10 @@ type Adapters struct {
 func registerFeatures(p *platform.Platform, adapters Adapters) {
 	health.Register(p)
 	signin.Register(p, adapters.Mailer)
+	socialsignin.Register(p, adapters.IdentityProviders)
 	profile.Register(p)
+	deletion.Register(p)
+	export.Register(p)
 	changefeed.Register(p)
 	bag.Register(p)
 	goals.Register(p)

@@ -31,6 +31,9 @@ type Config struct {
 	SignInCodesPerIP    int `env:"SIGN_IN_CODES_PER_IP" envDefault:"100"`
 	WritesPerUser       int `env:"WRITES_PER_USER" envDefault:"3000"`
 
+	AppleClientIDs  []string `env:"APPLE_CLIENT_IDS"`
+	GoogleClientIDs []string `env:"GOOGLE_CLIENT_IDS"`
+
 	SMTP     SMTP     `envPrefix:"SMTP_"`
 	Forecast Forecast `envPrefix:"FORECAST_"`
 }

@@ -12,8 +12,13 @@ import (
 // column names are the keys, and the parameter $1 is the user id. The SQL function epoch_ms
 // converts a timestamptz to the API's time format.
 func (r *Registry) RegisterExportQuery(name, query string) {
-	r.RegisterExportSection(name, func(db *gorm.DB, userID uuid.UUID, writeItem func(item any) error) error {
-		rows, err := db.Raw("SELECT row_to_json(item) FROM ("+query+") item", userID).Rows()
+	r.RegisterExportSection(name, ExportJSONColumn("SELECT row_to_json(item) FROM ("+query+") item"))
+}
+
+// ExportJSONColumn exports the one JSON column of query, whose parameter $1 is the user id.
+func ExportJSONColumn(query string) ExportFunc {
+	return func(db *gorm.DB, userID uuid.UUID, writeItem func(item any) error) error {
+		rows, err := db.Raw(query, userID).Rows()
 		if err != nil {
 			return fmt.Errorf("query rows: %w", err)
 		}
@@ -28,5 +33,5 @@ func (r *Registry) RegisterExportQuery(name, query string) {
 			}
 		}
 		return rows.Err()
-	})
+	}
 }

@@ -6,6 +6,7 @@ import (
 	"testing"
 
 	"spindrift/server/test"
+	"spindrift/server/test/fakes"
 )
 
 // riders is the fixture of the purge tests: leaver's account is deleted, and other's stays.
@@ -13,6 +14,7 @@ type riders struct {
 	server *test.Server
 	leaver *test.Client
 	other  *test.Client
+	google *fakes.IdentityProvider
 }
 
 var rowCreators []func(t *testing.T, r riders)

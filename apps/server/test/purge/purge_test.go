@@ -1,0 +1,77 @@
+package purge_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"spindrift/server/internal/deletion"
+	"spindrift/server/test"
+)
+
+const allTablesQuery = "SELECT tablename FROM pg_tables WHERE schemaname = 'public'"
+
+// userTablesQuery lists the tables with a foreign key to users or a column named like one.
+const userTablesQuery = `
+	SELECT conrelid::regclass::text FROM pg_constraint WHERE contype = 'f' AND confrelid = 'users'::regclass
+	UNION
+	SELECT table_name::text FROM information_schema.columns
+	WHERE table_schema = 'public' AND column_name LIKE '%user_id'`
+
+func createRiders(t *testing.T) riders {
+	server, google := test.NewServerWithGoogle(t)
+	r := riders{server: server, leaver: server.CreateRider(), other: server.CreateRider(), google: google}
+	for _, createRows := range rowCreators {
+		createRows(t, r)
+	}
+	return r
+}
+
+func (r riders) deleteAndPurge(t *testing.T) {
+	r.leaver.Delete("/me").RequireSuccess()
+	require.NoError(t, r.server.Jobs.RunJob(t.Context(), deletion.PurgeJob, r.leaver.UserID.String()))
+}
+
+func (r riders) listTables(t *testing.T, query string) []string {
+	var tables []string
+	require.NoError(t, r.server.DB.Raw(query).Scan(&tables).Error)
+	require.NotEmpty(t, tables)
+	return tables
+}
+
+// listLeaverRows searches the text of whole rows, so it also finds an id inside JSON or a file key.
+func (r riders) listLeaverRows(t *testing.T, table string) []string {
+	var rows []string
+	query := "SELECT line FROM (SELECT item::text AS line FROM " + table + " item) lines WHERE strpos(line, ?) > 0 OR strpos(line, ?) > 0"
+	require.NoError(t, r.server.DB.Raw(query, r.leaver.UserID.String(), r.leaver.Email).Scan(&rows).Error)
+	return rows
+}
+
+func TestEveryTableThatRefersToAUserIsExercised(t *testing.T) {
+	r := createRiders(t)
+
+	for _, table := range r.listTables(t, userTablesQuery) {
+		assert.NotEmpty(t, r.listLeaverRows(t, table), "no function of registerRows creates a row in table %s", table)
+	}
+}
+
+func TestPurgeLeavesNoRowThatRefersToTheUser(t *testing.T) {
+	r := createRiders(t)
+
+	r.deleteAndPurge(t)
+
+	for _, table := range r.listTables(t, allTablesQuery) {
+		assert.Empty(t, r.listLeaverRows(t, table), "table %s", table)
+	}
+}
+
+func TestEveryExportSectionRunsOnAFullAccount(t *testing.T) {
+	r := createRiders(t)
+
+	actual := test.DecodeBody[map[string]any](r.leaver.Get("/me/export"))
+
+	for _, section := range r.server.UserData.ExportSections {
+		assert.Contains(t, actual, section.Name)
+	}
+}

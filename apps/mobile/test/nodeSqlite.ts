@@ -1,4 +1,5 @@
-import { Database } from "node-sqlite3-wasm";
+// A CommonJS module, whose named exports Node cannot detect when a benchmark imports it.
+import sqlite from "node-sqlite3-wasm";
 
 import type { SqliteService } from "../src/services/sqlite";
 
@@ -9,10 +10,10 @@ export type NodeSqlite = SqliteService & {
 };
 
 /** Real SQLite in memory. A file keeps its rows until it is deleted, as on a phone. */
-export function createNodeSqlite(files = new Map<string, Database>()): NodeSqlite {
+export function createNodeSqlite(files = new Map<string, sqlite.Database>()): NodeSqlite {
   return {
     open: async (fileName) => {
-      const database = files.get(fileName) ?? new Database(":memory:");
+      const database = files.get(fileName) ?? new sqlite.Database(":memory:");
       files.set(fileName, database);
       return {
         execute: async (sql) => database.exec(sql),

@@ -72,7 +72,7 @@ export const sessionsStrings = {
     pending: "Saved on this phone. It syncs when you’re back online.",
     refused: "Saved on this phone, but not synced. {{cause}}",
     refusal: {
-      unknownTrick: "One of its tricks isn’t recognised. Change or delete that attempt.",
+      unknownTrick: "A trick isn’t recognised.",
       tooLarge: "It’s too long to upload. You can still export it.",
       invalid: "Its times, route or tricks weren’t accepted.",
     },

@@ -1,5 +1,8 @@
 import type { ReactElement } from "react";
 
 import { RootStack } from "../../navigation/RootStack";
+import { ProfileScreen } from "./ProfileScreen";
 
-export const profileRoutes: ReactElement = <RootStack.Group>{null}</RootStack.Group>;
+export const profileRoutes: ReactElement = (
+  <RootStack.Screen name="Profile" component={ProfileScreen} />
+);

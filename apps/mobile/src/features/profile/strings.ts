@@ -1,1 +1,29 @@
-export const profileStrings = {} as const;
+export const profileStrings = {
+  stats: { level: "Level", cards: "Cards", gold: "Gold", points: "Points" },
+  links: { settings: "Settings", spots: "Spots", watch: "Watch", membership: "Membership" },
+  bestCards: {
+    title: "Best cards",
+    openBag: "Open bag",
+    emptyOwn: "Land a trick and your first card shows here.",
+    emptyOther: "No cards yet.",
+  },
+  photo: {
+    change: "Change profile photo",
+    title: "Profile photo",
+    notice: "Other riders see it beside your clips and messages.",
+    choose: "Choose a photo",
+    remove: "Remove photo",
+    removeTitle: "Remove your photo?",
+    removeMessage: "Riders will see your initials instead.",
+    removeConfirm: "Remove",
+    unreadable: "That photo couldn’t be opened. Choose another one.",
+  },
+  options: "More options",
+  report: "Report rider",
+  block: "Block rider",
+  unblock: "Unblock rider",
+  unblockShort: "Unblock",
+  blocked: "You blocked {{name}}, so their clips are hidden.",
+  missingTitle: "This rider has left",
+  missingMessage: "Their account no longer exists.",
+} as const;

@@ -70,7 +70,7 @@ export function ZoomButtons({ bottomInset, onZoom }: ZoomButtonsProps): ReactEle
   ];
   return (
     <View
-      className="absolute right-3 flex-row rounded-full"
+      className="absolute left-3 flex-row rounded-full"
       style={{ bottom: bottomInset + 12, backgroundColor: MAP_COLORS.scrim }}
     >
       {buttons.map(({ label, Icon, step }) => (

@@ -64,6 +64,7 @@ export const recordingStrings = {
   },
   live: {
     gps: { good: "GPS good", weak: "GPS weak", searching: "Finding GPS", off: "No GPS" },
+    gpsShort: { good: "Good", weak: "Weak", searching: "Wait", off: "Off" },
     heartRate: "Heart rate {{bpm}}",
     noHeartRate: "No heart rate. Open sensor settings",
     timer: "Session time {{duration}}",
@@ -110,8 +111,7 @@ export const recordingStrings = {
     connectedAt: "{{name}} · {{bpm}} bpm",
     searchingFor: "Looking for {{name}}",
     connecting: "Connecting… Put it on and keep it close.",
-    reconnectHint:
-      "It connects by itself in every session, and reconnects if the water cuts it off.",
+    reconnectHint: "It connects by itself in every session, and reconnects after a dropout.",
     forget: "Forget this sensor",
     introTitle: "Add your heart rate",
     introMessage:

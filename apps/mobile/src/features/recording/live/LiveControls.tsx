@@ -65,7 +65,7 @@ export function LiveControls({
           contentContainerClassName={`grow px-4 ${isCompact ? "gap-1" : "gap-2"}`}
         >
           <View className="flex-row items-center gap-1.5">
-            <GpsPill recording={recording} />
+            <GpsPill recording={recording} isCompact={isCompact} />
             <HeartRatePill />
             <View className="grow items-end">
               {!isLocked && <EndControl recording={recording} onFinished={onFinished} />}
@@ -96,9 +96,13 @@ export function LiveControls({
               />
             )}
           </View>
-          <LiveWarning />
-          <TrickSelector sport={sport} selection={selection} />
-          <LastAttemptBar attempts={attempts} onUndo={undoAttempt} />
+          {!isCompact && <LiveWarning />}
+          <TrickSelector sport={sport} selection={selection} isCompact={isCompact} />
+          {(!isCompact || attempts.length > 0) && (
+            <LastAttemptBar attempts={attempts} onUndo={undoAttempt} />
+          )}
+          {/* On a small screen the warning must not push the selected trick out of view. */}
+          {isCompact && <LiveWarning />}
         </ScrollView>
       </View>
       <View className={`px-4 ${isCompact ? "mt-2 h-[120px]" : "mt-3 h-[148px]"}`}>
@@ -118,6 +122,7 @@ export function LiveControls({
           trick && (
             <ResultButtons
               trickName={trick.name}
+              isCompact={isCompact}
               onPress={(result) => logAttempt(trick.id, result)}
             />
           )

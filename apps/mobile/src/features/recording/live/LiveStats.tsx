@@ -21,7 +21,7 @@ export function LiveTimer({ recording, isCompact }: LiveStatsProps): ReactElemen
   const { t } = useTranslation("recording");
   const { width } = useWindowDimensions();
   const duration = formatDuration(useNow(REFRESH_INTERVAL_MS) - recording.session.startedAt);
-  const maxFontSize = isCompact ? 56 : 104;
+  const maxFontSize = isCompact ? 46 : 104;
   const fontSize = Math.min(
     maxFontSize,
     (width - TIMER_MARGIN) / duration.length / CHARACTER_WIDTH_EM,

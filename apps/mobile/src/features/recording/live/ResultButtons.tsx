@@ -13,9 +13,13 @@ const BUTTONS = [
   { result: "landed", Icon: Check, colorClass: "bg-landed" },
 ] as const;
 
-type ResultButtonsProps = { trickName: string; onPress: (result: AttemptResult) => void };
+type ResultButtonsProps = {
+  trickName: string;
+  isCompact: boolean;
+  onPress: (result: AttemptResult) => void;
+};
 
-export function ResultButtons({ trickName, onPress }: ResultButtonsProps): ReactElement {
+export function ResultButtons({ trickName, isCompact, onPress }: ResultButtonsProps): ReactElement {
   const { t } = useTranslation(["recording", "shared"]);
   return (
     <View className="flex-1 flex-row gap-3">
@@ -28,7 +32,7 @@ export function ResultButtons({ trickName, onPress }: ResultButtonsProps): React
           className={`flex-1 items-center justify-center gap-1 rounded-[28px] active:opacity-70 ${colorClass}`}
         >
           <Icon size={42} color={FIXED_COLORS.ink} />
-          <Text variant="title" tone="ink">
+          <Text variant={isCompact ? "titleSmall" : "title"} tone="ink">
             {t(`shared:result.${result}`)}
           </Text>
         </Pressable>

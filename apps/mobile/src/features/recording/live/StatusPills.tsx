@@ -22,7 +22,13 @@ const GPS_TONES = {
   off: "danger",
 } as const;
 
-export function GpsPill({ recording }: { recording: Recording }): ReactElement {
+export function GpsPill({
+  recording,
+  isCompact,
+}: {
+  recording: Recording;
+  isCompact: boolean;
+}): ReactElement {
   const { t } = useTranslation("recording");
   const colors = useThemeColors();
   const { gpsQuality } = recording.getLiveReading(useNow(1000));
@@ -31,7 +37,12 @@ export function GpsPill({ recording }: { recording: Recording }): ReactElement {
   const status = problem === "denied" || problem === "serviceOff" ? "off" : gpsQuality;
   const tone = GPS_TONES[status];
   return (
-    <View className={`${PILL_CLASSES} shrink`}>
+    <View
+      accessible
+      role="status"
+      aria-label={t(`live.gps.${status}`)}
+      className={`${PILL_CLASSES} shrink`}
+    >
       <Satellite size={15} color={colors[tone]} />
       <Text
         variant="captionStrong"
@@ -40,7 +51,7 @@ export function GpsPill({ recording }: { recording: Recording }): ReactElement {
         maxFontSizeMultiplier={1.15}
         className="shrink"
       >
-        {t(`live.gps.${status}`)}
+        {t(isCompact ? `live.gpsShort.${status}` : `live.gps.${status}`)}
       </Text>
     </View>
   );

@@ -9,29 +9,33 @@ import { TrickPickerDialog } from "../../tricks";
 import { TrickCarousel } from "./TrickCarousel";
 import type { TrickSelection } from "./useTrickSelection";
 
-export function TrickSelector({
-  sport,
-  selection,
-}: {
-  sport: Sport;
-  selection: TrickSelection;
-}): ReactElement {
+type TrickSelectorProps = { sport: Sport; selection: TrickSelection; isCompact: boolean };
+
+export function TrickSelector({ sport, selection, isCompact }: TrickSelectorProps): ReactElement {
   const { t } = useTranslation("recording");
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const selected = selection.entries[selection.selectedIndex];
   const groupEntries = selection.entries.filter(({ group }) => group === selected?.group);
   const planTrickIds = useTodaysPlan(sport)?.trickIds;
   return (
-    <View className="flex-1">
+    <View className="grow">
       <View className="flex-row items-center justify-between">
-        <Text variant="overline" tone="muted" numberOfLines={1} className="shrink">
-          {selected &&
-            t("live.position", {
-              group: t(`live.group.${selected.group}`),
-              number: groupEntries.indexOf(selected) + 1,
-              total: groupEntries.length,
-            })}
-        </Text>
+        <View className="shrink">
+          <Text variant="overline" tone="muted" numberOfLines={1}>
+            {selected &&
+              t("live.position", {
+                group: t(`live.group.${selected.group}`),
+                number: groupEntries.indexOf(selected) + 1,
+                total: groupEntries.length,
+              })}
+          </Text>
+          {/* The name on a small card is too small to read in glare. */}
+          {isCompact && (
+            <Text variant="bodyStrong" numberOfLines={1}>
+              {selected?.trick.name}
+            </Text>
+          )}
+        </View>
         <Button
           variant="text"
           label={t("live.allTricks")}

@@ -21,7 +21,7 @@ function SportCard({ sport, isSelected, onPress }: SportCardProps): ReactElement
       aria-label={t(`sport.${sport}`)}
       aria-checked={isSelected}
       onPress={onPress}
-      className="max-w-[124px] flex-1 gap-1.5 active:opacity-80"
+      className="max-w-[104px] flex-1 gap-1.5 active:opacity-80"
     >
       <View
         className={`overflow-hidden rounded-[14px] border-[3px] ${isSelected ? "border-accent" : "border-transparent opacity-60"}`}

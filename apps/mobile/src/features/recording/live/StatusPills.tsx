@@ -14,7 +14,7 @@ import { useLocationPermission } from "../useLocationPermission";
 import { useHeartRate } from "../useRecorder";
 
 const PILL_CLASSES =
-  "h-9 flex-row items-center gap-1.5 rounded-full border border-border bg-surface px-2.5";
+  "h-9 flex-row items-center gap-1.5 rounded-full border border-border bg-surface px-2";
 const GPS_TONES = {
   good: "success",
   weak: "warning",

@@ -1,0 +1,123 @@
+// Package chat stores crew messages and delivers them over sockets and push.
+package chat
+
+import (
+	"context"
+	"database/sql"
+	"math"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+
+	"spindrift/server/internal/crews"
+	"spindrift/server/internal/database"
+	"spindrift/server/internal/platform"
+	"spindrift/server/internal/push"
+)
+
+// The statuses of a Message.
+const (
+	StatusVisible = "visible"
+	StatusHidden  = "hidden"
+	StatusBlocked = "blocked"
+)
+
+// Message is a crew message as one rider sees it. A hidden or blocked message has no text, and
+// stays in the history so that sequence numbers have no gaps.
+type Message struct {
+	ID              uuid.UUID  `json:"id" format:"uuid"`
+	CrewID          uuid.UUID  `json:"crewId" format:"uuid"`
+	SequenceNumber  int64      `json:"sequenceNumber" doc:"Counts from 1 in each crew, without gaps."`
+	SenderID        *uuid.UUID `json:"senderId" format:"uuid" nullable:"true" doc:"Null for a deleted rider."`
+	SenderName      string     `json:"senderName"`
+	SenderAvatarURL *string    `json:"senderAvatarUrl"`
+	Text            string     `json:"text"`
+	Status          string     `json:"status" enum:"visible,hidden,blocked"`
+	SentAt          int64      `json:"sentAt"`
+}
+
+// MessagePage holds consecutive messages, oldest first.
+type MessagePage struct {
+	Messages []Message `json:"messages"`
+	HasMore  bool      `json:"hasMore" doc:"Newer messages exist for a request with after, and otherwise older ones."`
+}
+
+// MessageRange selects a page. Without After and Before it is the latest page.
+type MessageRange struct {
+	After  int64 `query:"after" default:"-1" minimum:"-1" doc:"Return the messages that follow this sequence number."`
+	Before int64 `query:"before" minimum:"0" doc:"Return the messages that precede this sequence number."`
+	Limit  int   `query:"limit" default:"50" minimum:"1" maximum:"200"`
+}
+
+// messageRow is a row of the messages table.
+type messageRow struct {
+	ID             uuid.UUID
+	CrewID         uuid.UUID
+	SequenceNumber int64
+	UserID         *uuid.UUID
+	Text           string
+	SentAt         time.Time
+	IsHidden       bool
+	IsPushPending  bool
+}
+
+func (messageRow) TableName() string { return "messages" }
+
+type service struct {
+	*platform.Platform
+	// pushSender is nil when push is off.
+	pushSender push.Sender
+}
+
+func (s *service) buildMessage(row messageRow, senderName string, avatarKey *string, isBlocked bool) Message {
+	message := Message{
+		ID: row.ID, CrewID: row.CrewID, SequenceNumber: row.SequenceNumber, SenderID: row.UserID, SentAt: row.SentAt.UnixMilli(),
+	}
+	switch {
+	case isBlocked:
+		message.Status = StatusBlocked
+		return message
+	case row.IsHidden:
+		message.Status = StatusHidden
+	default:
+		message.Status, message.Text = StatusVisible, row.Text
+	}
+	message.SenderName, message.SenderAvatarURL = senderName, s.Users.BuildAvatarURL(avatarKey)
+	return message
+}
+
+const listMessagesQuery = `
+	SELECT messages.id, sequence_number, user_id, text, sent_at, is_hidden, coalesce(display_name, ''), avatar_key,
+		EXISTS (SELECT FROM blocks WHERE blocks.user_id = $2 AND blocked_id = messages.user_id)
+	FROM messages LEFT JOIN users ON users.id = user_id
+	WHERE crew_id = $1 AND sequence_number > $3 AND sequence_number < $4
+		AND EXISTS (SELECT FROM crew_members WHERE crew_id = $1 AND crew_members.user_id = $2)
+	ORDER BY sequence_number `
+
+func (s *service) listMessages(ctx context.Context, userID, crewID uuid.UUID, pageRange MessageRange) (MessagePage, error) {
+	isAscending := pageRange.After >= 0
+	query := listMessagesQuery + "DESC LIMIT $5"
+	if isAscending {
+		query = listMessagesQuery + "LIMIT $5"
+	}
+	if pageRange.Before == 0 {
+		pageRange.Before = math.MaxInt64
+	}
+	messages, err := database.QueryRows(ctx, s.Pool, func(rows *sql.Rows) (Message, error) {
+		row := messageRow{CrewID: crewID}
+		var senderName string
+		var avatarKey *string
+		var isBlocked bool
+		err := rows.Scan(&row.ID, &row.SequenceNumber, &row.UserID, &row.Text, &row.SentAt, &row.IsHidden, &senderName, &avatarKey, &isBlocked)
+		return s.buildMessage(row, senderName, avatarKey, isBlocked), err
+	}, query, crewID.String(), userID.String(), pageRange.After, pageRange.Before, pageRange.Limit+1)
+	if err == nil && len(messages) == 0 {
+		err = crews.RequireMember(s.DB.WithContext(ctx), crewID, userID)
+	}
+	page := MessagePage{Messages: messages[:min(len(messages), pageRange.Limit)], HasMore: len(messages) > pageRange.Limit}
+	if !isAscending {
+		slices.Reverse(page.Messages)
+	}
+	return page, err
+}

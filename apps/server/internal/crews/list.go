@@ -1,0 +1,119 @@
+package crews
+
+import (
+	"context"
+	"database/sql"
+	"time"
+
+	"github.com/google/uuid"
+
+	"spindrift/server/internal/bag"
+	"spindrift/server/internal/database"
+	"spindrift/server/internal/user"
+)
+
+// MessagePreview is the start of a crew's last message that the caller can see.
+type MessagePreview struct {
+	SenderID   *uuid.UUID `json:"senderId" format:"uuid" nullable:"true" doc:"Null for a deleted rider."`
+	SenderName string     `json:"senderName"`
+	Text       string     `json:"text"`
+	SentAt     int64      `json:"sentAt"`
+}
+
+// CrewSummary is a crew as one of its members sees it.
+type CrewSummary struct {
+	ID                 uuid.UUID       `json:"id" format:"uuid"`
+	Name               string          `json:"name"`
+	OwnerID            uuid.UUID       `json:"ownerId" format:"uuid"`
+	InviteCode         *string         `json:"inviteCode" doc:"Only the owner gets it."`
+	MemberCount        int             `json:"memberCount"`
+	IsMuted            bool            `json:"isMuted"`
+	JoinedAt           int64           `json:"joinedAt"`
+	LastSequenceNumber int64           `json:"lastSequenceNumber"`
+	UnreadCount        int             `json:"unreadCount" doc:"Counting stops at 100."`
+	LastMessage        *MessagePreview `json:"lastMessage,omitempty"`
+}
+
+// CrewList holds the caller's crews.
+type CrewList struct {
+	Crews []CrewSummary `json:"crews"`
+}
+
+// CrewMember is a rider as their crew sees them.
+type CrewMember struct {
+	UserID      uuid.UUID `json:"userId" format:"uuid"`
+	DisplayName string    `json:"displayName"`
+	AvatarURL   *string   `json:"avatarUrl"`
+	Level       int       `json:"level" doc:"The all-time level."`
+	IsPaid      bool      `json:"isPaid"`
+}
+
+// MemberList holds a crew's members, longest-standing first.
+type MemberList struct {
+	Members []CrewMember `json:"members"`
+}
+
+const listCrewsQuery = `
+	WITH visible AS NOT MATERIALIZED (
+		SELECT * FROM messages
+		WHERE NOT is_hidden AND NOT EXISTS (SELECT FROM blocks WHERE blocks.user_id = $1 AND blocked_id = messages.user_id)
+	)
+	SELECT crews.id, name, owner_id, CASE WHEN owner_id = $1 THEN invite_code END,
+		(SELECT count(*) FROM crew_members WHERE crew_id = crews.id), is_muted, joined_at, last_sequence_number,
+		(SELECT count(*) FROM (
+			SELECT FROM visible
+			WHERE crew_id = crews.id AND sequence_number > last_read_sequence_number AND user_id IS DISTINCT FROM $1 LIMIT 100
+		) unread),
+		latest.user_id, coalesce((SELECT display_name FROM users WHERE id = latest.user_id), ''),
+		coalesce(left(latest.text, 140), ''), latest.sent_at
+	FROM crew_members JOIN crews ON crews.id = crew_id
+	LEFT JOIN LATERAL (
+		SELECT user_id, text, sent_at FROM visible WHERE crew_id = crews.id ORDER BY sequence_number DESC LIMIT 1
+	) latest ON true
+	WHERE crew_members.user_id = $1
+	ORDER BY join_order`
+
+func (s *service) listCrews(ctx context.Context, userID uuid.UUID) (CrewList, error) {
+	summaries, err := database.QueryRows(ctx, s.Pool, func(rows *sql.Rows) (crew CrewSummary, err error) {
+		var preview MessagePreview
+		var joinedAt time.Time
+		var sentAt *time.Time
+		err = rows.Scan(&crew.ID, &crew.Name, &crew.OwnerID, &crew.InviteCode, &crew.MemberCount, &crew.IsMuted, &joinedAt,
+			&crew.LastSequenceNumber, &crew.UnreadCount, &preview.SenderID, &preview.SenderName, &preview.Text, &sentAt)
+		crew.JoinedAt = joinedAt.UnixMilli()
+		if sentAt != nil {
+			preview.SentAt = sentAt.UnixMilli()
+			crew.LastMessage = &preview
+		}
+		return crew, err
+	}, listCrewsQuery, userID.String())
+	return CrewList{Crews: summaries}, err
+}
+
+// memberColumns and memberSource select the members of crew $1, and no row unless $2 is one of them.
+const (
+	memberColumns = "users.id, display_name, avatar_key, points, paid_until"
+	memberSource  = `
+		FROM crew_members JOIN users ON users.id = user_id
+		WHERE crew_id = $1 AND EXISTS (SELECT FROM crew_members WHERE crew_id = $1 AND user_id = $2)
+		ORDER BY join_order`
+)
+
+// scanMember scans memberColumns, and any further columns into otherColumns.
+func (s *service) scanMember(rows *sql.Rows, otherColumns ...any) (CrewMember, error) {
+	var account user.User
+	err := rows.Scan(append([]any{&account.ID, &account.DisplayName, &account.AvatarKey, &account.Points, &account.PaidUntil}, otherColumns...)...)
+	return CrewMember{
+		UserID: account.ID, DisplayName: account.DisplayName, AvatarURL: s.Users.BuildAvatarURL(account.AvatarKey),
+		Level: bag.ComputeLevel(account.Points), IsPaid: account.IsPaid(s.Clock.Now()),
+	}, err
+}
+
+func (s *service) listMembers(ctx context.Context, userID, crewID uuid.UUID) (MemberList, error) {
+	scanRow := func(rows *sql.Rows) (CrewMember, error) { return s.scanMember(rows) }
+	members, err := database.QueryRows(ctx, s.Pool, scanRow, "SELECT "+memberColumns+memberSource, crewID.String(), userID.String())
+	if err == nil && len(members) == 0 {
+		err = errCrewNotFound
+	}
+	return MemberList{Members: members}, err
+}

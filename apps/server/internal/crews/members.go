@@ -1,0 +1,99 @@
+package crews
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"spindrift/server/internal/apierror"
+	"spindrift/server/internal/user"
+)
+
+// MembershipUpdate changes only the fields that are present.
+type MembershipUpdate struct {
+	IsMuted                *bool `json:"isMuted,omitempty"`
+	LastReadSequenceNumber int64 `json:"lastReadSequenceNumber,omitempty" minimum:"0" doc:"It never decreases."`
+}
+
+// addMember needs the crew's row lock. Earlier messages are visible to the new member, but not unread.
+func (s *service) addMember(tx *user.Tx, crew Crew) error {
+	var memberCount, crewCount int
+	err := tx.DB.Raw(`SELECT (SELECT count(*) FROM crew_members WHERE crew_id = ?), (SELECT count(*) FROM crew_members WHERE user_id = ?)`,
+		crew.ID, tx.User.ID).Row().Scan(&memberCount, &crewCount)
+	switch {
+	case err != nil:
+		return fmt.Errorf("count memberships: %w", err)
+	case memberCount >= MaxMemberCount:
+		return apierror.New(CrewFull, "a crew has at most %d members", MaxMemberCount)
+	case crewCount >= MaxCrewsPerRider:
+		return apierror.New(TooManyCrews, "a rider can be in at most %d crews", MaxCrewsPerRider)
+	}
+	return tx.DB.Exec("INSERT INTO crew_members (crew_id, user_id, joined_at, last_read_sequence_number) VALUES (?, ?, ?, ?)",
+		crew.ID, tx.User.ID, s.Clock.Now(), crew.LastSequenceNumber).Error
+}
+
+// removeMember leaves the crew when memberID is the caller. Removing another rider rotates the invite code.
+func (s *service) removeMember(ctx context.Context, userID, crewID, memberID uuid.UUID) error {
+	return s.changeCrew(ctx, userID, crewID, func(tx *user.Tx, crew Crew) error {
+		if memberID == userID {
+			return leaveCrew(tx.DB, crew, userID)
+		}
+		if crew.OwnerID != userID {
+			return errNotOwner
+		}
+		if result := whereMember(tx.DB, crewID, memberID).Delete(nil); result.Error != nil || result.RowsAffected == 0 {
+			return result.Error
+		}
+		inviteCode, err := generateUnusedInviteCode(tx.DB)
+		if err != nil {
+			return err
+		}
+		return tx.DB.Model(&crew).Update("invite_code", inviteCode).Error
+	})
+}
+
+// leaveCrew passes an owner's crew to its longest-standing member, and deletes a crew that becomes empty.
+func leaveCrew(db *gorm.DB, crew Crew, userID uuid.UUID) error {
+	if err := whereMember(db, crew.ID, userID).Delete(nil).Error; err != nil || crew.OwnerID != userID {
+		return err
+	}
+	var successorIDs []uuid.UUID
+	err := db.Table("crew_members").Where("crew_id = ?", crew.ID).Order("join_order").Limit(1).Pluck("user_id", &successorIDs).Error
+	if err != nil {
+		return fmt.Errorf("find next owner: %w", err)
+	}
+	if len(successorIDs) == 0 {
+		return db.Delete(&crew).Error
+	}
+	return db.Model(&crew).Update("owner_id", successorIDs[0]).Error
+}
+
+// leaveAllCrews locks the crews in id order, so that two account deletions cannot deadlock.
+func leaveAllCrews(tx *user.Tx) error {
+	var joinedCrews []Crew
+	err := tx.DB.Raw(`SELECT * FROM crews WHERE id IN (SELECT crew_id FROM crew_members WHERE user_id = ?) ORDER BY id FOR UPDATE`,
+		tx.User.ID).Find(&joinedCrews).Error
+	if err != nil {
+		return fmt.Errorf("lock crews: %w", err)
+	}
+	for _, crew := range joinedCrews {
+		if err := leaveCrew(tx.DB, crew, tx.User.ID); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func (s *service) updateMembership(ctx context.Context, userID, crewID uuid.UUID, update MembershipUpdate) error {
+	result := s.DB.WithContext(ctx).Exec(`
+		UPDATE crew_members SET is_muted = coalesce(?, is_muted),
+			last_read_sequence_number = greatest(last_read_sequence_number, least(?, last_sequence_number))
+		FROM crews WHERE crews.id = crew_id AND crew_id = ? AND user_id = ?`,
+		update.IsMuted, update.LastReadSequenceNumber, crewID, userID)
+	if result.Error == nil && result.RowsAffected == 0 {
+		return errCrewNotFound
+	}
+	return result.Error
+}

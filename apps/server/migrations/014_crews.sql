@@ -3,7 +3,7 @@
 CREATE TABLE crews (
     id                   uuid PRIMARY KEY,
     name                 text NOT NULL CHECK (char_length(name) BETWEEN 2 AND 30),
-    owner_id             uuid NOT NULL REFERENCES users,
+    owner_id             uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     invite_code          text NOT NULL UNIQUE,
     last_sequence_number bigint NOT NULL
 );

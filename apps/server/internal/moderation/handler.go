@@ -40,6 +40,7 @@ type blockInput struct {
 func Register(p *platform.Platform, targets Targets) {
 	s := &service{Platform: p, targets: Targets{UserTarget: userTarget{db: p.DB, users: p.Users}}}
 	maps.Copy(s.targets, targets)
+	registerUserData(p)
 
 	huma.Register(p.API, huma.Operation{
 		OperationID: "createReport", Method: http.MethodPost, Path: "/reports",

@@ -1,0 +1,220 @@
+package crews_test
+
+import (
+	"net/http"
+	"strings"
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+
+	"spindrift/server/internal/apierror"
+	"spindrift/server/internal/catalog"
+	"spindrift/server/internal/crews"
+	"spindrift/server/test"
+)
+
+type fixture struct {
+	server        *test.Server
+	owner, member *test.Client
+	crew          test.Crew
+}
+
+func newFixture(t *testing.T) fixture {
+	t.Parallel()
+	server := test.NewServer(t)
+	owner, member := server.CreateRider(), server.CreateRider()
+	return fixture{server: server, owner: owner, member: member, crew: owner.CreateCrew(member)}
+}
+
+func TestInviteCodeHasNoLookAlikeCharacters(t *testing.T) {
+	assert.Regexp(t, "^[2-9A-HJKMNP-Z]{6}$", newFixture(t).crew.InviteCode)
+}
+
+func TestOnlyTheOwnerGetsTheInviteCode(t *testing.T) {
+	assert.Nil(t, newFixture(t).member.ListCrews()[0].InviteCode)
+}
+
+func TestRepeatedCreateAndJoinChangeNothing(t *testing.T) {
+	f := newFixture(t)
+	expected := f.owner.ListCrews()
+
+	f.owner.Put(f.crew.Path, test.JSON{"name": "Dawn Raiders"}).RequireSuccess()
+	f.member.JoinCrew(f.crew.InviteCode).RequireSuccess()
+
+	assert.Equal(t, expected, f.owner.ListCrews())
+}
+
+func TestNameLengthIsCheckedAfterTrimming(t *testing.T) {
+	newFixture(t).owner.Put("/crews/"+uuid.NewString(), test.JSON{"name": "  A  "}).RequireError(apierror.InvalidRequest)
+}
+
+func TestInviteCodeIgnoresCaseAndSeparators(t *testing.T) {
+	f := newFixture(t)
+	code := strings.ToLower(f.crew.InviteCode)
+
+	result := test.DecodeBody[crews.JoinResult](f.server.CreateRider().JoinCrew(" " + code[:3] + "- " + code[3:]))
+
+	assert.Equal(t, f.crew.ID, result.CrewID)
+}
+
+func TestGuessesAreRateLimited(t *testing.T) {
+	f := newFixture(t)
+	guesser := f.server.CreateRider()
+	for range crews.MaxJoinsPerHour {
+		guesser.JoinCrew("000000").RequireError(crews.InvalidInviteCode)
+	}
+
+	guesser.JoinCrew(f.crew.InviteCode).RequireError(apierror.RateLimited)
+}
+
+func TestMemberLimitHoldsUnderConcurrentJoins(t *testing.T) {
+	f := newFixture(t)
+	riders := test.RunConcurrently(60, func(int) *test.Client { return f.server.CreateRider() })
+
+	responses := test.RunConcurrently(len(riders), func(index int) test.Response { return riders[index].JoinCrew(f.crew.InviteCode) })
+
+	assert.Equal(t, map[int]int{http.StatusOK: 48, http.StatusConflict: 12}, test.CountStatuses(responses))
+	assert.Equal(t, crews.MaxMemberCount, f.owner.ListCrews()[0].MemberCount)
+}
+
+func TestCrewsPerRiderAreLimited(t *testing.T) {
+	f := newFixture(t)
+	for range crews.MaxCrewsPerRider - 1 {
+		f.owner.CreateCrew()
+	}
+
+	f.owner.Put("/crews/"+uuid.NewString(), test.JSON{"name": "One more"}).RequireError(crews.TooManyCrews)
+}
+
+func TestRemovalRotatesTheInviteCode(t *testing.T) {
+	f := newFixture(t)
+
+	f.owner.RemoveMember(f.crew, f.member).RequireSuccess()
+
+	f.member.JoinCrew(f.crew.InviteCode).RequireError(crews.InvalidInviteCode)
+}
+
+func TestRemovedMemberIsToldOverTheSocket(t *testing.T) {
+	f := newFixture(t)
+	socket := f.member.OpenSocket(f.crew)
+
+	f.owner.RemoveMember(f.crew, f.member).RequireSuccess()
+
+	assert.Equal(t, f.crew.ID, socket.RequireEvent("crew:changed").CrewID)
+}
+
+func TestMemberCannotRemoveOrDelete(t *testing.T) {
+	f := newFixture(t)
+
+	f.member.RemoveMember(f.crew, f.owner).RequireError(apierror.Forbidden)
+	f.member.Delete(f.crew.Path).RequireError(apierror.Forbidden)
+}
+
+func TestOwnerDeletesTheCrewForEveryone(t *testing.T) {
+	f := newFixture(t)
+	f.member.SendMessage(f.crew, "Hello")
+
+	f.owner.Delete(f.crew.Path).RequireSuccess()
+
+	assert.Empty(t, f.member.ListCrews())
+}
+
+func TestCrewPassesToTheLongestStandingMember(t *testing.T) {
+	departures := map[string]func(f fixture) test.Response{
+		"leaving":          func(f fixture) test.Response { return f.owner.RemoveMember(f.crew, f.owner) },
+		"account deletion": func(f fixture) test.Response { return f.owner.Delete("/me") },
+	}
+	for name, depart := range departures {
+		t.Run(name, func(t *testing.T) {
+			f := newFixture(t)
+			f.server.CreateRider().JoinCrew(f.crew.InviteCode).RequireSuccess()
+
+			depart(f).RequireSuccess()
+
+			assert.Equal(t, f.member.UserID, f.member.ListCrews()[0].OwnerID)
+		})
+	}
+}
+
+func TestLastMemberLeavingDeletesTheCrew(t *testing.T) {
+	f := newFixture(t)
+
+	f.member.RemoveMember(f.crew, f.member).RequireSuccess()
+	f.owner.RemoveMember(f.crew, f.owner).RequireSuccess()
+
+	f.member.JoinCrew(f.crew.InviteCode).RequireError(crews.InvalidInviteCode)
+}
+
+func TestUnreadCountHasOthersMessagesAfterTheReadMark(t *testing.T) {
+	f := newFixture(t)
+	first := f.owner.SendMessage(f.crew, "First")
+	f.member.SendMessage(f.crew, "Own")
+	f.owner.SendMessage(f.crew, "Last")
+
+	f.member.Patch(f.crew.Path+"/membership", test.JSON{"lastReadSequenceNumber": first.SequenceNumber}).RequireSuccess()
+
+	summary := f.member.ListCrews()[0]
+	assert.Equal(t, 1, summary.UnreadCount)
+	assert.Equal(t, "Last", summary.LastMessage.Text)
+}
+
+func TestListOmitsMessagesOfABlockedRider(t *testing.T) {
+	f := newFixture(t)
+	f.owner.SendMessage(f.crew, "Hello")
+
+	f.member.BlockRider(f.owner)
+
+	summary := f.member.ListCrews()[0]
+	assert.Zero(t, summary.UnreadCount)
+	assert.Nil(t, summary.LastMessage)
+}
+
+func (f fixture) listEntries(query string) []crews.LeaderboardEntry {
+	return test.DecodeBody[crews.Leaderboard](f.owner.Get(f.crew.Path + "/leaderboard" + query)).Entries
+}
+
+func getWeight(trickID string) float64 { return catalog.GetBand(trickID).Weight() }
+
+func TestLeaderboardScoresEachTrickOnce(t *testing.T) {
+	f := newFixture(t)
+	f.member.UploadSession(test.KiteTrickID, test.KiteTrickID)
+	f.member.UploadSession(test.KiteTrickID, test.OtherKiteTrickID)
+
+	leader := f.listEntries("")[0]
+
+	assert.Equal(t, f.member.UserID, leader.UserID)
+	assert.InDelta(t, getWeight(test.KiteTrickID)+getWeight(test.OtherKiteTrickID), leader.Points, 0)
+}
+
+func TestLeaderboardIgnoresMarksBailsAndOldLandings(t *testing.T) {
+	f := newFixture(t)
+	f.member.UploadSession(test.KiteTrickID)
+	f.server.Clock.Advance(30 * 24 * time.Hour)
+	f.member.Put("/marks/"+test.WakeTrickID, test.JSON{"source": "manual", "markedAt": f.server.Clock.Now().UnixMilli()}).RequireSuccess()
+	bailed := f.server.BuildSession(test.OtherKiteTrickID)
+	bailed.Attempts[0].Result = "bailed"
+	f.member.Post("/sessions", bailed).RequireSuccess()
+
+	assert.Zero(t, f.listEntries("")[0].Points)
+}
+
+func TestLeaderboardFiltersBySport(t *testing.T) {
+	f := newFixture(t)
+	f.member.UploadSession(test.KiteTrickID)
+
+	assert.Equal(t, 1, f.listEntries("?sport=kite")[0].TrickCount)
+	assert.Zero(t, f.listEntries("?sport=wake")[0].TrickCount)
+}
+
+func TestTiesShareARank(t *testing.T) {
+	f := newFixture(t)
+	f.server.CreateRider().JoinCrew(f.crew.InviteCode).RequireSuccess()
+	f.owner.UploadSession(test.KiteTrickID)
+	f.member.UploadSession(test.KiteTrickID)
+
+	entries := f.listEntries("")
+
+	assert.Equal(t, []int{1, 1, 3}, []int{entries[0].Rank, entries[1].Rank, entries[2].Rank})
+}

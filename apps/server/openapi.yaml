@@ -248,6 +248,26 @@ components:
         - cursor
         - hasMore
       type: object
+    ClientEvent:
+      additionalProperties: false
+      properties:
+        crewId:
+          format: uuid
+          type: string
+        messageId:
+          format: uuid
+          type: string
+        text:
+          type: string
+        type:
+          enum:
+            - join
+            - message:send
+          type: string
+      required:
+        - type
+        - crewId
+      type: object
     ConditionsSnapshot:
       additionalProperties: false
       properties:
@@ -267,6 +287,119 @@ components:
         - fetchedAt
         - timeZone
         - hours
+      type: object
+    CrewChangedEvent:
+      additionalProperties: false
+      properties:
+        crewId:
+          format: uuid
+          type: string
+        type:
+          enum:
+            - crew:changed
+          type: string
+      required:
+        - type
+        - crewId
+      type: object
+    CrewFields:
+      additionalProperties: false
+      properties:
+        name:
+          description: 2 to 30 characters after trimming.
+          maxLength: 200
+          type: string
+      required:
+        - name
+      type: object
+    CrewInvite:
+      additionalProperties: false
+      properties:
+        code:
+          description: Case, spaces and hyphens are ignored.
+          maxLength: 32
+          type: string
+      required:
+        - code
+      type: object
+    CrewList:
+      additionalProperties: false
+      properties:
+        crews:
+          items:
+            $ref: "#/components/schemas/CrewSummary"
+          type: array
+      required:
+        - crews
+      type: object
+    CrewMember:
+      additionalProperties: false
+      properties:
+        avatarUrl:
+          type:
+            - string
+            - "null"
+        displayName:
+          type: string
+        isPaid:
+          type: boolean
+        level:
+          description: The all-time level.
+          format: int64
+          type: integer
+        userId:
+          format: uuid
+          type: string
+      required:
+        - userId
+        - displayName
+        - avatarUrl
+        - level
+        - isPaid
+      type: object
+    CrewSummary:
+      additionalProperties: false
+      properties:
+        id:
+          format: uuid
+          type: string
+        inviteCode:
+          description: Only the owner gets it.
+          type:
+            - string
+            - "null"
+        isMuted:
+          type: boolean
+        joinedAt:
+          format: int64
+          type: integer
+        lastMessage:
+          $ref: "#/components/schemas/MessagePreview"
+        lastSequenceNumber:
+          format: int64
+          type: integer
+        memberCount:
+          format: int64
+          type: integer
+        name:
+          type: string
+        ownerId:
+          format: uuid
+          type: string
+        unreadCount:
+          description: Counting stops at 100.
+          format: int64
+          type: integer
+      required:
+        - id
+        - name
+        - ownerId
+        - inviteCode
+        - memberCount
+        - isMuted
+        - joinedAt
+        - lastSequenceNumber
+        - unreadCount
       type: object
     DataCount:
       additionalProperties: false
@@ -305,11 +438,13 @@ components:
           enum:
             - account_deleted
             - code_expired
+            - crew_full
             - forbidden
             - free_limit_reached
             - internal
             - invalid_code
             - invalid_id_token
+            - invalid_invite_code
             - invalid_receipt
             - invalid_request
             - not_found
@@ -318,6 +453,7 @@ components:
             - receipt_in_use
             - subscription_required
             - too_many_attempts
+            - too_many_crews
             - unauthorized
             - unavailable
             - unknown_trick
@@ -344,6 +480,30 @@ components:
       required:
         - location
         - message
+      type: object
+    ErrorEvent:
+      additionalProperties: false
+      properties:
+        crewId:
+          format: uuid
+          type: string
+        error:
+          $ref: "#/components/schemas/Error"
+        messageId:
+          format: uuid
+          type: string
+        status:
+          format: int64
+          type: integer
+        type:
+          enum:
+            - error
+          type: string
+      required:
+        - type
+        - crewId
+        - status
+        - error
       type: object
     ForecastHour:
       additionalProperties: false
@@ -446,6 +606,16 @@ components:
         - version
         - data
       type: object
+    HeartbeatEvent:
+      additionalProperties: false
+      properties:
+        type:
+          enum:
+            - heartbeat
+          type: string
+      required:
+        - type
+      type: object
     IdentityProviders:
       additionalProperties: false
       properties:
@@ -458,6 +628,77 @@ components:
           type: array
       required:
         - providers
+      type: object
+    JoinResult:
+      additionalProperties: false
+      properties:
+        crewId:
+          format: uuid
+          type: string
+      required:
+        - crewId
+      type: object
+    JoinedEvent:
+      additionalProperties: false
+      properties:
+        crewId:
+          format: uuid
+          type: string
+        type:
+          enum:
+            - joined
+          type: string
+      required:
+        - type
+        - crewId
+      type: object
+    Leaderboard:
+      additionalProperties: false
+      properties:
+        entries:
+          items:
+            $ref: "#/components/schemas/LeaderboardEntry"
+          type: array
+      required:
+        - entries
+      type: object
+    LeaderboardEntry:
+      additionalProperties: false
+      properties:
+        avatarUrl:
+          type:
+            - string
+            - "null"
+        displayName:
+          type: string
+        isPaid:
+          type: boolean
+        level:
+          description: The all-time level.
+          format: int64
+          type: integer
+        points:
+          format: double
+          type: number
+        rank:
+          description: Equal points share a rank.
+          format: int64
+          type: integer
+        trickCount:
+          format: int64
+          type: integer
+        userId:
+          format: uuid
+          type: string
+      required:
+        - rank
+        - points
+        - trickCount
+        - userId
+        - displayName
+        - avatarUrl
+        - level
+        - isPaid
       type: object
     MarkChange:
       properties:
@@ -497,6 +738,151 @@ components:
       required:
         - source
         - markedAt
+      type: object
+    MemberList:
+      additionalProperties: false
+      properties:
+        members:
+          items:
+            $ref: "#/components/schemas/CrewMember"
+          type: array
+      required:
+        - members
+      type: object
+    MembershipUpdate:
+      additionalProperties: false
+      properties:
+        isMuted:
+          type: boolean
+        lastReadSequenceNumber:
+          description: It never decreases.
+          format: int64
+          minimum: 0
+          type: integer
+      type: object
+    Message:
+      additionalProperties: false
+      properties:
+        crewId:
+          format: uuid
+          type: string
+        id:
+          format: uuid
+          type: string
+        senderAvatarUrl:
+          type:
+            - string
+            - "null"
+        senderId:
+          description: Null for a deleted rider.
+          format: uuid
+          type:
+            - string
+            - "null"
+        senderName:
+          type: string
+        sentAt:
+          format: int64
+          type: integer
+        sequenceNumber:
+          description: Counts from 1 in each crew, without gaps.
+          format: int64
+          type: integer
+        status:
+          enum:
+            - visible
+            - hidden
+            - blocked
+          type: string
+        text:
+          type: string
+      required:
+        - id
+        - crewId
+        - sequenceNumber
+        - senderId
+        - senderName
+        - senderAvatarUrl
+        - text
+        - status
+        - sentAt
+      type: object
+    MessageFields:
+      additionalProperties: false
+      properties:
+        text:
+          description: 1 to 2,000 characters after trimming.
+          maxLength: 8000
+          type: string
+      required:
+        - text
+      type: object
+    MessageHiddenEvent:
+      additionalProperties: false
+      properties:
+        crewId:
+          format: uuid
+          type: string
+        messageId:
+          format: uuid
+          type: string
+        type:
+          enum:
+            - message:hidden
+          type: string
+      required:
+        - type
+        - crewId
+        - messageId
+      type: object
+    MessageNewEvent:
+      additionalProperties: false
+      properties:
+        message:
+          $ref: "#/components/schemas/Message"
+        type:
+          enum:
+            - message:new
+          type: string
+      required:
+        - type
+        - message
+      type: object
+    MessagePage:
+      additionalProperties: false
+      properties:
+        hasMore:
+          description: Newer messages exist for a request with after, and otherwise older ones.
+          type: boolean
+        messages:
+          items:
+            $ref: "#/components/schemas/Message"
+          type: array
+      required:
+        - messages
+        - hasMore
+      type: object
+    MessagePreview:
+      additionalProperties: false
+      properties:
+        senderId:
+          description: Null for a deleted rider.
+          format: uuid
+          type:
+            - string
+            - "null"
+        senderName:
+          type: string
+        sentAt:
+          format: int64
+          type: integer
+        text:
+          type: string
+      required:
+        - senderId
+        - senderName
+        - text
+        - sentAt
       type: object
     Plan:
       additionalProperties: false
@@ -743,6 +1129,22 @@ components:
             - metric
             - imperial
           type: string
+      type: object
+    PushDevice:
+      additionalProperties: false
+      properties:
+        platform:
+          enum:
+            - ios
+            - android
+          type: string
+        token:
+          maxLength: 1024
+          minLength: 1
+          type: string
+      required:
+        - platform
+        - token
       type: object
     Readiness:
       additionalProperties: false
@@ -1632,6 +2034,289 @@ paths:
                 $ref: "#/components/schemas/Error"
           description: Error
       summary: Get the hourly forecast for a position
+  /crews:
+    get:
+      operationId: listCrews
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CrewList"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: List the caller's crews with their last message and unread count
+  /crews/join:
+    post:
+      operationId: joinCrew
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CrewInvite"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/JoinResult"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Join the crew that has an invite code
+  /crews/{crewId}:
+    delete:
+      operationId: deleteCrew
+      parameters:
+        - in: path
+          name: crewId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Delete a crew and its messages (owner only)
+    put:
+      operationId: createCrew
+      parameters:
+        - in: path
+          name: crewId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CrewFields"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Create a crew that the caller owns
+  /crews/{crewId}/leaderboard:
+    get:
+      operationId: getLeaderboard
+      parameters:
+        - in: path
+          name: crewId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - explode: false
+          in: query
+          name: sport
+          schema:
+            enum:
+              - wake
+              - kite
+              - wing
+              - surf
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Leaderboard"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Rank a crew's members by the tricks that they landed in the last 30 days
+  /crews/{crewId}/members:
+    get:
+      operationId: listMembers
+      parameters:
+        - in: path
+          name: crewId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MemberList"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: List a crew's members
+  /crews/{crewId}/members/{userId}:
+    delete:
+      operationId: removeMember
+      parameters:
+        - in: path
+          name: crewId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - in: path
+          name: userId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Leave a crew, or remove another member (owner only)
+  /crews/{crewId}/membership:
+    patch:
+      operationId: updateMembership
+      parameters:
+        - in: path
+          name: crewId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MembershipUpdate"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Mute a crew or mark its messages as read
+  /crews/{crewId}/messages:
+    get:
+      operationId: listMessages
+      parameters:
+        - in: path
+          name: crewId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - description: Return the messages that follow this sequence number.
+          explode: false
+          in: query
+          name: after
+          schema:
+            default: -1
+            description: Return the messages that follow this sequence number.
+            format: int64
+            minimum: -1
+            type: integer
+        - description: Return the messages that precede this sequence number.
+          explode: false
+          in: query
+          name: before
+          schema:
+            description: Return the messages that precede this sequence number.
+            format: int64
+            minimum: 0
+            type: integer
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 50
+            format: int64
+            maximum: 200
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MessagePage"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Get a page of a crew's messages
+  /crews/{crewId}/messages/{messageId}:
+    put:
+      operationId: sendMessage
+      parameters:
+        - in: path
+          name: crewId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - in: path
+          name: messageId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MessageFields"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Message"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Send a message without a socket. A repeated id returns the stored message
   /goals/{sport}:
     delete:
       operationId: deleteGoal
@@ -1875,6 +2560,25 @@ paths:
                 $ref: "#/components/schemas/Error"
           description: Error
       summary: Create or replace a plan
+  /push/device:
+    put:
+      operationId: registerPushDevice
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PushDevice"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Set this device's push token. Sign-out removes it
   /ready:
     get:
       operationId: getReadiness
@@ -2057,6 +2761,29 @@ paths:
                 $ref: "#/components/schemas/Error"
           description: Error
       summary: Get a session's track
+  /socket:
+    get:
+      operationId: openSocket
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ClientEvent"
+        description: Each text frame from the client.
+      responses:
+        "101":
+          content:
+            application/json:
+              schema:
+                oneOf:
+                  - $ref: "#/components/schemas/JoinedEvent"
+                  - $ref: "#/components/schemas/MessageNewEvent"
+                  - $ref: "#/components/schemas/MessageHiddenEvent"
+                  - $ref: "#/components/schemas/ErrorEvent"
+                  - $ref: "#/components/schemas/CrewChangedEvent"
+                  - $ref: "#/components/schemas/HeartbeatEvent"
+          description: Each text frame from the server.
+      summary: Open the chat WebSocket
   /spots/{id}:
     delete:
       operationId: deleteSpot

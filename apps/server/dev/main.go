@@ -38,6 +38,7 @@ func runServer(ctx context.Context) error {
 	logger := slog.New(slog.NewTextHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel}))
 	mailbox := &loggingMailbox{logger: logger}
 	forecast := &simulatedForecast{}
+	pushGateway := &loggingPushGateway{logger: logger}
 	providers, err := startIdentityProviders()
 	if err != nil {
 		return err
@@ -49,9 +50,10 @@ func runServer(ctx context.Context) error {
 		Mailer:   mailbox,
 		Forecast: forecast,
 		Receipts: trustingVerifier{},
+		Push:     pushGateway,
 
 		IdentityProviders: providers.listSettings(),
-	}, allowPreview)
+	}, copySocketToken, allowPreview)
 	if err != nil {
 		return err
 	}
@@ -64,6 +66,7 @@ func runServer(ctx context.Context) error {
 	}
 
 	p.Router.Get("/dev/mail", mailbox.serveCode)
+	p.Router.Get("/dev/push", pushGateway.serveNotifications)
 	p.Router.Put("/dev/forecast", forecast.handleOverride(p.DB))
 	p.Router.Post("/dev/id-tokens", providers.serveIDToken)
 	p.Router.Post("/dev/riders", handleCreateRider(p))

@@ -5,6 +5,7 @@ import (
 	"fmt"
 
 	"github.com/gofiber/fiber/v3"
+	"github.com/google/uuid"
 
 	"spindrift/server/dev/demo"
 	"spindrift/server/internal/apierror"
@@ -19,13 +20,17 @@ var demoRiders = []demo.Rider{
 
 func seedDemoRiders(ctx context.Context, p *platform.Platform) error {
 	fmt.Println("Test logins (this log shows each sign-in code):")
+	userIDByPreset := map[demo.Preset]uuid.UUID{}
 	for _, rider := range demoRiders {
-		if _, err := demo.EnsureRider(ctx, p, rider); err != nil {
+		userID, err := demo.EnsureRider(ctx, p, rider)
+		if err != nil {
 			return fmt.Errorf("seed %s: %w", rider.Email, err)
 		}
+		userIDByPreset[rider.Preset] = userID
 		fmt.Printf("  %-24s%s\n", rider.Email, rider.Preset)
 	}
-	return nil
+	fmt.Println("Invite code of the demo crew:", demo.CrewInviteCode)
+	return demo.EnsureCrew(ctx, p, userIDByPreset[demo.Expert], userIDByPreset[demo.Beginner])
 }
 
 // handleCreateRider handles POST /dev/riders.

@@ -50,10 +50,14 @@ func (c *Client) RemoveMember(crew Crew, member *Client) Response {
 }
 
 // BlockRider blocks other.
-func (c *Client) BlockRider(other *Client) { c.Put("/blocks/"+other.UserID.String(), nil).RequireSuccess() }
+func (c *Client) BlockRider(other *Client) {
+	c.Put("/blocks/"+other.UserID.String(), nil).RequireSuccess()
+}
 
 // ListCrews returns the rider's crews in the order of joining.
-func (c *Client) ListCrews() []crews.CrewSummary { return DecodeBody[crews.CrewList](c.Get("/crews")).Crews }
+func (c *Client) ListCrews() []crews.CrewSummary {
+	return DecodeBody[crews.CrewList](c.Get("/crews")).Crews
+}
 
 // PutMessage sends a message with a new id over HTTP.
 func (c *Client) PutMessage(crew Crew, text string) Response {

@@ -37,6 +37,7 @@ type Server struct {
 	Mailbox  *fakes.Mailbox
 	Forecast *fakes.Forecast
 	Store    *fakes.Store
+	Push     *fakes.PushGateway
 	// Stop shuts the instance down gracefully. The test's cleanup calls it too.
 	Stop func()
 
@@ -52,7 +53,7 @@ func NewServer(t testing.TB, configure ...func(options *Options)) *Server {
 	t.Cleanup(func() { assert.NoError(t, cleanUp()) })
 	settings.DatabasePoolSize = poolSize
 
-	server := &Server{t: t, Clock: &fakes.Clock{}, Mailbox: &fakes.Mailbox{}, Store: &fakes.Store{}}
+	server := &Server{t: t, Clock: &fakes.Clock{}, Mailbox: &fakes.Mailbox{}, Store: &fakes.Store{}, Push: &fakes.PushGateway{}}
 	server.Forecast = &fakes.Forecast{Clock: server.Clock}
 	server.options = Options{
 		Config: settings,
@@ -61,6 +62,7 @@ func NewServer(t testing.TB, configure ...func(options *Options)) *Server {
 			Mailer:   server.Mailbox,
 			Forecast: server.Forecast,
 			Receipts: server.Store,
+			Push:     server.Push,
 		},
 	}
 	return server.StartInstance(configure...)

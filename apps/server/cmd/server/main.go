@@ -14,6 +14,7 @@ import (
 	"spindrift/server/internal/config"
 	"spindrift/server/internal/database"
 	"spindrift/server/internal/mail"
+	"spindrift/server/internal/push"
 	"spindrift/server/internal/socialsignin"
 	"spindrift/server/internal/subscription"
 )
@@ -39,11 +40,16 @@ func runServer(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
+	pushGateway, err := push.NewGatewayClient(settings.PushGateway)
+	if err != nil {
+		return err
+	}
 
 	p, err := app.New(settings, clock.System{}, logger, app.Adapters{
 		Mailer:   mailer,
 		Forecast: forecast,
 		Receipts: subscription.RefusingVerifier{},
+		Push:     pushGateway,
 
 		IdentityProviders: socialsignin.ListProviders(settings),
 	})

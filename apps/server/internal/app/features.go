@@ -3,7 +3,9 @@ package app
 import (
 	"spindrift/server/internal/bag"
 	"spindrift/server/internal/changefeed"
+	"spindrift/server/internal/chat"
 	"spindrift/server/internal/conditions"
+	"spindrift/server/internal/crews"
 	"spindrift/server/internal/deletion"
 	"spindrift/server/internal/export"
 	"spindrift/server/internal/goals"
@@ -13,6 +15,7 @@ import (
 	"spindrift/server/internal/plans"
 	"spindrift/server/internal/platform"
 	"spindrift/server/internal/profile"
+	"spindrift/server/internal/push"
 	"spindrift/server/internal/sessions"
 	"spindrift/server/internal/signin"
 	"spindrift/server/internal/socialsignin"
@@ -27,6 +30,8 @@ type Adapters struct {
 	// Forecast is nil when no feed is configured.
 	Forecast conditions.Provider
 	Receipts subscription.ReceiptVerifier
+	// Push is nil when no gateway is configured.
+	Push push.Sender
 }
 
 // registerFeatures must do no I/O, because cmd/openapi calls it with no database and zero Adapters.
@@ -45,5 +50,8 @@ func registerFeatures(p *platform.Platform, adapters Adapters) {
 	sessions.Register(p)
 	conditions.Register(p, adapters.Forecast)
 	subscription.Register(p, adapters.Receipts)
-	moderation.Register(p, moderation.Targets{})
+	crews.Register(p)
+	push.Register(p)
+	messages := chat.Register(p, adapters.Push)
+	moderation.Register(p, moderation.Targets{moderation.MessageTarget: messages})
 }

@@ -50,6 +50,9 @@ type authSession struct {
 
 // Tokens manages bearer tokens.
 type Tokens struct {
+	// OnRevoke is set at registration by the feature that holds connections open.
+	OnRevoke func(ctx context.Context, authSessionID uuid.UUID)
+
 	db     *gorm.DB
 	users  *user.Store
 	clock  clock.Clock
@@ -116,7 +119,11 @@ func (t *Tokens) Authenticate(ctx context.Context, token string) (*Principal, er
 
 // RevokeTokens revokes every token of one device.
 func (t *Tokens) RevokeTokens(ctx context.Context, authSessionID uuid.UUID) error {
-	return t.db.WithContext(ctx).Delete(&authSession{}, "id = ?", authSessionID).Error
+	if err := t.db.WithContext(ctx).Delete(&authSession{}, "id = ?", authSessionID).Error; err != nil {
+		return fmt.Errorf("delete auth session: %w", err)
+	}
+	t.OnRevoke(ctx, authSessionID)
+	return nil
 }
 
 // DeleteExpiredSessions removes the auth sessions whose newest token has expired.

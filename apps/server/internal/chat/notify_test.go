@@ -57,7 +57,9 @@ func TestSenderGetsNoPush(t *testing.T) {
 
 func TestMemberGetsNoPush(t *testing.T) {
 	causes := map[string]func(f fixture){
-		"muted crew":        func(f fixture) { f.member.Patch(f.crew.Path+"/membership", test.JSON{"isMuted": true}).RequireSuccess() },
+		"muted crew": func(f fixture) {
+			f.member.Patch(f.crew.Path+"/membership", test.JSON{"isMuted": true}).RequireSuccess()
+		},
 		"notifications off": func(f fixture) { f.member.Put("/me", test.JSON{"notifyCrewMessages": false}).RequireSuccess() },
 		"blocked sender":    func(f fixture) { f.member.BlockRider(f.owner) },
 		"blocked by sender": func(f fixture) { f.owner.BlockRider(f.member) },

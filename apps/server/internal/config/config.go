@@ -29,13 +29,15 @@ type Config struct {
 
 	SignInCodesPerEmail int `env:"SIGN_IN_CODES_PER_EMAIL" envDefault:"10"`
 	SignInCodesPerIP    int `env:"SIGN_IN_CODES_PER_IP" envDefault:"100"`
+	CrewJoinsPerIP      int `env:"CREW_JOINS_PER_IP" envDefault:"300"`
 	WritesPerUser       int `env:"WRITES_PER_USER" envDefault:"3000"`
 
 	AppleClientIDs  []string `env:"APPLE_CLIENT_IDS"`
 	GoogleClientIDs []string `env:"GOOGLE_CLIENT_IDS"`
 
-	SMTP     SMTP     `envPrefix:"SMTP_"`
-	Forecast Forecast `envPrefix:"FORECAST_"`
+	SMTP        SMTP        `envPrefix:"SMTP_"`
+	Forecast    Forecast    `envPrefix:"FORECAST_"`
+	PushGateway PushGateway `envPrefix:"PUSH_GATEWAY_"`
 }
 
 // SMTP holds the settings of the mail relay. mail.NewSMTPSender validates them.
@@ -52,6 +54,12 @@ type Forecast struct {
 	URL     string        `env:"URL"`
 	Token   string        `env:"TOKEN"`
 	Timeout time.Duration `env:"TIMEOUT" envDefault:"8s"`
+}
+
+// PushGateway holds the settings of the operator's gateway. push.NewGatewayClient validates them.
+type PushGateway struct {
+	URL   string `env:"URL"`
+	Token string `env:"TOKEN"`
 }
 
 // Parse builds a Config from environment variables and validates it.

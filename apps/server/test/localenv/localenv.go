@@ -25,6 +25,7 @@ func LoadConfig() (config.Config, error) {
 		"SECRET_KEY":              "local-development-only-secret-key",
 		"SIGN_IN_CODES_PER_EMAIL": "1000",
 		"SIGN_IN_CODES_PER_IP":    "100000",
+		"CREW_JOINS_PER_IP":       "100000",
 	}
 	maps.Copy(environment, env.ToMap(os.Environ()))
 	return config.Parse(environment)

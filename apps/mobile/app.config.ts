@@ -37,6 +37,10 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: getAssetPath("adaptive-icon.png"), backgroundColor: NAVY },
     // Push tokens need it. Without it, chat works while the app is open.
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+    // Google's sign-in redirects to the application id. Expo registers that scheme only on iOS.
+    intentFilters: [
+      { action: "VIEW", category: ["BROWSABLE", "DEFAULT"], data: { scheme: APPLICATION_ID } },
+    ],
     // Tracks are private, and the server restores them on a new phone.
     allowBackup: false,
     // expo-task-manager persists its job across reboots and crashes without this permission.

@@ -8,6 +8,7 @@ import { createFakeCredentialStore } from "./credentials";
 import { fakeDateTimePicker } from "./dateTimePicker";
 import { createFakeHaptics, type FakeHaptics } from "./haptics";
 import { createFakeHeartRate, type FakeHeartRate } from "./heartRate";
+import { createFakeIdentity, type FakeIdentity } from "./identity";
 import { fakeImageCapture } from "./imageCapture";
 import { createFakeKeepAwake, type FakeKeepAwake } from "./keepAwake";
 import { createFakeLocation, type FakeLocation } from "./location";
@@ -36,6 +37,7 @@ export type FakeControls = {
   crashReporter: FakeCrashReporter;
   haptics: FakeHaptics;
   heartRate: FakeHeartRate;
+  identity: FakeIdentity;
   keepAwake: FakeKeepAwake;
   location: FakeLocation;
   map: FakeMap;
@@ -58,11 +60,12 @@ export function createFakeServices(options: FakeServicesOptions): {
     crashReporter: createFakeCrashReporter(),
     haptics: createFakeHaptics(),
     heartRate: createFakeHeartRate(clock, location),
+    identity: createFakeIdentity({ apiUrl: options.apiUrl, network }),
     keepAwake: createFakeKeepAwake(),
     location,
     map: createFakeMap(network),
     network,
-    sharing: createFakeSharing(),
+    sharing: createFakeSharing(network),
     subscription: createFakeSubscription(clock, options.createId),
     watchLink: createFakeWatchLink(options.radio, options.createId),
   };
@@ -70,6 +73,7 @@ export function createFakeServices(options: FakeServicesOptions): {
   const services: Services = {
     ...controls,
     apiUrl: options.apiUrl,
+    appVersion: "1.0.0",
     createId: options.createId,
     credentials: createFakeCredentialStore(options.storage),
     dateTimePicker: fakeDateTimePicker,

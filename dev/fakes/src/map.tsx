@@ -21,5 +21,5 @@ export function createFakeMap(network: FakeNetwork): FakeMap {
     return <VectorMap {...props} Background={CoastImagery} />;
   }
 
-  return { store, MapView };
+  return { store, MapView, clearCache: async () => undefined };
 }

@@ -1,4 +1,4 @@
-import { QueryClientProvider } from "@tanstack/react-query";
+import { focusManager, onlineManager, QueryClientProvider } from "@tanstack/react-query";
 import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
@@ -27,6 +27,17 @@ export function AccountGate({
   useEffect(() => {
     void store.restoreAccount();
     return () => void store.closeAccount();
+  }, [store]);
+
+  useEffect(() => {
+    const checkIfActive = (isActive: boolean): unknown => isActive && store.checkFormerAccounts();
+    const subscriptions = [
+      onlineManager.subscribe(checkIfActive),
+      focusManager.subscribe(checkIfActive),
+    ];
+    return () => {
+      for (const unsubscribe of subscriptions) unsubscribe();
+    };
   }, [store]);
 
   return (

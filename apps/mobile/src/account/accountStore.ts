@@ -4,7 +4,8 @@ import type { ApiError } from "../api/apiError";
 import type { Credentials } from "../services/credentials";
 import type { Services } from "../services/services";
 import { type Account, openAccount } from "./account";
-import { eraseAccount } from "./eraseAccount";
+import { eraseAccount, eraseSyncedData } from "./eraseAccount";
+import { createFormerAccounts } from "./formerAccounts";
 
 /** Why Sign-in is showing, when the rider did not simply sign out. */
 export type SignOutReason = "expired" | "deleted" | null;
@@ -22,14 +23,18 @@ export type AccountStore = {
   /** Stops syncing and stays signed in. */
   closeAccount: () => Promise<void>;
   signIn: (credentials: Credentials) => Promise<void>;
-  /** Forgets the token. The database and its outbox wait for the rider's return. */
-  signOut: (reason?: SignOutReason) => Promise<void>;
+  /** Needs no connection. The database stays only if it holds data that the server lacks. */
+  signOut: () => Promise<void>;
   /** Call only once the server has confirmed the deletion. */
   eraseDeletedAccount: () => Promise<void>;
+  /** Revokes the tokens of signed-out accounts, and erases those deleted on another phone. */
+  checkFormerAccounts: () => Promise<void>;
 };
 
 export function createAccountStore(services: Services): AccountStore {
   const state = createStore<AccountState>(() => ({ status: "loading" }));
+  const formerAccounts = createFormerAccounts(services);
+  const leftAccounts = new WeakSet<Account>();
   let lastTransition: Promise<void> = Promise.resolve();
 
   /** Closes the open account and runs `transition` after any earlier one has finished. */
@@ -48,24 +53,52 @@ export function createAccountStore(services: Services): AccountStore {
     return lastTransition;
   }
 
-  function signOut(reason: SignOutReason = null): Promise<void> {
-    return runTransition(async () => {
-      await services.credentials.clear();
+  /** Concurrent requests can each report a 401, so only the first call for an account counts. */
+  async function leaveAccount(
+    reason: SignOutReason,
+    cleanUp: (credentials: Credentials) => Promise<void>,
+  ): Promise<void> {
+    const current = state.getState();
+    if (current.status !== "signedIn" || leftAccounts.has(current.account)) return lastTransition;
+    const { userId, getToken } = current.account;
+    leftAccounts.add(current.account);
+    await runTransition(async () => {
+      await cleanUp({ userId, token: getToken() });
       return { status: "signedOut", reason };
+    });
+    void formerAccounts.checkAccounts();
+  }
+
+  function signOut(): Promise<void> {
+    return leaveAccount(null, async (credentials) => {
+      // A database that cannot be read must not prevent the sign-out.
+      const hasDatabase = await eraseSyncedData(services, credentials.userId).catch((error) => {
+        services.crashReporter.reportError(error);
+        return true;
+      });
+      await services.credentials.clear();
+      await formerAccounts.addAccount({ ...credentials, hasDatabase });
+    });
+  }
+
+  /** Keeps the database and any running recording: a token can expire on the water. */
+  function expireAccount(): Promise<void> {
+    return leaveAccount("expired", async (credentials) => {
+      await services.credentials.clear();
+      await formerAccounts.addAccount({ ...credentials, hasDatabase: true });
     });
   }
 
   function eraseDeletedAccount(): Promise<void> {
-    const current = state.getState();
-    if (current.status !== "signedIn") return lastTransition;
-    return runTransition(async () => {
-      await eraseAccount(services, current.account.userId);
-      return { status: "signedOut", reason: "deleted" };
+    return leaveAccount("deleted", async ({ userId }) => {
+      await eraseAccount(services, userId);
+      // Last: after a crash above, the token still gets `account_deleted` and the erasure repeats.
+      await services.credentials.clear();
     });
   }
 
   function handleUnauthorized(error: ApiError): void {
-    void (error.code === "account_deleted" ? eraseDeletedAccount() : signOut("expired"));
+    void (error.code === "account_deleted" ? eraseDeletedAccount() : expireAccount());
   }
 
   async function openSignedInState(credentials: Credentials): Promise<AccountState> {
@@ -79,9 +112,11 @@ export function createAccountStore(services: Services): AccountStore {
     state,
     signOut,
     eraseDeletedAccount,
+    checkFormerAccounts: formerAccounts.checkAccounts,
     closeAccount: () => runTransition(async () => ({ status: "loading" })),
     restoreAccount: () =>
       runTransition(async () => {
+        void formerAccounts.checkAccounts();
         const credentials = await services.credentials.load();
         return credentials ? openSignedInState(credentials) : { status: "signedOut", reason: null };
       }),

@@ -7,6 +7,7 @@ import { credentialStore } from "./credentials";
 import { dateTimePickerService } from "./dateTimePicker";
 import { hapticsService } from "./haptics";
 import { heartRateService } from "./heartRate";
+import { createIdentityService } from "./identity";
 import { imageCaptureService } from "./imageCapture";
 import { keepAwakeService } from "./keepAwake";
 import { locationService } from "./location";
@@ -22,6 +23,7 @@ export function createNativeServices(): Services {
   const settings = readSettings();
   return {
     apiUrl: settings.apiUrl,
+    appVersion: settings.appVersion,
     clock: { getTime: () => Date.now() },
     crashReporter: createCrashReporter(settings.sentryDsn),
     createId,
@@ -29,6 +31,7 @@ export function createNativeServices(): Services {
     dateTimePicker: dateTimePickerService,
     haptics: hapticsService,
     heartRate: heartRateService,
+    identity: createIdentityService(settings.googleClientId),
     imageCapture: imageCaptureService,
     keepAwake: keepAwakeService,
     location: locationService,

@@ -46,3 +46,10 @@ it("rejects a failed read and keeps the token", async () => {
   await expect(credentialStore.load()).rejects.toThrow("keychain is locked");
   expect(await credentialStore.load()).toEqual(credentials);
 });
+
+it("keeps former accounts when the credentials are cleared", async () => {
+  const expected = [{ ...credentials, hasDatabase: true }];
+  await credentialStore.saveFormerAccounts(expected);
+  await credentialStore.clear();
+  expect(await credentialStore.loadFormerAccounts()).toEqual(expected);
+});

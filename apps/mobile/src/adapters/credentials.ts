@@ -4,6 +4,7 @@ import * as SecureStore from "expo-secure-store";
 import type { CredentialStore } from "../services/credentials";
 
 const CREDENTIALS_KEY = "credentials";
+const FORMER_ACCOUNTS_KEY = "formerAccounts";
 const HAS_SAVED_KEY = "credentials.hasSaved";
 
 // The iOS default is unreadable while the phone is locked, which is when a session records.
@@ -31,4 +32,8 @@ export const credentialStore: CredentialStore = {
     await AsyncStorage.setItem(HAS_SAVED_KEY, "true");
   },
   clear: clearCredentials,
+  loadFormerAccounts: async () =>
+    JSON.parse((await SecureStore.getItemAsync(FORMER_ACCOUNTS_KEY, OPTIONS)) ?? "[]"),
+  saveFormerAccounts: (accounts) =>
+    SecureStore.setItemAsync(FORMER_ACCOUNTS_KEY, JSON.stringify(accounts), OPTIONS),
 };

@@ -16,6 +16,9 @@ jest.mock("expo-file-system", () => {
     get exists() {
       return [...mockFiles.keys()].some((uri) => uri.startsWith(this.uri));
     }
+    static async downloadFileAsync(url: string, destination: Entry, options: object) {
+      destination.write(JSON.stringify({ url, ...options }));
+    }
     create() {}
     write(content: string) {
       mockFiles.set(this.uri, content);
@@ -33,7 +36,11 @@ jest.mock("expo-file-system", () => {
   return { Directory: Entry, File: Entry, Paths: { cache: "file:///cache" } };
 });
 
-const gpxFile = { fileName: "ride.gpx", mimeType: "application/gpx+xml", content: "<gpx/>" } as const;
+const gpxFile = {
+  fileName: "ride.gpx",
+  mimeType: "application/gpx+xml",
+  content: "<gpx/>",
+} as const;
 
 beforeEach(() => mockFiles.clear());
 
@@ -45,6 +52,18 @@ it("writes a text file and shares it with its types", async () => {
     mimeType: "application/gpx+xml",
     UTI: "com.topografix.gpx",
   });
+});
+
+it("downloads with the given headers into the directory that is cleared", async () => {
+  const request = { url: "https://api.test/me/export", headers: { Authorization: "Bearer t" } };
+
+  await sharingService.shareDownload({
+    ...request,
+    fileName: "a.json",
+    mimeType: "application/json",
+  });
+
+  expect(JSON.parse(mockFiles.get("file:///cache/shared/a.json")!)).toEqual(request);
 });
 
 it("replaces an earlier image of the same name", async () => {

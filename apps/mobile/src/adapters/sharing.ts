@@ -35,6 +35,11 @@ export const sharingService: SharingService = {
     file.write(content);
     await shareFile(file, mimeType);
   },
+  shareDownload: async ({ url, headers, fileName, mimeType }) => {
+    const file = prepareOutputFile(fileName);
+    await File.downloadFileAsync(url, file, { headers });
+    await shareFile(file, mimeType);
+  },
   shareImage: async (uri, fileName) => {
     const file = prepareOutputFile(fileName);
     await new File(uri).move(file);

@@ -24,7 +24,7 @@ export function showToast(message: string, options: ToastOptions = {}): void {
   useToastStore.setState({ toast: { message, ...options } });
 }
 
-function hideToast(): void {
+export function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
 

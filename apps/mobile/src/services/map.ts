@@ -5,7 +5,8 @@ import type { StyleProp, ViewStyle } from "react-native";
 export type MapPadding = { top: number; right: number; bottom: number; left: number };
 
 /** `zoom` is Mapbox's: 2 shows a continent, 10 a coast and 14 a beach. */
-export type MapCamera = { center: Position; zoom: number } | { bounds: Bounds; padding: MapPadding };
+export type MapCamera =
+  { center: Position; zoom: number } | { bounds: Bounds; padding: MapPadding };
 
 export type MapPinKind = "landed" | "bailed" | "spot";
 
@@ -50,4 +51,8 @@ export type MapViewProps = {
   onLoadError?: () => void;
 };
 
-export type MapService = { MapView: ComponentType<MapViewProps> };
+export type MapService = {
+  MapView: ComponentType<MapViewProps>;
+  /** Deletes the cached tiles, which show where the rider has been. */
+  clearCache: () => Promise<void>;
+};

@@ -3,6 +3,7 @@ import type { CredentialStore } from "./credentials";
 import type { DateTimePickerService } from "./dateTimePicker";
 import type { HapticsService } from "./haptics";
 import type { HeartRateService } from "./heartRate";
+import type { IdentityService } from "./identity";
 import type { ImageCaptureService } from "./imageCapture";
 import type { KeepAwakeService } from "./keepAwake";
 import type { LocationService } from "./location";
@@ -19,6 +20,7 @@ export type Clock = { getTime: () => number };
 /** Everything the app needs from the device and from vendors. An entry point supplies it. */
 export type Services = {
   apiUrl: string;
+  appVersion: string;
   clock: Clock;
   /** Returns a UUIDv7. */
   createId: () => string;
@@ -27,6 +29,7 @@ export type Services = {
   dateTimePicker: DateTimePickerService;
   haptics: HapticsService;
   heartRate: HeartRateService;
+  identity: IdentityService;
   imageCapture: ImageCaptureService;
   keepAwake: KeepAwakeService;
   location: LocationService;

@@ -5,6 +5,8 @@ export type TextFile = {
   content: string;
 };
 
+export type Download = Omit<TextFile, "content"> & { url: string; headers: Record<string, string> };
+
 /**
  * Opens the system share sheet. Each promise also resolves when the rider cancels the sheet, so a
  * caller must not report that something was shared.
@@ -12,6 +14,8 @@ export type TextFile = {
 export type SharingService = {
   shareText: (text: string) => Promise<void>;
   shareTextFile: (file: TextFile) => Promise<void>;
+  /** Streams the response to a file, so it can be larger than memory. Rejects unless it is a 2xx. */
+  shareDownload: (download: Download) => Promise<void>;
   /** Takes ownership of the JPEG file at `uri`, which `imageCapture.captureView` returned. */
   shareImage: (uri: string, fileName: string) => Promise<void>;
   /** Deletes the files of earlier shares. They outlive the sheet, as the receiver reads them late. */

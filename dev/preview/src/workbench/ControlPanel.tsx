@@ -4,6 +4,7 @@ import type { SectionProps } from "./Section";
 import { BillingSection } from "./sections/BillingSection";
 import { ClockSection } from "./sections/ClockSection";
 import { HeartRateSection } from "./sections/HeartRateSection";
+import { IdentitySection } from "./sections/IdentitySection";
 import { LocationSection } from "./sections/LocationSection";
 import { LoginSection } from "./sections/LoginSection";
 import { NetworkSection } from "./sections/NetworkSection";
@@ -15,6 +16,7 @@ export function ControlPanel({ phone }: SectionProps): ReactElement {
     <aside className="workbench-panel">
       <h1>Spindrift preview</h1>
       <LoginSection />
+      <IdentitySection phone={phone} />
       <NetworkSection phone={phone} />
       <WatchLinkSection phone={phone} />
       <ClockSection phone={phone} />

@@ -11,6 +11,7 @@ import { HERO_GRADIENT } from "../../theme";
 import { describeSignInError } from "./describeSignInError";
 import type { SignInScreenProps } from "./params";
 import { SignInHero } from "./SignInHero";
+import { SocialButtons } from "./SocialButtons";
 import { MAX_EMAIL_LENGTH, parseEmail } from "./signInInput";
 import { useSendCode } from "./useSendCode";
 
@@ -85,6 +86,7 @@ export function EmailScreen({ navigation }: SignInScreenProps<"Email">): ReactEl
           <View className="gap-3 px-4 pt-1" style={{ paddingBottom: Math.max(insets.bottom, 16) }}>
             <StatusBanner />
             <EmailForm onCodeSent={(email) => navigation.navigate("Code", { email })} />
+            <SocialButtons />
           </View>
         </ScrollView>
       </KeyboardAvoidingView>

@@ -15,6 +15,15 @@ export const authStrings = {
     missing: "Enter your email address.",
     invalid: "That doesn’t look like an email address. Check it for typos.",
   },
+  social: {
+    or: "or",
+    google: "Continue with Google",
+    busy: "Signing you in",
+    failed: {
+      apple: "Apple couldn’t sign you in. Try again, or use your email.",
+      google: "Google couldn’t sign you in. Try again, or use your email.",
+    },
+  },
   code: {
     title: "Check your email",
     sentTo: "We sent a 6-digit code to",

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useAccount, useAccountStore } from "../../account/AccountContext";
+import { useAccount } from "../../account/AccountContext";
 import { Button, Dialog, Text } from "../../components";
 import { useServices } from "../../services/ServicesContext";
 import { RecordingSummary } from "./RecordingSummary";
@@ -10,25 +10,16 @@ import type { Recording } from "./recorder/Recording";
 import { useFinishSession } from "./useFinishSession";
 import { useRecorder, useRecorderState } from "./useRecorder";
 
-/** Restores a session that the app was terminated in, and stops recording at sign-out. */
+/** Restores a session that the app was terminated in. */
 export function RecordingHost(): ReactElement | null {
   const recorder = useRecorder();
   const { crashReporter } = useServices();
   const { userId } = useAccount();
-  const accountState = useAccountStore().state;
   const { recording, isInterrupted } = useRecorderState();
 
   useEffect(() => {
     recorder.openAccount(userId).catch(crashReporter.reportError);
-    // Not removed on unmount: this component unmounts before a sign-out completes, and also when
-    // Android destroys the screen of an app that is still recording.
-    const unsubscribe = accountState.subscribe((state) => {
-      if (state.status !== "signedOut") return;
-      unsubscribe();
-      // A sign-in that expires on the water must not cost the rider the rest of the session.
-      if (state.reason !== "expired") recorder.closeAccount().catch(crashReporter.reportError);
-    });
-  }, [recorder, userId, crashReporter, accountState]);
+  }, [recorder, userId, crashReporter]);
 
   return recording && isInterrupted ? <InterruptedSessionDialog recording={recording} /> : null;
 }

@@ -11,7 +11,8 @@ import { getRecorder } from "./recorder/getRecorder";
 
 const phones: TestPhone[] = [];
 afterEach(async () => {
-  for (const phone of phones.splice(0)) await act(() => getRecorder(phone.services).closeAccount());
+  for (const phone of phones.splice(0))
+    await act(() => getRecorder(phone.services).releaseAccount(phone.userId));
 });
 
 async function openApp(source: RiderData | TestPhone = {}) {

@@ -1,1 +1,1 @@
-export { getSessionTitle } from "./sessionText";
+export { getSessionTitle, getTrickName } from "./sessionText";

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { create } from "zustand";
 
@@ -21,6 +21,7 @@ export function UpgradePromptHost(): ReactElement | null {
   const { t } = useTranslation("subscription");
   const navigation = useNavigation();
   const feature = usePromptedFeature();
+  useEffect(() => closeUpgradePrompt, []);
   if (!feature) return null;
   const Icon = FEATURE_ICONS[feature];
 

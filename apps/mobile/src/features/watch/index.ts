@@ -1,4 +1,5 @@
-export { scheduleWatchRemoval } from "./link/pairings";
+export { hasWatchPairing, scheduleWatchRemoval } from "./link/pairings";
+export { usePairing } from "./link/usePairing";
 export { WatchLinkHost } from "./link/WatchLinkHost";
 export { WatchRemovalHost } from "./link/WatchRemovalHost";
 export { SendToWatchButton } from "./plans/SendToWatchButton";

@@ -196,7 +196,7 @@ describe("accounts", () => {
 
   it("offers the session again when its rider returns", async () => {
     const { phone, recorder, session } = await startRecording();
-    await recorder.closeAccount();
+    await recorder.releaseAccount(phone.userId);
     await recorder.openAccount(phone.userId);
     expect(recorder.state.getState()).toMatchObject({
       isInterrupted: true,

@@ -52,8 +52,13 @@ export class Recorder {
     return this.account.restoration;
   }
 
-  /** A running session stays in its rider's database, as if the app had been terminated. */
-  async closeAccount(): Promise<void> {
+  /**
+   * Stops using the database of `userId`, and leaves any other rider's recording alone. A running
+   * session stays in that database, as if the app had been terminated.
+   */
+  async releaseAccount(userId: string): Promise<void> {
+    await this.account?.restoration.catch(() => undefined);
+    if ((await this.services.preferences.getItem(USER_ID_KEY)) !== userId) return;
     this.account = null;
     await this.stopRecording();
     await this.services.preferences.removeItem(USER_ID_KEY);

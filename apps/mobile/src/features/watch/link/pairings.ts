@@ -66,3 +66,12 @@ export function forgetPairing(preferences: PreferenceStore, pairingKey: string):
     pairings.filter((pairing) => pairing.pairingKey !== pairingKey),
   );
 }
+
+export async function hasWatchPairing(
+  preferences: PreferenceStore,
+  accountId: string,
+): Promise<boolean> {
+  const store = getPairingStore(preferences);
+  await store.load();
+  return store.state.getState().pairings?.some((entry) => entry.accountId === accountId) ?? false;
+}

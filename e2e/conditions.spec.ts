@@ -48,6 +48,20 @@ test("a plan keeps the order that the rider dragged", async ({ openPhone }) => {
     .toEqual(["kite-sent-jump", "kite-back-roll", "kite-pop"]);
 });
 
+test("the plan scrolls when a row is dragged to the bottom edge", async ({ openPhone }) => {
+  const rider = await createRider({ preset: "beginner" });
+  await fixForecast(await createHomeSpot(rider));
+  const page = await openPhone(rider);
+  await navigateTo(page, "Planner");
+  await page.getByRole("button", { name: /^Reorder .*, 1 of 8/ }).hover();
+  const footerBox = (await page.getByRole("button", { name: "Save plan" }).boundingBox())!;
+
+  await page.mouse.down();
+  await page.mouse.move(footerBox.x + 20, footerBox.y, { steps: 30 });
+
+  await expect(page.getByLabel("Plan name")).not.toBeInViewport();
+});
+
 test("a plan saved offline becomes a draft when another phone used the free plans", async ({
   openPhone,
 }) => {

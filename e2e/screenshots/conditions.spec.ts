@@ -110,6 +110,8 @@ test("no forecast, then loading", async ({ openPhone }) => {
   await page.reload();
   await expect(page.getByRole("button", { name: "Start session" })).toBeVisible();
   await captureBothScreens(page, "loading");
+  await navigateTo(page, "Planner");
+  await captureScreen(page, "planner", "loading");
 });
 
 test("spots", async ({ openPhone }) => {

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import { type ReactElement, type ReactNode, use } from "react";
+import { type ReactElement, type ReactNode, type Ref, use } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -29,14 +29,9 @@ function ScreenHeader({ title, onBack, actions }: ScreenHeaderProps): ReactEleme
   );
 }
 
-/** Continues the hero above the content, where an iOS overscroll would show the background. */
+/** Lies behind the scroll view, so that an iOS overscroll or pull to refresh continues the hero. */
 function OverscrollFill({ color }: { color: string }): ReactElement {
-  return (
-    <View
-      className="absolute inset-x-0 -top-[600px] h-[600px]"
-      style={{ backgroundColor: color }}
-    />
-  );
+  return <View className="absolute inset-x-0 top-0 h-1/2" style={{ backgroundColor: color }} />;
 }
 
 type ScreenProps = ScreenHeaderProps & {
@@ -50,6 +45,7 @@ type ScreenProps = ScreenHeaderProps & {
   /** Stays above the keyboard and the home indicator. */
   footer?: ReactNode;
   refreshControl?: ScrollViewProps["refreshControl"];
+  scrollRef?: Ref<ScrollView>;
 };
 
 export function Screen({
@@ -59,6 +55,7 @@ export function Screen({
   heroColor = HERO_GRADIENT[0],
   footer,
   refreshControl,
+  scrollRef,
   ...headerProps
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -68,18 +65,19 @@ export function Screen({
   const hasHeader = Boolean(headerProps.title || headerProps.onBack);
   return (
     <View className="flex-1 bg-background">
+      {!!hero && layout === "scroll" && <OverscrollFill color={heroColor} />}
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View style={{ height: insets.top, backgroundColor: hero ? heroColor : undefined }} />
         {!!hero && <LightStatusBar />}
         {hasHeader && <ScreenHeader {...headerProps} />}
         {layout === "scroll" ? (
           <ScrollView
+            ref={scrollRef}
             className="flex-1"
-            contentContainerClassName="grow"
+            contentContainerClassName="grow bg-background"
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
           >
-            {!!hero && !refreshControl && <OverscrollFill color={heroColor} />}
             {hero}
             <View
               className={`grow gap-3 px-4 ${hasHeader ? "" : "pt-3"}`}

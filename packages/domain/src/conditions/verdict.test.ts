@@ -109,6 +109,13 @@ describe("missing data", () => {
     expect(getResult([{}], { now: NOON + HOUR_MS }).reason).toBe("noForecast");
   });
 
+  it("accepts hours that omit the optional wave and tide fields", () => {
+    const hours = [{ time: NOON, windKt: 18, gustKt: 22, windDir: 270 }];
+    const snapshot = { fetchedAt: NOON, hours };
+
+    expect(computeVerdict({ sport: "surf", snapshot, now: NOON }).reason).toBe("noWaveData");
+  });
+
   it("gives Unknown without a snapshot", () => {
     expect(computeVerdict({ sport: "kite", snapshot: null, now: NOON }).verdict).toBe("unknown");
   });

@@ -92,6 +92,22 @@ describe("with many qualifying tricks", () => {
     expect(items).toContainEqual({ trick: omittedTrick, reason: "recentBail" });
   });
 
+  it("warms up with prerequisites of the plan's new tricks", () => {
+    const tricks = createPlan("kite", bag).items.map(({ trick }) => trick);
+
+    const prerequisiteIds = tricks.slice(2).flatMap((trick) => trick.prerequisiteIds);
+
+    expect(prerequisiteIds).toEqual(expect.arrayContaining([tricks[0].id, tricks[1].id]));
+  });
+
+  it("warms up with the most landed trick rather than the hardest", () => {
+    const expertBag = createBag(listBand("wake", "pro").slice(0, 8));
+    const { id } = listBand("wake", "advanced").find((trick) => expertBag.has(trick.id));
+    expertBag.get(id).landCount = 9;
+
+    expect(listIds(createPlan("wake", expertBag))[0]).toBe(id);
+  });
+
   it("fills the plan with landed tricks when no new ones are left", () => {
     const plan = createPlan("kite", createBag(getSportTricks("kite")));
 

@@ -95,6 +95,22 @@ function rankBagTricks({ tricks, bag }: PlanInput): Trick[] {
     );
 }
 
+/**
+ * Ranks landed tricks as warm-ups: the most landed first, then the prerequisites of `targets`, then
+ * the easier band.
+ */
+function rankWarmUps(landed: readonly Trick[], targets: readonly Trick[], bag: Bag): Trick[] {
+  const getLandCount = (trick: Trick): number => bag.get(trick.id)?.landCount ?? 0;
+  const isPrerequisite = (trick: Trick): boolean =>
+    targets.some((target) => target.prerequisiteIds.includes(trick.id));
+  return [...landed].sort(
+    (first, second) =>
+      getLandCount(second) - getLandCount(first) ||
+      Number(isPrerequisite(second)) - Number(isPrerequisite(first)) ||
+      compareBands(first, second),
+  );
+}
+
 /** Chooses among more than eight qualifying tricks. Both lists are ranked best first. */
 function selectTricks(landed: Trick[], unlanded: Trick[], input: PlanInput): Trick[] {
   const { tricks, bag, recentlyBailedIds, shownIds } = input;
@@ -110,7 +126,9 @@ function selectTricks(landed: Trick[], unlanded: Trick[], input: PlanInput): Tri
   );
   // The last preference applied is the strongest.
   const targets = prefer(prefer(prefer(relevant, isRecentlyBailed), isUnseen), isOnGoalPath);
-  const warmUps = prefer(prefer(landed, isUnseen), isNearTopBand).slice(0, WARM_UP_COUNT);
+  const plannedTargets = targets.slice(0, MAX_PLAN_TRICK_COUNT - WARM_UP_COUNT);
+  const warmUpCandidates = rankWarmUps(landed, plannedTargets, bag);
+  const warmUps = prefer(prefer(warmUpCandidates, isUnseen), isNearTopBand).slice(0, WARM_UP_COUNT);
   const practice = prefer(prefer(landed.filter(isNearTopBand), isRecentlyBailed), isUnseen);
   return [...new Set([...warmUps, ...targets, ...practice])].slice(0, MAX_PLAN_TRICK_COUNT);
 }
@@ -145,7 +163,9 @@ export function generatePlan(input: PlanInput): GeneratedPlan {
   );
   const qualifying = [...landed, ...unlanded];
   const plan = new Set(
-    qualifying.length > MAX_PLAN_TRICK_COUNT ? selectTricks(landed, unlanded, input) : qualifying,
+    qualifying.length > MAX_PLAN_TRICK_COUNT
+      ? selectTricks(landed, unlanded, input)
+      : [...rankWarmUps(landed, unlanded, bag), ...unlanded],
   );
 
   for (const trick of [...qualifying, ...prefer(bagTricks, isSuitable), ...availableTricks]) {

@@ -20,6 +20,8 @@ import { useSpotConditions } from "./useSpotConditions";
 // The spot's name gets the width that the padding, the back button and the title leave.
 const HEADER_CHROME_WIDTH = 96;
 const TITLE_WIDTH = 120;
+/** With less room in the header, the spot's name gets its own row. */
+const MIN_SPOT_CHIP_WIDTH = 130;
 
 /** Shows the active spot, or the saved spot that `spotId` names. */
 export function ConditionsScreen({
@@ -51,24 +53,25 @@ export function ConditionsScreen({
     navigation.navigate("Spots", undefined, { pop: true });
   }
 
+  const headerChipWidth = width - HEADER_CHROME_WIDTH - TITLE_WIDTH * fontScale;
+  const isChipInHeader = headerChipWidth >= MIN_SPOT_CHIP_WIDTH;
+  const spotChip = spot && (
+    <Chip
+      icon={MapPin}
+      label={name}
+      accessibilityLabel={t("picker.open", { name })}
+      onPress={() => setIsPickerOpen(true)}
+    />
+  );
+
   return (
     <Screen
       title={t("title")}
       onBack={navigation.goBack}
       refreshControl={refreshControl}
-      actions={
-        spot && (
-          <View style={{ maxWidth: width - HEADER_CHROME_WIDTH - TITLE_WIDTH * fontScale }}>
-            <Chip
-              icon={MapPin}
-              label={name}
-              accessibilityLabel={t("picker.open", { name })}
-              onPress={() => setIsPickerOpen(true)}
-            />
-          </View>
-        )
-      }
+      actions={isChipInHeader && <View style={{ maxWidth: headerChipWidth }}>{spotChip}</View>}
     >
+      {!isChipInHeader && spotChip}
       {!pickedSpot && <TravelNotice />}
       {conditions ? <ForecastContent conditions={conditions} /> : <NoSpotState />}
       <TravelSwitch onChange={() => selectSpot(null)} />

@@ -1,7 +1,6 @@
 import {
   type ConditionsSummary,
   formatHeight,
-  formatLocalTime,
   getCompassPoint,
   joinMeasurement,
   MIN_SURF_WAVE_M,
@@ -11,7 +10,7 @@ import {
 } from "@spindrift/domain";
 
 import { i18n } from "../../i18n/i18n";
-import { type ForecastClock, formatWindow } from "./forecastTime";
+import { type ForecastClock, formatForecastTime, formatWindow } from "./forecastTime";
 
 type SummaryLines = { headline: string; detail: string };
 
@@ -38,12 +37,12 @@ export function describeReason(outlook: SportOutlook, units: Units): string {
   });
 }
 
-/** "On until 17:00" or "Next window tomorrow 09:00–13:00"; null without a window. */
+/** "On until 17:00" or "Go tomorrow 09:00–13:00"; null without a window. */
 export function describeWindow({ windows }: SportOutlook, clock: ForecastClock): string | null {
   const [window] = windows;
   if (!window) return null;
   return window.startsAt <= clock.now
-    ? i18n.t("conditions:window.open", { time: formatLocalTime(window.endsAt, clock.timeZone) })
+    ? i18n.t("conditions:window.open", { time: formatForecastTime(window.endsAt, clock) })
     : i18n.t("conditions:window.next", { window: formatWindow(window, clock) });
 }
 
@@ -75,7 +74,7 @@ export function describeSummary(
   clock: ForecastClock,
 ): SummaryLines {
   if (window && window.startsAt <= clock.now) {
-    const time = formatLocalTime(window.endsAt, clock.timeZone);
+    const time = formatForecastTime(window.endsAt, clock);
     return {
       headline: i18n.t("conditions:summary.onUntil", { ...getSportNames(window), time }),
       detail: describeOthers(others),

@@ -2,7 +2,8 @@ import { offsetPosition } from "@spindrift/domain";
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { buildSpot } from "../../../test/builders";
-import { createForecastPhone, HOME_SPOT } from "../../../test/forecast";
+import { createErrorResponse } from "../../../test/fakeApi";
+import { createForecastPhone, HOME_SPOT, serveForecast } from "../../../test/forecast";
 import { renderApp } from "../../../test/renderApp";
 import { findRecordingSession } from "../../repositories/recording";
 import { findSessionContext } from "./sessionContext";
@@ -42,17 +43,37 @@ describe("findSessionContext", () => {
   });
 });
 
-it("gives a phone session the spot where it starts", async () => {
-  const app = await loadHomeForecast();
-  app.controls.location.setAccess("always");
-  app.controls.location.setPosition(OTHER_SPOT);
-  app.controls.location.store.setState({ playbackRate: 0 });
-  await app.navigate("StartSession");
+describe("a phone session away from the home spot", () => {
+  async function startSession(app) {
+    app.controls.location.setAccess("always");
+    app.controls.location.setPosition(OTHER_SPOT);
+    app.controls.location.store.setState({ playbackRate: 0 });
+    await app.navigate("StartSession");
+    await userEvent.press(await screen.findByRole("button", { name: /^Start/ }));
+  }
 
-  await userEvent.press(await screen.findByRole("button", { name: /^Start/ }));
+  async function expectSession(app, expected) {
+    await waitFor(async () =>
+      expect(await findRecordingSession(app.database)).toMatchObject(expected),
+    );
+    await app.services.location.stopTracking();
+  }
 
-  await waitFor(async () =>
-    expect((await findRecordingSession(app.database))?.spotId).toBe(OTHER_SPOT.id),
-  );
-  await app.services.location.stopTracking();
+  it("gets the spot where it starts, also without a forecast", async () => {
+    const app = await loadHomeForecast();
+    app.api.handle("POST /conditions", () => createErrorResponse(503, "unavailable"));
+
+    await startSession(app);
+
+    await expectSession(app, { spotId: OTHER_SPOT.id, conditions: null });
+  });
+
+  it("gets the conditions of a spot whose forecast was never opened", async () => {
+    const app = await loadHomeForecast();
+    serveForecast(app, { windKt: 21 });
+
+    await startSession(app);
+
+    await expectSession(app, { conditions: { windKt: 21 } });
+  });
 });

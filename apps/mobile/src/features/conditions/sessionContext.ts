@@ -6,12 +6,15 @@ import {
   type Spot,
 } from "@spindrift/domain";
 
+import type { Account } from "../../account/account";
+import { ApiError } from "../../api/apiError";
 import type { Database, Reader } from "../../db/database";
 import { saveRows } from "../../db/table";
 import { sessionTable } from "../../db/tables";
 import { findProfile } from "../../repositories/profile";
 import { findRecordingSession } from "../../repositories/recording";
 import { listSpots } from "../../repositories/spots";
+import { downloadSnapshot } from "./downloadSnapshot";
 import { getLocationKey, listSnapshots } from "./snapshotRepository";
 
 type SessionContext = Pick<Session, "spotId" | "conditions">;
@@ -42,12 +45,36 @@ export async function findSessionContext(
   return { spotId: spot?.id ?? null, conditions: candidate?.conditions ?? null };
 }
 
-/** Corrects the running session's spot and conditions when the first position arrives. */
-export function locateRecordingSession(database: Database, position: Position): Promise<void> {
+/** Returns the updated session, or null when none is recording. */
+function updateRecordingContext(database: Database, position: Position): Promise<Session | null> {
   return database.write(async (transaction) => {
     const session = await findRecordingSession(transaction);
-    if (!session) return;
+    if (!session) return null;
     const context = await findSessionContext(transaction, { position, at: session.startedAt });
-    await saveRows(transaction, sessionTable, [{ ...session, ...context }]);
+    const updatedSession = { ...session, ...context };
+    await saveRows(transaction, sessionTable, [updatedSession]);
+    return updatedSession;
   });
+}
+
+/**
+ * Corrects the running session's spot and conditions when the first position arrives. Without a
+ * current snapshot there, it downloads one; if that fails, the session has no conditions.
+ */
+export async function locateRecordingSession(
+  account: Pick<Account, "api" | "database">,
+  position: Position,
+): Promise<void> {
+  const { database } = account;
+  const session = await updateRecordingContext(database, position);
+  if (!session || session.conditions) return;
+
+  const spot = await findSessionSpot(database, position);
+  try {
+    await downloadSnapshot(account, spot ?? { ...position, tideStationId: null });
+  } catch (error) {
+    if (error instanceof ApiError) return;
+    throw error;
+  }
+  await updateRecordingContext(database, position);
 }

@@ -42,9 +42,9 @@ export const conditionsStrings = {
       marginal_other: "{{first}} and {{last}} are marginal.",
     },
     nextWindow: "Next {{lowerSport}} window {{window}}.",
-    noWindow: "No Go window in the next 48 hours.",
+    noWindow: "No good window in the next 48 hours.",
   },
-  window: { open: "On until {{time}}", next: "On {{window}}" },
+  window: { open: "On until {{time}}", next: "Go {{window}}" },
   day: { today: "today", tomorrow: "tomorrow" },
   age: {
     now: "Updated just now",

@@ -2,17 +2,15 @@ import type { ConditionsSnapshot, Spot } from "@spindrift/domain";
 import { useQueries } from "@tanstack/react-query";
 
 import { useAccount } from "../../account/AccountContext";
-import { callApi } from "../../api/client";
 import type { LocalQuery } from "../../db/localQuery";
 import { useSpots } from "../../hooks/riderData";
 import { useLocalQuery } from "../../hooks/useLocalQuery";
+import { downloadSnapshot } from "./downloadSnapshot";
 import {
   type ForecastLocation,
   getLocationKey,
   listSnapshots,
-  roundLocation,
   type StoredSnapshot,
-  saveSnapshot,
 } from "./snapshotRepository";
 
 const REFRESH_INTERVAL_MS = 15 * 60_000;
@@ -37,7 +35,7 @@ export type SnapshotState = {
 
 /** Returns the stored snapshot of each of `locations`, in order, and keeps them up to date. */
 export function useSnapshots(locations: readonly ForecastLocation[]): SnapshotState[] {
-  const { api, database } = useAccount();
+  const account = useAccount();
   const stored = useLocalQuery(storedSnapshotsQuery);
   // Two spots can share a location key, and a list of queries must not repeat one.
   const locationsByKey = new Map(locations.map((location) => [getLocationKey(location), location]));
@@ -45,11 +43,7 @@ export function useSnapshots(locations: readonly ForecastLocation[]): SnapshotSt
   const downloads = useQueries({
     queries: [...locationsByKey].map(([locationKey, location]) => ({
       queryKey: ["conditions", locationKey],
-      queryFn: async (): Promise<ConditionsSnapshot> => {
-        const snapshot = await callApi(api.POST("/conditions", { body: roundLocation(location) }));
-        await saveSnapshot(database, location, snapshot);
-        return snapshot;
-      },
+      queryFn: () => downloadSnapshot(account, location),
       staleTime: REFRESH_INTERVAL_MS,
       refetchInterval: REFRESH_INTERVAL_MS,
     })),

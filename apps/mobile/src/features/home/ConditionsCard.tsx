@@ -38,12 +38,13 @@ export function ConditionsCard({ conditions }: { conditions: SpotConditions }): 
   const { t } = useTranslation(["home", "shared"]);
   const navigation = useNavigation();
   const colors = useThemeColors();
-  const { snapshot, summary, clock, isLoading } = conditions;
+  const { snapshot, summary, clock, isLoading, isFetching } = conditions;
   if (isLoading) return <CardSkeleton />;
 
   const { best } = summary;
   const { tone, fontSize } = VERDICT_STYLES[best.verdict];
   const { headline, detail } = describeSummary(summary, clock);
+  const isReplacingStaleSnapshot = isFetching && best.reason === "stale";
   return (
     // Screen readers get the figures one by one, and the link at the end.
     <Pressable
@@ -63,7 +64,7 @@ export function ConditionsCard({ conditions }: { conditions: SpotConditions }): 
           {t(`shared:badge.${best.verdict}`)}
         </Text>
         <View className="shrink grow basis-44">
-          <Text variant="heading">{headline}</Text>
+          <Text variant="heading">{isReplacingStaleSnapshot ? t("updating") : headline}</Text>
           {detail !== "" && <Text tone="muted">{detail}</Text>}
         </View>
       </View>

@@ -4,12 +4,13 @@ import { RefreshControl } from "react-native";
 
 import { buildPlan, buildProfile } from "../../../test/builders";
 import { createErrorResponse } from "../../../test/fakeApi";
-import { createForecastPhone, serveForecast } from "../../../test/forecast";
+import { createForecastPhone, HOME_SPOT, serveForecast } from "../../../test/forecast";
 import { renderApp } from "../../../test/renderApp";
 
 const findVerdict = (name) => screen.findByRole("heading", { name });
 
-async function relaunchOffline(elapsedMs) {
+/** Returns a restarted phone whose stored snapshot is `elapsedMs` old. */
+async function restartAfter(elapsedMs) {
   const phone = createForecastPhone();
   await renderApp(phone);
   await findVerdict("Go");
@@ -17,8 +18,13 @@ async function relaunchOffline(elapsedMs) {
 
   const restartedPhone = phone.restart();
   restartedPhone.controls.clock.setTime(phone.services.clock.getTime() + elapsedMs);
-  restartedPhone.controls.network.setConnected(false);
-  await renderApp(restartedPhone);
+  return restartedPhone;
+}
+
+async function relaunchOffline(elapsedMs) {
+  const phone = await restartAfter(elapsedMs);
+  phone.controls.network.setConnected(false);
+  await renderApp(phone);
 }
 
 describe("HomeScreen", () => {
@@ -42,6 +48,12 @@ describe("HomeScreen", () => {
 
     expect(await screen.findByText("Kite is on, but it’s dark.")).toBeOnTheScreen();
     expect(screen.getByText("Next kite window tomorrow 07:00–22:00.")).toBeOnTheScreen();
+  });
+
+  it("names the day on which a window ends under the midnight sun", async () => {
+    await renderApp(createForecastPhone({ spots: [{ ...HOME_SPOT, lat: 70, lon: 19 }] }));
+
+    expect(await screen.findByText("Kite is on until Wed 12:00.")).toBeOnTheScreen();
   });
 
   it("says that the tide is not available", async () => {
@@ -69,6 +81,15 @@ describe("HomeScreen", () => {
 
     expect(await screen.findByText("Updated 7 h ago")).toBeOnTheScreen();
     expect(await findVerdict("Unknown")).toBeOnTheScreen();
+  });
+
+  it("says that it is updating while a stale snapshot is being replaced", async () => {
+    const phone = await restartAfter(7 * HOUR_MS);
+    phone.api.handle("POST /conditions", () => new Promise(() => undefined));
+
+    await renderApp(phone);
+
+    expect(await screen.findByText("Getting the latest forecast…")).toBeOnTheScreen();
   });
 
   it("recovers from an unavailable forecast on Try again", async () => {

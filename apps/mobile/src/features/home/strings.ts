@@ -5,6 +5,7 @@ export const homeStrings = {
   openSpotsTravelling: "{{name}}, travel mode on. Open spots",
   openProfile: "Profile",
   openConditions: "48-hour forecast",
+  updating: "Getting the latest forecast…",
   gusts: "kt · gusts {{gust}}",
   plan: {
     today: "Today’s plan",

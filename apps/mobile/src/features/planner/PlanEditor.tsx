@@ -3,6 +3,8 @@ import Bookmark from "lucide-react-native/icons/bookmark";
 import Shuffle from "lucide-react-native/icons/shuffle";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import type { ScrollView } from "react-native";
+import { useAnimatedRef } from "react-native-reanimated";
 
 import {
   Banner,
@@ -53,6 +55,7 @@ export function PlanEditor({
   const { addPlan, editPlan, isSaving } = usePlanActions();
   const { discardDialog } = useDiscardGuard(form.hasChanges);
   const [pendingSport, setPendingSport] = useState<Sport | null>(null);
+  const scrollRef = useAnimatedRef<ScrollView>();
   const { sport, trickIds } = form;
   const defaultName = t("defaultName", {
     sport: t(`shared:sport.${sport}`),
@@ -95,6 +98,7 @@ export function PlanEditor({
     <Screen
       title={t("title")}
       onBack={navigation.goBack}
+      scrollRef={scrollRef}
       actions={
         <Chip
           icon={Bookmark}
@@ -141,7 +145,7 @@ export function PlanEditor({
         title={t("trickCount", { count: trickIds.length })}
         action={{ label: t("regenerate"), icon: Shuffle, onPress: regenerateTricks }}
       />
-      <PlanTrickList form={form} input={inputs.getInput(sport)} />
+      <PlanTrickList form={form} input={inputs.getInput(sport)} scrollRef={scrollRef} />
       {discardDialog}
       <DiscardDialog
         isOpen={pendingSport !== null && pendingSport !== sport}

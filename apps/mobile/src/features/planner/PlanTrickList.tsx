@@ -4,6 +4,8 @@ import { explainPlan, MAX_PLAN_TRICK_COUNT, type PlanInput } from "@spindrift/do
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import type { ScrollView } from "react-native";
+import type { AnimatedRef } from "react-native-reanimated";
 import Sortable from "react-native-sortables";
 
 import { Button, Text } from "../../components";
@@ -11,9 +13,14 @@ import { TrickPickerDialog } from "../tricks";
 import { PlanTrickRow } from "./PlanTrickRow";
 import type { PlanForm } from "./usePlanForm";
 
-type PlanTrickListProps = { form: PlanForm; input: PlanInput };
+type PlanTrickListProps = {
+  form: PlanForm;
+  input: PlanInput;
+  /** The screen's scroll view, which scrolls when a row is dragged to its edge. */
+  scrollRef: AnimatedRef<ScrollView>;
+};
 
-export function PlanTrickList({ form, input }: PlanTrickListProps): ReactElement {
+export function PlanTrickList({ form, input, scrollRef }: PlanTrickListProps): ReactElement {
   const { t } = useTranslation("planner");
   const navigation = useNavigation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -45,6 +52,8 @@ export function PlanTrickList({ form, input }: PlanTrickListProps): ReactElement
         dragActivationDelay={0}
         activeItemScale={1.03}
         overDrag="vertical"
+        scrollableRef={scrollRef}
+        hapticsEnabled
         onDragEnd={({ fromIndex, toIndex }) =>
           fromIndex !== toIndex && moveTrick(fromIndex, toIndex)
         }

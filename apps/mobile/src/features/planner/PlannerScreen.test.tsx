@@ -1,6 +1,6 @@
 import { findTrick, getSportTricks, getTrick } from "@spindrift/catalog";
 import { findGoalPath } from "@spindrift/domain";
-import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import {
   buildAttempt,
@@ -12,7 +12,7 @@ import {
 import { createErrorResponse } from "../../../test/fakeApi";
 import { createForecastPhone, serveForecast } from "../../../test/forecast";
 import { renderApp } from "../../../test/renderApp";
-import { listPlans } from "../../repositories/plans";
+import { listPlans, updatePlan } from "../../repositories/plans";
 
 const GROM_MARKS = getSportTricks("kite")
   .filter((trick) => trick.band === "grom" && !trick.earlyAccess)
@@ -111,6 +111,23 @@ describe("a saved plan", () => {
 
     const [{ trickIds }] = await savePlan(app);
     expect(trickIds).toEqual(["kite-pop", "kite-sent-jump", "kite-double-back-roll"]);
+  });
+
+  it("follows a change from elsewhere while it is open", async () => {
+    const app = await openSavedPlan();
+
+    await act(() => updatePlan(app.database, plan.id, { trickIds: ["kite-pop"] }));
+
+    expect(await screen.findByRole("heading", { name: "1 trick" })).toBeOnTheScreen();
+  });
+
+  it("keeps unsaved edits when it changes elsewhere", async () => {
+    const app = await openSavedPlan();
+    fireEvent.changeText(screen.getByLabelText("Plan name"), "Typed here");
+
+    await act(() => updatePlan(app.database, plan.id, { name: "Renamed elsewhere" }));
+
+    expect(await savePlan(app)).toMatchObject([{ name: "Typed here" }]);
   });
 
   it("is renamed at the free limit", async () => {

@@ -28,7 +28,7 @@ export function SavedPlanCard({ plan, onOpen, onDelete }: SavedPlanCardProps): R
         title={plan.name}
         subtitle={`${t(`shared:sport.${plan.sport}`)} · ${t("trickCount", { count: tricks.length })}`}
         trailing={
-          <View className="flex-row gap-1">
+          <View className="gap-1">
             {isDraft && <Badge kind="neutral" label={t("draft.badge")} />}
             {isToday && <Badge kind="upNext" label={t("savedPlans.today")} />}
           </View>

@@ -11,8 +11,7 @@ export const plannerStrings = {
   noOtherTricks: "These are all the tricks that fit today.",
   unknownConditions:
     "Conditions are unknown, so these tricks weren’t checked against the forecast.",
-  filledUp:
-    "Fewer than three of your next tricks fit right now, so the plan is filled up from your bag and what follows it.",
+  filledUp: "Fewer than three of your next tricks fit right now, so others fill up the plan.",
   reason: {
     warmUp: "Warm-up from your bag",
     goal: "Your goal trick",

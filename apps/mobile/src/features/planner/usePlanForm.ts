@@ -27,6 +27,10 @@ type PlanFormOptions = {
   getInput: (sport: Sport) => PlanInput;
 };
 
+function createSavedList({ sport, trickIds }: Plan): TrickList {
+  return { sport, trickIds, shownIds: trickIds, isFilledUp: false, isEdited: false };
+}
+
 export function usePlanForm({ savedPlan, initialSport, getInput }: PlanFormOptions): PlanForm {
   function suggestTricks(sport: Sport, shownIds: string[] = []): TrickList {
     const { items, isFilledUp } = generatePlan({ ...getInput(sport), shownIds: new Set(shownIds) });
@@ -35,11 +39,21 @@ export function usePlanForm({ savedPlan, initialSport, getInput }: PlanFormOptio
   }
 
   const [name, setName] = useState(savedPlan?.name ?? "");
-  const [list, setList] = useState((): TrickList => {
-    if (!savedPlan) return suggestTricks(initialSport);
-    const { sport, trickIds } = savedPlan;
-    return { sport, trickIds, shownIds: trickIds, isFilledUp: false, isEdited: false };
-  });
+  const [list, setList] = useState(() =>
+    savedPlan ? createSavedList(savedPlan) : suggestTricks(initialSport),
+  );
+  const isDifferentFrom = (plan: Plan): boolean =>
+    name !== plan.name || list.trickIds.join() !== plan.trickIds.join();
+
+  // Another screen or phone can change the plan while it is open. An unedited form follows it.
+  const [previousPlan, setPreviousPlan] = useState(savedPlan);
+  if (savedPlan !== previousPlan) {
+    setPreviousPlan(savedPlan);
+    if (savedPlan && previousPlan && !isDifferentFrom(previousPlan)) {
+      setName(savedPlan.name);
+      setList(createSavedList(savedPlan));
+    }
+  }
 
   function regenerateTricks(): boolean {
     // Once every trick has been shown, only the current ones are avoided.
@@ -53,9 +67,7 @@ export function usePlanForm({ savedPlan, initialSport, getInput }: PlanFormOptio
   return {
     ...list,
     name,
-    hasChanges: savedPlan
-      ? name !== savedPlan.name || list.trickIds.join() !== savedPlan.trickIds.join()
-      : name !== "" || list.isEdited,
+    hasChanges: savedPlan ? isDifferentFrom(savedPlan) : name !== "" || list.isEdited,
     setName,
     setTrickIds: (trickIds) => setList({ ...list, trickIds, isEdited: true }),
     selectSport: (sport) => sport !== list.sport && setList(suggestTricks(sport)),

@@ -1,3 +1,4 @@
+import { usePreventRemove } from "@react-navigation/native";
 import Trash from "lucide-react-native/icons/trash-2";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -15,9 +16,12 @@ export function SpotEditorScreen({
   const { t } = useTranslation(["spots", "shared"]);
   const editor = useSpotEditor(route.params);
   const { savedSpot, form } = editor;
-  const { discardDialog, allowLeaving } = useDiscardGuard(editor.hasChanges);
   const [isMovingPin, setIsMovingPin] = useState(false);
+  const { discardDialog, allowLeaving } = useDiscardGuard(editor.hasChanges && !isMovingPin);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+
+  // Going back from the map, also by Android's back button or a swipe, returns to the form.
+  usePreventRemove(isMovingPin, () => setIsMovingPin(false));
 
   function closeEditor(): void {
     setIsConfirmingDeletion(false);
@@ -27,17 +31,14 @@ export function SpotEditorScreen({
 
   if (isMovingPin || !form.position) {
     return (
-      <>
-        <PositionStep
-          initialPosition={form.position}
-          onConfirm={(position) => {
-            editor.updateForm({ position });
-            setIsMovingPin(false);
-          }}
-          onCancel={isMovingPin ? () => setIsMovingPin(false) : navigation.goBack}
-        />
-        {discardDialog}
-      </>
+      <PositionStep
+        initialPosition={form.position}
+        onConfirm={(position) => {
+          editor.updateForm({ position });
+          setIsMovingPin(false);
+        }}
+        onCancel={navigation.goBack}
+      />
     );
   }
 

@@ -6,7 +6,7 @@ import { createForecastPhone, HOME_SPOT } from "../../../test/forecast";
 import { renderApp } from "../../../test/renderApp";
 import { findProfile } from "../../repositories/profile";
 import { findSession } from "../../repositories/sessions";
-import { listSpots } from "../../repositories/spots";
+import { deleteSpot, listSpots } from "../../repositories/spots";
 
 const pressButton = async (name) => userEvent.press(await screen.findByRole("button", { name }));
 const typeName = (name) => fireEvent.changeText(screen.getByLabelText("Spot name"), name);
@@ -98,6 +98,27 @@ describe("SpotsScreen", () => {
 
     expect(await screen.findByText("Where do you ride?")).toBeOnTheScreen();
     expect(await findSession(app.database, session.id)).toMatchObject({ spotId: null });
+  });
+
+  it("saves a spot that was deleted meanwhile under a new id", async () => {
+    const app = await openSpots();
+    await pressButton("Edit Los Lances");
+    await act(() => deleteSpot(app.database, HOME_SPOT.id));
+
+    await saveSpot();
+
+    const [{ id }] = await listSpots(app.database);
+    expect(id).not.toBe(HOME_SPOT.id);
+  });
+
+  it("returns from the map to the form on the system's back action", async () => {
+    const app = await openSpots();
+    await pressButton("Edit Los Lances");
+    await pressButton("Move the pin");
+
+    await act(async () => app.navigation.goBack());
+
+    expect(await screen.findByLabelText("Spot name")).toBeOnTheScreen();
   });
 
   it("asks before it discards an edit", async () => {

@@ -58,7 +58,8 @@ export function useSpotEditor(params: RootStackParams["SpotEditor"] = {}): SpotE
     setIsSubmitted(true);
     if (!name.success || !form.position) return;
     const spot: Spot = {
-      id: savedSpot?.id ?? createId(),
+      // A spot that was deleted while it was open gets a new id, because its deletion would win.
+      id: spots.find(({ id }) => id === savedSpot?.id)?.id ?? createId(),
       name: name.data,
       lat: form.position.lat,
       lon: form.position.lon,

@@ -4,10 +4,11 @@ import { View } from "react-native";
 import { Rect } from "react-native-svg";
 
 import { Panel, Text } from "../../../components";
-import { AxisLabels, ChartFrame, type ChartScale } from "../../../components/charts";
+import { ChartFrame, type ChartScale } from "../../../components/charts";
 import { useThemeColors } from "../../../theme";
 import { type ForecastClock, formatForecastTime } from "../forecastTime";
-import { createTimeLabels, type TimelineColumn } from "./timeline";
+import { TimeAxis } from "./TimeAxis";
+import type { TimelineColumn } from "./timeline";
 
 /** What the charts of one screen share, so that they scrub together. */
 export type ForecastView = {
@@ -89,7 +90,7 @@ export function ForecastPanel(props: ForecastPanelProps): ReactElement {
             )}
           </ChartFrame>
           {belowChart}
-          <AxisLabels labels={createTimeLabels(timeline, clock)} pointCount={timeline.length} />
+          <TimeAxis timeline={timeline} clock={clock} />
         </View>
       )}
       {range && footer}

@@ -3,10 +3,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { AxisLabels, type Bar, BarSeries, ChartFrame } from "../../../components/charts";
+import { type Bar, BarSeries, ChartFrame } from "../../../components/charts";
 import { useThemeColors } from "../../../theme";
 import type { ForecastClock } from "../forecastTime";
-import { createTimeLabels, createTimeline } from "./timeline";
+import { TimeAxis } from "./TimeAxis";
+import { createTimeline } from "./timeline";
 
 const HOUR_COUNT = 24;
 
@@ -37,7 +38,7 @@ export function VerdictBars({ outlook, clock }: VerdictBarsProps): ReactElement 
       >
         {(scale) => <BarSeries scale={scale} bars={bars} />}
       </ChartFrame>
-      <AxisLabels labels={createTimeLabels(timeline, clock)} pointCount={timeline.length} />
+      <TimeAxis timeline={timeline} clock={clock} />
     </View>
   );
 }

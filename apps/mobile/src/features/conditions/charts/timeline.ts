@@ -1,8 +1,4 @@
-import { formatLocalTime, HOUR_MS, type OutlookHour } from "@spindrift/domain";
-
-import type { AxisLabel } from "../../../components/charts";
-import { i18n } from "../../../i18n/i18n";
-import type { ForecastClock } from "../forecastTime";
+import { HOUR_MS, type OutlookHour } from "@spindrift/domain";
 
 /** One column of a chart. `hour` is undefined when the feed left it out. */
 export type TimelineColumn = { time: number; hour: OutlookHour | undefined };
@@ -18,19 +14,4 @@ export function createTimeline(hours: readonly OutlookHour[]): TimelineColumn[] 
     time: startTime + index * HOUR_MS,
     hour: hoursByIndex.get(index),
   }));
-}
-
-/** Labels the start of each quarter of `timeline`, with the weekday where it changes. */
-export function createTimeLabels(
-  timeline: readonly TimelineColumn[],
-  { now, timeZone }: ForecastClock,
-): AxisLabel[] {
-  const step = Math.ceil(timeline.length / 4);
-  const getWeekday = (time: number): string => formatLocalTime(time, timeZone, "ddd");
-  return timeline.flatMap(({ time }, index) => {
-    if (index % step !== 0) return [];
-    if (time <= now) return { index, text: i18n.t("conditions:now") };
-    const isNewDay = getWeekday(time) !== getWeekday(timeline[index - step]?.time ?? now);
-    return { index, text: formatLocalTime(time, timeZone, isNewDay ? "ddd HH:mm" : "HH:mm") };
-  });
 }

@@ -26,7 +26,7 @@ type StartSession = {
 /** Explains and requests each missing permission, then starts recording whatever the answers. */
 export function useStartSession(sport: Sport): StartSession {
   const { clock, location, preferences, crashReporter } = useServices();
-  const { userId, database } = useAccount();
+  const { userId, api, database } = useAccount();
   const recorder = useRecorder();
   const [permissionStep, setPermissionStep] = useState<PermissionStep | null>(null);
   const {
@@ -47,7 +47,9 @@ export function useStartSession(sport: Sport): StartSession {
     await recorder.startSession(userId, { sport, ...context });
     location
       .getCurrentPosition()
-      .then((position) => (position ? locateRecordingSession(database, position) : undefined))
+      .then((position) =>
+        position ? locateRecordingSession({ api, database }, position) : undefined,
+      )
       .catch(crashReporter.reportError);
   }
 

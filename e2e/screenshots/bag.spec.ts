@@ -157,6 +157,43 @@ test("trick detail", async ({ openPhone }) => {
   await captureScreen(page, "trick-detail", "unmark");
 });
 
+test("a dropped sport, a pinned goal and an unknown trick", async ({ openPhone }) => {
+  const rider = await createCollector();
+  await rider.api.PUT("/me", { body: { sports: ["kite"] } });
+  const page = await openPhone(rider);
+  await openTab(page, "Bag");
+  await page.getByText(/you’ve dropped/).scrollIntoViewIfNeeded();
+  await captureScreen(page, "bag", "dropped-sport");
+
+  await navigateTo(page, "TrickDetail", { trickId: "kite-s-bend" });
+  await page.getByText("Pin as goal").click();
+  await expect(page.getByRole("button", { name: "Unpin goal" })).toBeVisible();
+  await captureScreen(page, "trick-detail", "pinned-goal");
+
+  await navigateTo(page, "TrickDetail", { trickId: "kite-unreleased" });
+  await expect(page.getByText("Trick not found")).toBeVisible();
+  await captureScreen(page, "trick-detail", "not-found");
+});
+
+test("attempts that cannot be read", async ({ openPhone }) => {
+  const rider = await createCollector();
+  const page = await openPhone(rider);
+  await openTab(page, "Bag");
+  await page.evaluate(
+    (userId) => window.spindrift.runSql(userId, "DROP TABLE attempts"),
+    rider.profile.id,
+  );
+
+  await pressButton(page, "Back roll, Mastered");
+  await pressButton(page, "Flip card");
+  await expect(page.getByText("This card’s history couldn’t be read.")).toBeVisible();
+  await captureScreen(page, "bag", "history-error");
+
+  await pressButton(page, "View trick");
+  await page.getByText("Your tries couldn’t be read.").scrollIntoViewIfNeeded();
+  await captureScreen(page, "trick-detail", "stats-error");
+});
+
 test("the gold, batch and level-up reveals", async ({ openPhone }) => {
   const page = await openPhone(await createCollector());
   await openTab(page, "Bag");

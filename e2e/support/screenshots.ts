@@ -25,4 +25,6 @@ export async function captureScreen(
     });
   }
   await page.emulateMedia({ colorScheme: "light" });
+  // Chromium drops the change event if a mounting component reads the scheme before the next frame.
+  await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(resolve)));
 }

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ThemeScope, useSystemPalette } from "../theme";
 import { Button, type ButtonProps } from "./Button";
+import { ErrorText } from "./ErrorText";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
@@ -60,7 +61,7 @@ export function Dialog({
       animationType={isMotionReduced ? "none" : "fade"}
       onRequestClose={onClose}
     >
-      <ThemeScope palette={palette} className="flex-1 bg-black/60">
+      <ThemeScope palette={palette} onAccessibilityEscape={onClose} className="flex-1 bg-black/60">
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
           <View
             className="flex-1 items-center justify-center px-3"
@@ -123,11 +124,7 @@ export function ConfirmDialog({
       confirm={{ label: confirmLabel, variant: "danger", onPress: onConfirm, isBusy }}
     >
       <Text>{message}</Text>
-      {!!error && (
-        <Text variant="label" tone="danger" role="alert">
-          {error}
-        </Text>
-      )}
+      {!!error && <ErrorText message={error} />}
     </Dialog>
   );
 }

@@ -1,7 +1,7 @@
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -13,12 +13,20 @@ import { Text } from "./Text";
 type EmptyStateProps = {
   title: string;
   message: string;
-  /** Replaces the card fan, for compact states such as "no match" or a denied permission. */
+  /** Defaults to the card fan. */
+  artwork?: ReactNode;
+  /** Replaces the artwork, for compact states such as "no match" or a denied permission. */
   icon?: IconComponent;
   action?: Pick<ButtonProps, "label" | "onPress" | "icon" | "isBusy" | "variant">;
 };
 
-export function EmptyState({ title, message, icon: Icon, action }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  title,
+  message,
+  artwork = <CardFan />,
+  icon: Icon,
+  action,
+}: EmptyStateProps): ReactElement {
   const colors = useThemeColors();
   return (
     <View className="grow items-center justify-center gap-2 px-4 py-6">
@@ -27,7 +35,7 @@ export function EmptyState({ title, message, icon: Icon, action }: EmptyStatePro
           <Icon size={30} color={colors.link} />
         </View>
       ) : (
-        <CardFan />
+        artwork
       )}
       <Text variant="titleSmall" role="heading" className="mt-3 max-w-[300px] text-center">
         {title}

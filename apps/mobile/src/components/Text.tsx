@@ -20,6 +20,7 @@ const VARIANT_CLASSES = {
   label: "font-strong text-[15px] leading-[20px]",
   captionStrong: "font-strong text-[13px] leading-[18px]",
   caption: "font-regular text-[13px] leading-[18px]",
+  tab: "font-strong text-[12px] leading-[16px]",
   overline: "font-strong text-[12px] leading-[16px] uppercase tracking-[1px]",
 } as const;
 

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { TextInput, type TextInputProps, View } from "react-native";
 
 import { useThemeColors } from "../theme";
+import { ErrorText } from "./ErrorText";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
@@ -36,11 +37,7 @@ export function TextField({
         {...inputProps}
         className={`rounded-2xl border bg-surface px-4 py-3 font-regular text-[17px] text-text ${inputProps.multiline ? "min-h-24" : "min-h-[54px]"} ${error ? "border-danger" : "border-border-strong focus:border-link"}`}
       />
-      {!!error && (
-        <Text variant="captionStrong" tone="danger" role="alert">
-          {error}
-        </Text>
-      )}
+      {!!error && <ErrorText message={error} />}
       {!error && !!hint && (
         <Text variant="caption" tone="muted">
           {hint}

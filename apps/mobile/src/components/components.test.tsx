@@ -6,8 +6,9 @@ import {
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
-import { Avatar, Button, Stepper, showToast, Text, useDiscardGuard } from ".";
+import { Avatar, Button, Stepper, showToast, Text, TextField, useDiscardGuard } from ".";
 import { ToastHost } from "./Toast";
 
 describe("Button", () => {
@@ -18,6 +19,14 @@ describe("Button", () => {
     fireEvent.press(screen.getByRole("button", { name: "Save" }));
 
     expect(onPress).not.toHaveBeenCalled();
+  });
+});
+
+describe("TextField", () => {
+  it("announces its error to screen readers", () => {
+    render(<TextField label="Name" error="Enter a name." />);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Enter a name.");
   });
 });
 

@@ -10,6 +10,7 @@ export { CARD_ASPECT_RATIO, CardFrame } from "./card/CardFrame";
 export { TrickCard } from "./card/TrickCard";
 export { ConfirmDialog, Dialog } from "./Dialog";
 export { EmptyState, ErrorState } from "./EmptyState";
+export { ErrorText } from "./ErrorText";
 export { Hero, LightStatusBar } from "./Hero";
 export { IconButton } from "./IconButton";
 export { ListRow, SwitchRow } from "./ListRow";

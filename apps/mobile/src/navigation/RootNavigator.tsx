@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
 import { analyticsRoutes } from "../features/analytics/routes";
-import { bagRoutes } from "../features/bag/routes";
+import { useIsRevealing } from "../features/bag";
 import { briefingRoutes } from "../features/briefing/routes";
 import { clipsRoutes } from "../features/clips/routes";
 import { conditionsRoutes } from "../features/conditions/routes";
@@ -20,25 +21,32 @@ import { RootStack } from "./RootStack";
 import { TabNavigator } from "./TabNavigator";
 
 export function RootNavigator(): ReactElement {
+  const isRevealing = useIsRevealing();
   return (
-    <RootStack.Navigator screenOptions={{ headerShown: false }}>
-      <RootStack.Screen name="Tabs" component={TabNavigator} />
-      {analyticsRoutes}
-      {bagRoutes}
-      {briefingRoutes}
-      {clipsRoutes}
-      {conditionsRoutes}
-      {crewsRoutes}
-      {moderationRoutes}
-      {plannerRoutes}
-      {profileRoutes}
-      {recordingRoutes}
-      {sessionsRoutes}
-      {settingsRoutes}
-      {spotsRoutes}
-      {subscriptionRoutes}
-      {tricksRoutes}
-      {watchRoutes}
-    </RootStack.Navigator>
+    // TalkBack ignores the reveal's `aria-modal` and would read the screen under it.
+    <View
+      collapsable={false}
+      importantForAccessibility={isRevealing ? "no-hide-descendants" : "auto"}
+      className="flex-1"
+    >
+      <RootStack.Navigator screenOptions={{ headerShown: false }}>
+        <RootStack.Screen name="Tabs" component={TabNavigator} />
+        {analyticsRoutes}
+        {briefingRoutes}
+        {clipsRoutes}
+        {conditionsRoutes}
+        {crewsRoutes}
+        {moderationRoutes}
+        {plannerRoutes}
+        {profileRoutes}
+        {recordingRoutes}
+        {sessionsRoutes}
+        {settingsRoutes}
+        {spotsRoutes}
+        {subscriptionRoutes}
+        {tricksRoutes}
+        {watchRoutes}
+      </RootStack.Navigator>
+    </View>
   );
 }

@@ -8,18 +8,20 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import type { IconComponent } from "../components";
+import { type IconComponent, Text } from "../components";
 import { BagScreen } from "../features/bag/BagScreen";
 import { CrewsScreen } from "../features/crews/CrewsScreen";
 import { HomeScreen } from "../features/home/HomeScreen";
 import { SessionsScreen } from "../features/sessions/history/SessionsScreen";
 import { TricksScreen } from "../features/tricks/TricksScreen";
-import { FONTS, useThemeColors } from "../theme";
+import { useThemeColors } from "../theme";
 import type { TabParams } from "./params";
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
 const TAB_BAR_HEIGHT = 58;
+/** The largest scale at which "Sessions" fits a fifth of the narrowest phone. */
+export const MAX_TAB_LABEL_SCALE = 1.15;
 
 const TAB_ICONS: Record<keyof TabParams, IconComponent> = {
   Home: House,
@@ -48,15 +50,17 @@ export function TabNavigator(): ReactElement {
           tabBarActiveTintColor: colors.link,
           tabBarInactiveTintColor: colors.textMuted,
           tabBarButtonTestID: `tab-${route.name}`,
-          // Five scaled labels do not fit a narrow phone.
-          tabBarAllowFontScaling: false,
           tabBarLabelPosition: "below-icon",
-          tabBarLabelStyle: {
-            fontFamily: FONTS.strong,
-            fontWeight: "normal",
-            fontSize: 12,
-            lineHeight: 16,
-          },
+          tabBarLabel: ({ focused }) => (
+            <Text
+              variant="tab"
+              tone={focused ? "link" : "muted"}
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_TAB_LABEL_SCALE}
+            >
+              {label}
+            </Text>
+          ),
           tabBarStyle: {
             height: TAB_BAR_HEIGHT + insets.bottom,
             backgroundColor: colors.surface,

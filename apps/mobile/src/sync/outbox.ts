@@ -2,6 +2,7 @@ import type { ApiErrorCode } from "../api/apiError";
 import type { Database, Reader, Transaction } from "../db/database";
 import { selectRows, type Table } from "../db/table";
 import { type Aggregate, getAggregate, getAggregateKey, type Operation } from "./operation";
+import { resetTombstones } from "./serverChanges";
 
 export type OutboxEntry = {
   id: number;
@@ -110,10 +111,11 @@ export async function findNextRetryAt(reader: Reader): Promise<number | undefine
   return entry?.retryAt;
 }
 
-export function acknowledgeEntry(database: Database, entryId: number): Promise<void> {
-  return database.write((transaction) =>
-    transaction.run("DELETE FROM outbox WHERE id = ?", [entryId]),
-  );
+export function acknowledgeEntry(database: Database, entry: OutboxEntry): Promise<void> {
+  return database.write(async (transaction) => {
+    await transaction.run("DELETE FROM outbox WHERE id = ?", [entry.id]);
+    await resetTombstones(transaction, entry.aggregateKey);
+  });
 }
 
 export function postponeEntry(database: Database, entryId: number, retryAt: number): Promise<void> {

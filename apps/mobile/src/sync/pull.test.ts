@@ -4,7 +4,7 @@ import { buildAttempt, buildMark, buildPlan, buildSession, buildSpot } from "../
 import { createErrorResponse } from "../../test/fakeApi";
 import { createSyncHarness } from "../../test/syncHarness";
 import { listSessionAttempts, saveAttempt } from "../repositories/attempts";
-import { getBag } from "../repositories/bag";
+import { getBag, markTricksLanded } from "../repositories/bag";
 import { listPlans, savePlan } from "../repositories/plans";
 import { listSpots, saveSpot } from "../repositories/spots";
 import { discardAggregate } from "./discard";
@@ -78,6 +78,35 @@ describe("a row with a pending write", () => {
     await harness.runCycle();
 
     expect(await listSessionAttempts(harness.database, session.id)).toEqual([]);
+  });
+});
+
+describe("a write after the server's tombstone was applied", () => {
+  it("does not bring a deleted spot back", async () => {
+    const spot = buildSpot();
+    const { database, phone, runCycle } = await createSyncHarness({ spots: [spot] });
+    phone.api.publishChanges({ kind: "spot", id: spot.id, data: null });
+    await runCycle();
+
+    await saveSpot(database, { ...spot, name: "Saved from an open editor" });
+    await runCycle();
+
+    expect(await listSpots(database)).toEqual([]);
+  });
+
+  it("keeps a mark that the server stored again", async () => {
+    const mark = buildMark("kite-pop");
+    const { database, phone, runCycle } = await createSyncHarness({ marks: [mark] });
+    phone.api.publishChanges({ kind: "mark", id: mark.trickId, data: null });
+    await runCycle();
+    phone.api.handle("PUT /marks/{trickId}", () =>
+      phone.api.publishChanges({ kind: "mark", id: mark.trickId, data: mark }),
+    );
+
+    await markTricksLanded(database, [mark]);
+    await runCycle();
+
+    expect((await getBag(database)).has(mark.trickId)).toBe(true);
   });
 });
 

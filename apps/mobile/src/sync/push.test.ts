@@ -159,6 +159,20 @@ describe("a temporary failure", () => {
       { operation: { type: "createSession" } },
     ]);
   });
+
+  it("does not let an upload whose track cannot be read block other writes", async () => {
+    const { database, runCycle } = await createSyncHarness();
+    await importSession(database, buildSession(), [], []);
+    await markTricksLanded(database, [buildMark("kite-pop")]);
+    await database.write((transaction) => transaction.run("DROP TABLE tracks"));
+
+    await Promise.allSettled([runCycle()]);
+    await Promise.allSettled([runCycle()]);
+
+    expect(await listOutboxEntries(database)).toMatchObject([
+      { operation: { type: "createSession" } },
+    ]);
+  });
 });
 
 it("sends only the last of several writes to one mark", async () => {

@@ -17,18 +17,19 @@ export type SyncContext = { api: ApiClient; database: Database; clock: Clock };
 async function pushEntry({ api, database, clock }: SyncContext, entry: OutboxEntry): Promise<void> {
   try {
     await sendOperation(api, database, entry.operation);
-    await acknowledgeEntry(database, entry.id);
+    await acknowledgeEntry(database, entry);
   } catch (error) {
-    if (!(error instanceof ApiError) || error.status === 401) throw error;
-    if (!isRetryableError(error)) return failEntry(database, entry.id, error.code);
+    const isApiError = error instanceof ApiError;
+    if (isApiError && error.status === 401) throw error;
+    if (isApiError && !isRetryableError(error)) return failEntry(database, entry.id, error.code);
 
     await postponeEntry(database, entry.id, clock.getTime() + getBackoffDelayMs(entry.retryCount));
-    // The other entries would meet the same outage or limit.
-    if (error.code === "network" || error.status === 429) throw error;
+    // The engine reports a storage error. The other entries would meet the same outage or limit.
+    if (!isApiError || error.code === "network" || error.status === 429) throw error;
   }
 }
 
-/** Sends every due entry. Rejects on a 401, a 429 or a network error, keeping the rest. */
+/** Sends every due entry. Rejects on a 401, a 429, a network or a storage error, keeping the rest. */
 export async function pushOutbox(context: SyncContext): Promise<void> {
   const startedAt = context.clock.getTime();
   let entry = await findDueEntry(context.database, startedAt);

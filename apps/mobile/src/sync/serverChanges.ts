@@ -80,6 +80,17 @@ export async function takeApplicableChanges(
   return rows.map(({ change }) => change);
 }
 
+/**
+ * Makes the next pull apply the aggregate's tombstones again. The server acknowledges a write to a
+ * deleted entity without recording a change, so nothing else would remove the rewritten row.
+ */
+export function resetTombstones(transaction: Transaction, aggregateKey: string): Promise<void> {
+  return transaction.run(
+    "UPDATE server_changes SET isApplied = 0 WHERE aggregateKey = ? AND change ->> 'data' IS NULL",
+    [aggregateKey],
+  );
+}
+
 export async function listAggregateChanges(
   reader: Reader,
   aggregate: Aggregate,

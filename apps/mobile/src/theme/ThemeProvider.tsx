@@ -23,7 +23,8 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactEleme
   // After a font error the app renders in the system font.
   const isReady = areFontsLoaded || fontError !== null;
   return (
-    <ThemeScope className="flex-1 bg-background">
+    // While the fonts load it has the splash screen's colour, so a light theme does not flash at launch.
+    <ThemeScope className={`flex-1 ${isReady ? "bg-background" : "bg-ink"}`}>
       <StatusBar style="auto" />
       {isReady && children}
       <ToastHost />

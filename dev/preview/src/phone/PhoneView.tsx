@@ -3,6 +3,7 @@ import { createFakeServices } from "@spindrift/fakes/src/createFakeServices";
 import { App } from "@spindrift/mobile/src/App";
 import { createId } from "@spindrift/mobile/src/adapters/createId";
 import { sqliteService } from "@spindrift/mobile/src/adapters/sqlite";
+import { openAccountDatabase } from "@spindrift/mobile/src/db/accountDatabase";
 import { revealCards } from "@spindrift/mobile/src/features/bag";
 import type { RootStackParams } from "@spindrift/mobile/src/navigation/params";
 import type { ReactElement } from "react";
@@ -29,8 +30,13 @@ const services = {
 };
 const navigation = createNavigationContainerRef<RootStackParams>();
 
+async function runSql(userId: string, sql: string): Promise<void> {
+  const database = await openAccountDatabase(sqliteService, userId);
+  await database.write((transaction) => transaction.run(sql));
+}
+
 persistControls(controls);
-window.spindrift = { ...controls, navigation, revealCards };
+window.spindrift = { ...controls, navigation, revealCards, runSql };
 
 export function PhoneView(): ReactElement {
   return (

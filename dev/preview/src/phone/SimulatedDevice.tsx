@@ -1,3 +1,4 @@
+import { MAX_TAB_LABEL_SCALE } from "@spindrift/mobile/src/navigation/TabNavigator";
 import type { ReactElement, ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from "react-native-safe-area-context";
@@ -9,10 +10,11 @@ const NOTCHED_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 const HOME_BUTTON_INSETS = { top: 20, right: 0, bottom: 0, left: 0 };
 
 // react-native-web sets dir="auto" on each outermost Text and on each TextInput.
-// It ignores allowFontScaling, which card labels and tab labels turn off.
+// It ignores the props with which card labels turn scaling off and tab labels limit it.
 const DEVICE_CSS = `
   [dir="auto"] { zoom: ${textScale}; }
-  :is([data-testid="card-label"], [data-testid^="tab-"]) [dir="auto"] { zoom: 1; }
+  [data-testid="card-label"] [dir="auto"] { zoom: 1; }
+  [data-testid^="tab-"] [dir="auto"] { zoom: ${Math.min(textScale, MAX_TAB_LABEL_SCALE)}; }
   * { scrollbar-width: none; }
   input:focus, textarea:focus { outline: none; }
 `;

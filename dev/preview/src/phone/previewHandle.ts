@@ -7,6 +7,8 @@ import type { RootStackParams } from "@spindrift/mobile/src/navigation/params";
 export type PreviewHandle = FakeControls & {
   navigation: NavigationContainerRefWithCurrent<RootStackParams>;
   revealCards: typeof revealCards;
+  /** Runs `sql` on a rider's database, for example to make a later read fail. */
+  runSql: (userId: string, sql: string) => Promise<void>;
 };
 
 declare global {

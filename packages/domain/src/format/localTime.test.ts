@@ -5,6 +5,7 @@ import {
   addDays,
   formatDayKey,
   formatLocalTime,
+  getDeviceTimeZone,
   getLocalDayKey,
   getLocalHour,
   getLocalMonthKey,
@@ -20,6 +21,12 @@ const timeZone = fc.constantFrom(BRISBANE, "Pacific/Honolulu", "Asia/Kathmandu",
 describe("local time", () => {
   it("uses the local day, not the UTC day", () => {
     expect(formatLocalTime(MONDAY_IN_BRISBANE, BRISBANE, "dddd D MMMM")).toBe("Monday 25 August");
+  });
+
+  it("uses the device's time zone for one that it does not know", () => {
+    expect(formatLocalTime(MONDAY_IN_BRISBANE, "Europe/Not_Yet_Named")).toBe(
+      formatLocalTime(MONDAY_IN_BRISBANE, getDeviceTimeZone()),
+    );
   });
 
   it("starts the week on the local Monday", () => {

@@ -3,22 +3,32 @@ import utc from "dayjs/plugin/utc";
 
 dayjs.extend(utc);
 
+const WALL_CLOCK_FIELDS: Intl.DateTimeFormatOptions = {
+  year: "numeric",
+  month: "numeric",
+  day: "numeric",
+  hour: "numeric",
+  minute: "numeric",
+  hour12: false,
+};
+
 // Constructing an Intl.DateTimeFormat is far slower than using one, so each time zone keeps its
 // own. dayjs's timezone plugin is not used: it parses `toLocaleString` output, which Hermes rejects.
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
+/** A session from another phone can name a zone that this one lacks. The device's zone replaces it. */
+function createFormatter(timeZone: string): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat("en-US", { ...WALL_CLOCK_FIELDS, timeZone });
+  } catch {
+    return new Intl.DateTimeFormat("en-US", WALL_CLOCK_FIELDS);
+  }
+}
+
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
   let formatter = formattersByTimeZone.get(timeZone);
   if (!formatter) {
-    formatter = new Intl.DateTimeFormat("en-US", {
-      timeZone,
-      year: "numeric",
-      month: "numeric",
-      day: "numeric",
-      hour: "numeric",
-      minute: "numeric",
-      hour12: false,
-    });
+    formatter = createFormatter(timeZone);
     formattersByTimeZone.set(timeZone, formatter);
   }
   return formatter;

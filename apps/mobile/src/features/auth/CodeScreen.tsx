@@ -3,7 +3,16 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Banner, BrandMark, Button, Hero, IconButton, Screen, Text } from "../../components";
+import {
+  Banner,
+  BrandMark,
+  Button,
+  ErrorText,
+  Hero,
+  IconButton,
+  Screen,
+  Text,
+} from "../../components";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { CodeField } from "./CodeField";
 import type { SignInScreenProps } from "./params";
@@ -56,9 +65,7 @@ export function CodeScreen({ navigation, route }: SignInScreenProps<"Code">): Re
           onChangeText={entry.changeCode}
         />
         {entry.error ? (
-          <Text variant="captionStrong" tone="danger" role="alert">
-            {entry.error}
-          </Text>
+          <ErrorText message={entry.error} />
         ) : (
           <Text variant="caption" tone="muted">
             {t("code.hint")}

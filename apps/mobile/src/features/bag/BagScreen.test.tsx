@@ -25,6 +25,7 @@ async function openBag(data: RiderData) {
   const app = await renderApp(data);
   await app.navigate("Tabs", { screen: "Bag" });
   await screen.findByText("Your bag");
+  return app;
 }
 
 function listCardLabels() {
@@ -144,6 +145,16 @@ describe("the back of a card", () => {
     );
 
     expect(screen.getByLabelText("First landed 25 Aug 2025")).toBeOnTheScreen();
+  });
+
+  it("says so when the history cannot be read", async () => {
+    const app = await openBag({ marks: [buildMark("kite-back-roll")] });
+    await app.database.write((transaction) => transaction.run("DROP TABLE attempts"));
+
+    pressButton("Back roll, Landed");
+    pressButton("Flip card");
+
+    expect(await screen.findByText("This card’s history couldn’t be read.")).toBeOnTheScreen();
   });
 
   it("names no try for a session that was logged as tallies", async () => {

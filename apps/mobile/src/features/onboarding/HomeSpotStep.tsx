@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Button, Screen, Text, TextField } from "../../components";
+import { Button, ErrorText, Screen, TextField } from "../../components";
 import { useLocalWrite } from "../../hooks/useLocalWrite";
 import { useServices } from "../../services/ServicesContext";
 import { revealCards } from "../bag";
@@ -45,9 +45,7 @@ export function HomeSpotStep({ navigation }: StepProps): ReactElement {
   const footer = (
     <>
       {isSubmitted && !draft.spotPosition && (
-        <Text variant="captionStrong" tone="danger" role="alert" className="text-center">
-          {t("homeSpot.missingPosition")}
-        </Text>
+        <ErrorText message={t("homeSpot.missingPosition")} className="text-center" />
       )}
       <Button label={t("homeSpot.finish")} onPress={submitSpot} isBusy={completion.isPending} />
     </>

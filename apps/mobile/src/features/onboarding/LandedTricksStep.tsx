@@ -28,15 +28,19 @@ export function LandedTricksStep({ navigation }: StepProps): ReactElement {
     setTicked,
   } = useChecklist();
 
+  // With the keyboard open, the full header would leave no room for the results.
+  const isSearching = query !== "";
+
   const header = (
     <View className="gap-3 px-4 pb-1 pt-3">
       <StepHeader
         stepName="LandedTricks"
         title={t("tricks.title")}
         subtitle={t("tricks.subtitle")}
+        isCompact={isSearching}
         onBack={() => navigation.popTo("Sports")}
       />
-      <SportTabs sports={draft.sports} value={sport} onChange={selectSport} />
+      {!isSearching && <SportTabs sports={draft.sports} value={sport} onChange={selectSport} />}
       <SearchField label={t("tricks.search", { sport })} value={query} onChangeText={setQuery} />
     </View>
   );

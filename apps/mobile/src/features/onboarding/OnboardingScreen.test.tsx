@@ -98,6 +98,12 @@ describe("landed tricks", () => {
     });
   });
 
+  it("gives the heading's room to the results of a search", async () => {
+    await openTricksStep();
+    fireEvent.changeText(screen.getByLabelText("Search all kite tricks"), "back");
+    expect(screen.queryByText("What can you land?")).toBeNull();
+  });
+
   it("says when a search finds nothing", async () => {
     await openTricksStep();
     fireEvent.changeText(screen.getByLabelText("Search all kite tricks"), "zzzz");

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { type TextInput, View } from "react-native";
 
 import { useAccountStore } from "../../account/AccountContext";
-import { Button, Screen, Text, TextField } from "../../components";
+import { Button, ErrorText, Screen, TextField } from "../../components";
 import { useServices } from "../../services/ServicesContext";
 import { useDraft } from "./DraftContext";
 import type { StepProps } from "./params";
@@ -46,9 +46,7 @@ export function SportsStep({ navigation }: StepProps): ReactElement {
   const footer = (
     <>
       {isSubmitted && sports.length === 0 && (
-        <Text variant="captionStrong" tone="danger" role="alert" className="text-center">
-          {t("sports.missing")}
-        </Text>
+        <ErrorText message={t("sports.missing")} className="text-center" />
       )}
       <Button label={t("continue")} onPress={submitStep} />
     </>

@@ -11,6 +11,8 @@ type StepHeaderProps = {
   stepName: StepName;
   title: string;
   subtitle: string;
+  /** Hides `title` and `subtitle`. */
+  isCompact?: boolean;
   onBack?: () => void;
   action?: { label: string; onPress: () => void; isDisabled?: boolean };
 };
@@ -19,6 +21,7 @@ export function StepHeader({
   stepName,
   title,
   subtitle,
+  isCompact = false,
   onBack,
   action,
 }: StepHeaderProps): ReactElement {
@@ -48,10 +51,14 @@ export function StepHeader({
         </View>
         {action && <Button {...action} variant="text" />}
       </View>
-      <Text variant="title" role="heading" className="pt-2">
-        {title}
-      </Text>
-      <Text tone="muted">{subtitle}</Text>
+      {!isCompact && (
+        <>
+          <Text variant="title" role="heading" className="pt-2">
+            {title}
+          </Text>
+          <Text tone="muted">{subtitle}</Text>
+        </>
+      )}
     </View>
   );
 }

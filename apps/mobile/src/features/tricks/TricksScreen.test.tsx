@@ -1,8 +1,9 @@
 import { getSportTricks } from "@spindrift/catalog";
-import { screen, userEvent } from "@testing-library/react-native";
+import { act, screen, userEvent } from "@testing-library/react-native";
 
 import { buildMark, buildProfile } from "../../../test/builders";
 import { renderApp } from "../../../test/renderApp";
+import { updateProfile } from "../../repositories/profile";
 
 async function openTricks(riderData, params) {
   const app = await renderApp(riderData);
@@ -31,11 +32,25 @@ describe("the path", () => {
     expect(await findSetPanel("Wing handling")).toBeOnTheScreen();
   });
 
-  it("opens at a linked trick of a sport that the rider does not ride", async () => {
-    await openTricks({}, { focusTrickId: "wake-tantrum" });
+  it("opens at a linked trick of another sport", async () => {
+    await openTricks(
+      { profile: buildProfile({ sports: ["kite", "wake"] }) },
+      { focusTrickId: "wake-tantrum" },
+    );
 
     expect(await findCard("Tantrum, Locked")).toBeOnTheScreen();
     expect(screen.getByRole("tab", { name: "Wake" })).toBeSelected();
+  });
+
+  it("leaves a sport that the rider drops while it is selected", async () => {
+    const app = await openTricks(
+      { profile: buildProfile({ sports: ["kite", "wake"] }) },
+      { sport: "wake", focusTrickId: "wake-tantrum" },
+    );
+
+    await act(() => updateProfile(app.database, { sports: ["kite"] }));
+
+    expect(await findSetPanel("Kite control")).toBeOnTheScreen();
   });
 
   it("follows a locked trick's link to its prerequisite in another set", async () => {

@@ -8,10 +8,10 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { IconButton, Screen, SportTabs } from "../../components";
+import { useProfile } from "../../hooks/riderData";
 import type { TabParams } from "../../navigation/params";
 import { DeckGrid } from "./decks/DeckGrid";
 import { PathView } from "./path/PathView";
-import { useVisibleSports } from "./useVisibleSports";
 import { ViewSwitch } from "./ViewSwitch";
 
 /** The route params hold the selection, so any screen can link to a sport or a trick. */
@@ -22,9 +22,12 @@ export function TricksScreen({
   const { t } = useTranslation("tricks");
   const rootNavigation = useNavigation();
   const { view = "path", focusTrickId, sport: selectedSport } = route.params ?? {};
-  const focusTrick = focusTrickId ? findTrick(focusTrickId) : undefined;
-  const sports = useVisibleSports(focusTrick?.sport ?? selectedSport);
-  const sport = focusTrick?.sport ?? selectedSport ?? sports[0] ?? SPORTS[0];
+  const { sports } = useProfile();
+  const linkedTrick = focusTrickId ? findTrick(focusTrickId) : undefined;
+  // The rider can drop the selected sport while this tab keeps its params.
+  const requestedSport = linkedTrick?.sport ?? selectedSport;
+  const sport = sports.find((other) => other === requestedSport) ?? sports[0] ?? SPORTS[0];
+  const focusTrick = linkedTrick?.sport === sport ? linkedTrick : undefined;
 
   return (
     <Screen

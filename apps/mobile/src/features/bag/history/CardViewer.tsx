@@ -57,6 +57,7 @@ export function CardViewer({ card, onOpenTrick, onClose }: CardViewerProps): Rea
       <LightStatusBar />
       <ThemeScope
         palette="dark"
+        onAccessibilityEscape={onClose}
         className="flex-1 bg-background px-4"
         style={{ paddingTop: insets.top + 8, paddingBottom: insets.bottom + 16 }}
       >

@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from "re
 import {
   AccessibilityInfo,
   BackHandler,
+  Keyboard,
   Platform,
   ScrollView,
   useWindowDimensions,
@@ -27,7 +28,10 @@ type RevealStageProps = {
   onContinue: () => void;
 };
 
-/** An overlay, because iOS cannot present a Modal while the dialog that dealt a card is closing. */
+/**
+ * An overlay, because iOS cannot present a Modal while the dialog that dealt a card is closing.
+ * It waits under an open Dialog until the rider closes that.
+ */
 export function RevealStage({
   overline,
   title,
@@ -43,6 +47,8 @@ export function RevealStage({
   const handleBackPress = useEffectEvent(onContinue);
 
   useEffect(() => {
+    // A watch session can deal cards while the rider types, and the keyboard would cover the button.
+    Keyboard.dismiss();
     haptics.play("card");
     AccessibilityInfo.announceForAccessibility(`${overline}. ${title}`);
   }, [haptics, overline, title]);
@@ -62,6 +68,7 @@ export function RevealStage({
       role="dialog"
       aria-modal
       aria-label={overline}
+      onAccessibilityEscape={onContinue}
       className="absolute inset-0 overflow-hidden bg-background"
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom + 16 }}
     >

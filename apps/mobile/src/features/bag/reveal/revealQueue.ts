@@ -16,6 +16,10 @@ export function revealCards(awards: readonly CardAward[]): void {
   useRevealQueue.setState(({ batches }) => ({ batches: [...batches, awards] }));
 }
 
+export function useIsRevealing(): boolean {
+  return useRevealQueue(({ batches }) => batches.length > 0);
+}
+
 export function advanceReveal(stepCount: number): void {
   useRevealQueue.setState(({ batches, stepIndex }) =>
     stepIndex + 1 < stepCount

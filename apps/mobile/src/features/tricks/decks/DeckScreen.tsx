@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import { getDeck } from "@spindrift/catalog";
-import { computeTrickProgress, getTrickState, isTrickOpen } from "@spindrift/domain";
+import { computeTrickProgress, isTrickOpen } from "@spindrift/domain";
 import ListFilter from "lucide-react-native/icons/list-filter";
 import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,6 +10,7 @@ import { EmptyState, Screen, SectionHeader, TrickRow } from "../../../components
 import { useBag } from "../../../hooks/riderData";
 import { useIsPaid } from "../../../hooks/useIsPaid";
 import type { RootScreenProps } from "../../../navigation/params";
+import { useTrickStates } from "../useTrickStates";
 import { DeckFilters } from "./DeckFilters";
 import { DeckSummary } from "./DeckSummary";
 import { type DeckRow, listDeckRows, NO_FILTER } from "./deckRows";
@@ -19,6 +20,7 @@ export function DeckScreen({ navigation, route }: RootScreenProps<"Deck">): Reac
   const { t } = useTranslation("tricks");
   const deck = getDeck(route.params.deckId);
   const bag = useBag();
+  const getState = useTrickStates();
   const isPreview = !isTrickOpen(deck, useIsPaid());
   const [filter, setFilter] = useState(NO_FILTER);
   const rows = useMemo(() => listDeckRows(deck, bag, filter), [deck, bag, filter]);
@@ -35,7 +37,7 @@ export function DeckScreen({ navigation, route }: RootScreenProps<"Deck">): Reac
     return (
       <TrickRow
         trick={row.trick}
-        state={isPreview && !bag.has(row.id) ? "locked" : getTrickState(row.trick, bag)}
+        state={getState(row.trick)}
         onPress={() => navigation.navigate("TrickDetail", { trickId: row.id })}
       />
     );

@@ -9,24 +9,22 @@ import { useTranslation } from "react-i18next";
 
 import { IconButton, ListRow, Panel } from "../../../components";
 import { useBag, useGoals, useProfile } from "../../../hooks/riderData";
-import { useLocalWrite } from "../../../hooks/useLocalWrite";
-import { deleteGoal, saveGoal } from "../../../repositories/goals";
 import { useThemeColors } from "../../../theme";
+import { useGoalActions } from "../goal/useGoalActions";
 
 /** Renders nothing for a landed trick, or for a sport that the rider does not ride. */
 export function GoalPanel({ trick }: { trick: Trick }): ReactElement | null {
-  const { t } = useTranslation("bag");
+  const { t } = useTranslation("tricks");
   const colors = useThemeColors();
   const navigation = useNavigation();
   const bag = useBag();
   const { sports } = useProfile();
   const { sport } = trick;
   const goalTrickId = useGoals().find((goal) => goal.sport === sport)?.trickId;
-  const pinGoal = useLocalWrite(saveGoal);
-  const unpinGoal = useLocalWrite(deleteGoal);
+  const { pinGoal, unpinGoal } = useGoalActions();
   if (bag.has(trick.id) || !sports.includes(sport)) return null;
 
-  const stepsText = t("detail.goalSteps", { count: findGoalPath(trick, bag, findTrick).length });
+  const stepsText = t("goal.remaining", { count: findGoalPath(trick, bag, findTrick).length });
   if (goalTrickId === trick.id) {
     return (
       <Panel padding="rows">
@@ -39,7 +37,7 @@ export function GoalPanel({ trick }: { trick: Trick }): ReactElement | null {
             <IconButton
               icon={PinOff}
               label={t("detail.unpinGoal")}
-              onPress={() => unpinGoal.mutate(sport)}
+              onPress={() => unpinGoal(trick)}
             />
           }
         />
@@ -59,7 +57,7 @@ export function GoalPanel({ trick }: { trick: Trick }): ReactElement | null {
             : stepsText
         }
         trailing={<Plus size={20} color={colors.link} />}
-        onPress={() => pinGoal.mutate({ sport, trickId: trick.id })}
+        onPress={() => pinGoal(trick)}
       />
     </Panel>
   );

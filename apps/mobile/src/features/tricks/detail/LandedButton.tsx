@@ -15,7 +15,7 @@ import { UnmarkDialog } from "./UnmarkDialog";
 type LandedButtonProps = { trick: Trick; entry: BagEntry | undefined; isPreview: boolean };
 
 export function LandedButton({ trick, entry, isPreview }: LandedButtonProps): ReactElement {
-  const { t } = useTranslation("bag");
+  const { t } = useTranslation("tricks");
   const { clock } = useServices();
   const markLanded = useLocalWrite(markTricksLanded);
   const [isDialogOpen, setIsDialogOpen] = useState(false);

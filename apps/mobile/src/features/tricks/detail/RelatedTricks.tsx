@@ -1,11 +1,10 @@
 import { getTrick } from "@spindrift/catalog";
-import { getTrickState } from "@spindrift/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { SectionHeader, TrickRow } from "../../../components";
-import { useBag } from "../../../hooks/riderData";
+import { useTrickStates } from "../useTrickStates";
 
 type RelatedTricksProps = {
   title: string;
@@ -21,7 +20,7 @@ export function RelatedTricks({
   showsSport = false,
 }: RelatedTricksProps): ReactElement | null {
   const { t } = useTranslation();
-  const bag = useBag();
+  const getState = useTrickStates();
   if (trickIds.length === 0) return null;
   return (
     <View className="mt-1">
@@ -30,7 +29,7 @@ export function RelatedTricks({
         <TrickRow
           key={trick.id}
           trick={trick}
-          state={getTrickState(trick, bag)}
+          state={getState(trick)}
           subtitle={
             showsSport ? `${t(`sport.${trick.sport}`)} · ${t(`band.${trick.band}`)}` : undefined
           }

@@ -9,7 +9,7 @@ import { useTrickHistory } from "../../bag";
 const SEGMENT_INDEXES = Array.from({ length: MASTERY_LAND_COUNT }, (_, index) => index);
 
 function AttemptStats({ trickId }: { trickId: string }): ReactElement {
-  const { t } = useTranslation(["bag", "shared"]);
+  const { t } = useTranslation(["tricks", "shared"]);
   const history = useTrickHistory(trickId);
   if (history.isError) {
     return (
@@ -50,12 +50,12 @@ export function RoadToGold({
   trickId: string;
   entry: BagEntry | undefined;
 }): ReactElement {
-  const { t } = useTranslation("bag");
+  const { t } = useTranslation("tricks");
   const landCount = entry?.landCount ?? 0;
   const sessionCount = entry?.sessionCount ?? 0;
   const isMastered = entry?.state === "mastered";
   const progressText = isMastered
-    ? t("reveal.goldMessage", { landCount, sessionCount })
+    ? t("detail.goldTotals", { landCount, sessionCount })
     : t("detail.goldProgress", {
         landCount: Math.min(landCount, MASTERY_LAND_COUNT),
         landTarget: MASTERY_LAND_COUNT,

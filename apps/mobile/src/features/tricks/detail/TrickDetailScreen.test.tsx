@@ -1,4 +1,5 @@
 import { describe, expect, it } from "@jest/globals";
+import { getTrick } from "@spindrift/catalog";
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { buildAttempt, buildMark, buildPaidProfile, buildSession } from "../../../../test/builders";
@@ -35,6 +36,24 @@ describe("trick detail", () => {
 
     expect(await screen.findByLabelText("Rate 33 %")).toBeOnTheScreen();
     expect(screen.getByText("1 of 10 landings · 1 of 3 sessions")).toBeOnTheScreen();
+  });
+
+  it("says so when the attempts cannot be read", async () => {
+    const app = await renderApp();
+    await app.database.write((transaction) => transaction.run("DROP TABLE attempts"));
+
+    await app.navigate("TrickDetail", { trickId: "kite-back-roll" });
+
+    expect(await screen.findByText("Your tries couldn’t be read.")).toBeOnTheScreen();
+  });
+
+  it("unpins the goal", async () => {
+    const app = await openTrick({ goals: [{ sport: "kite", trickId: "kite-back-roll" }] });
+
+    await pressButton("Unpin goal");
+
+    await screen.findByText("Back roll unpinned");
+    expect(await listGoals(app.database)).toEqual([]);
   });
 
   it("opens a prerequisite", async () => {
@@ -124,6 +143,14 @@ describe("an early-access trick", () => {
     await pressButton("Unlock");
 
     expect(await screen.findByRole("button", { name: "See offers" })).toBeOnTheScreen();
+  });
+
+  it("is not up next for a free rider who has its prerequisites", async () => {
+    const { prerequisiteIds } = getTrick(EARLY_ACCESS_TRICK_ID);
+
+    await openTrick({ marks: prerequisiteIds.map((id) => buildMark(id)) }, EARLY_ACCESS_TRICK_ID);
+
+    expect(screen.getByLabelText("Towed foil flight, Locked")).toBeOnTheScreen();
   });
 
   it("can be marked by a member", async () => {

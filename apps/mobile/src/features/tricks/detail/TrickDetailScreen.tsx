@@ -19,7 +19,7 @@ import { RoadToGold } from "./RoadToGold";
 import { TrickHero } from "./TrickHero";
 
 function CoachingCue({ cue }: { cue: string }): ReactElement {
-  const { t } = useTranslation("bag");
+  const { t } = useTranslation("tricks");
   const colors = useThemeColors();
   return (
     <View className="flex-row gap-3 rounded-panel bg-progress/10 p-4">
@@ -37,7 +37,7 @@ function CoachingCue({ cue }: { cue: string }): ReactElement {
 type TrickDetailProps = { trick: Trick; navigation: RootScreenProps<"TrickDetail">["navigation"] };
 
 function TrickDetail({ trick, navigation }: TrickDetailProps): ReactElement {
-  const { t } = useTranslation("bag");
+  const { t } = useTranslation("tricks");
   const entry = useBag().get(trick.id);
   const isPaid = useIsPaid();
   // A card collected before a membership lapsed stays the rider's own.
@@ -86,7 +86,7 @@ export function TrickDetailScreen({
   route,
   navigation,
 }: RootScreenProps<"TrickDetail">): ReactElement {
-  const { t } = useTranslation("bag");
+  const { t } = useTranslation("tricks");
   const trick = findTrick(route.params.trickId);
   if (trick) return <TrickDetail key={trick.id} trick={trick} navigation={navigation} />;
   return (

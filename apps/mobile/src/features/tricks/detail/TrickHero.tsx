@@ -4,7 +4,6 @@ import {
   formatHeight,
   formatLocalTime,
   getDeviceTimeZone,
-  getTrickState,
   joinMeasurement,
   type Trick,
 } from "@spindrift/domain";
@@ -23,6 +22,7 @@ import { Badge, Hero, IconButton, type IconComponent, Text, TrickCard } from "..
 import { useBag, useProfile } from "../../../hooks/riderData";
 import { FIXED_COLORS, SPORT_COLORS } from "../../../theme";
 import { useTrickHistory } from "../../bag";
+import { useTrickStates } from "../useTrickStates";
 
 const MAX_CARD_WIDTH = 150;
 /** A longer name, or a narrower screen, uses the small title. */
@@ -31,7 +31,7 @@ const MIN_LARGE_TITLE_SCREEN_WIDTH = 375;
 
 function describeWindLimits(
   { minWindKt: minKt, maxWindKt: maxKt }: Trick,
-  t: TFunction<"bag">,
+  t: TFunction<"tricks">,
 ): string | null {
   if (minKt !== undefined && maxKt !== undefined) return t("detail.windRange", { minKt, maxKt });
   if (minKt !== undefined) return t("detail.windFrom", { minKt });
@@ -50,16 +50,17 @@ function HeroFact({ icon: Icon, text }: { icon: IconComponent; text: string }): 
 }
 
 export function TrickHero({ trick }: { trick: Trick }): ReactElement {
-  const { t } = useTranslation("bag");
+  const { t } = useTranslation("tricks");
   const { t: tShared } = useTranslation();
   const navigation = useNavigation();
   const { units, sports } = useProfile();
   const bag = useBag();
+  const getState = useTrickStates();
   const firstLanding = useTrickHistory(trick.id).data?.firstLanding;
   const screenWidth = useWindowDimensions().width;
 
   const entry = bag.get(trick.id);
-  const state = getTrickState(trick, bag);
+  const state = getState(trick);
   const windLimits = describeWindLimits(trick, t);
   const { deep, base } = SPORT_COLORS[trick.sport];
   const isTitleLarge =

@@ -20,7 +20,7 @@ export function UnmarkDialog({
   isOpen,
   onClose,
 }: UnmarkDialogProps): ReactElement {
-  const { t } = useTranslation("bag");
+  const { t } = useTranslation("tricks");
   const navigation = useNavigation();
   const history = useTrickHistory(trick.id).data;
   const unmark = useLocalWrite(unmarkTrick);

@@ -1,14 +1,14 @@
 import { FlashList } from "@shopify/flash-list";
-import { getTrickState } from "@spindrift/domain";
 import Flag from "lucide-react-native/icons/flag";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Button, EmptyState, Screen, SectionHeader } from "../../../components";
+import { Button, EmptyState, Screen, SectionHeader, TrickCard } from "../../../components";
 import { useBag } from "../../../hooks/riderData";
 import type { RootScreenProps } from "../../../navigation/params";
 import { TrickPickerDialog } from "../search/TrickPickerDialog";
+import { useTrickStates } from "../useTrickStates";
 import { GoalStep } from "./GoalStep";
 import { GoalSummary } from "./GoalSummary";
 import { useGoalActions } from "./useGoalActions";
@@ -18,6 +18,7 @@ export function GoalPathScreen({ navigation, route }: RootScreenProps<"GoalPath"
   const { t } = useTranslation("tricks");
   const { sport } = route.params;
   const bag = useBag();
+  const getState = useTrickStates();
   const { goal, steps, fraction } = useGoalPath(sport);
   const { pinGoal, unpinGoal } = useGoalActions();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -65,7 +66,7 @@ export function GoalPathScreen({ navigation, route }: RootScreenProps<"GoalPath"
           renderItem={({ item: trick, index }) => (
             <GoalStep
               trick={trick}
-              state={getTrickState(trick, bag)}
+              state={getState(trick)}
               index={index}
               isGoal={trick === activeGoal}
               onPress={() => navigation.navigate("TrickDetail", { trickId: trick.id })}
@@ -74,6 +75,9 @@ export function GoalPathScreen({ navigation, route }: RootScreenProps<"GoalPath"
         />
       ) : (
         <EmptyState
+          artwork={
+            goal && <TrickCard trick={goal} state={getState(goal)} width={160} hasMovingSheen />
+          }
           title={t(goal ? "goal.landedTitle" : "goal.emptyTitle")}
           message={goal ? t("goal.landedMessage", { name: goal.name }) : t("goal.emptyMessage")}
           action={{ label: t(goal ? "goal.pinNext" : "goal.pin"), icon: Flag, onPress: openPicker }}

@@ -1,4 +1,4 @@
-import { getTrickState, type Trick, type TrickSet } from "@spindrift/domain";
+import type { Trick, TrickSet } from "@spindrift/domain";
 import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
@@ -6,6 +6,7 @@ import Svg, { Path } from "react-native-svg";
 import { CARD_ASPECT_RATIO } from "../../../components";
 import { useBag } from "../../../hooks/riderData";
 import { useThemeColors } from "../../../theme";
+import { useTrickStates } from "../useTrickStates";
 import { computeGraphGeometry } from "./graphGeometry";
 import { computeGraphLayout } from "./graphLayout";
 import { CAPTION_HEIGHT, PathNode } from "./PathNode";
@@ -33,6 +34,7 @@ export function SetGraph({
   children,
 }: SetGraphProps): ReactElement {
   const bag = useBag();
+  const getState = useTrickStates();
   const colors = useThemeColors();
   const { width } = useWindowDimensions();
   const [viewportHeight, setViewportHeight] = useState<number | null>(null);
@@ -88,7 +90,7 @@ export function SetGraph({
           >
             <PathNode
               trick={trick}
-              state={getTrickState(trick, bag)}
+              state={getState(trick)}
               cardWidth={geometry.cardWidth}
               isFocused={isAnchorHighlighted && trick === anchorTrick}
               isOnGoalPath={goalPath.includes(trick)}

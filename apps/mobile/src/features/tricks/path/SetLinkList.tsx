@@ -1,3 +1,4 @@
+import { getDeck } from "@spindrift/catalog";
 import { getTrickState, type Trick } from "@spindrift/domain";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -21,7 +22,7 @@ export function SetLinkList({ title, links, onFocus }: SetLinkListProps): ReactE
           return (
             <ListRow
               key={set.id}
-              title={set.name}
+              title={`${getDeck(set.deckId).name} · ${set.name}`}
               subtitle={tricks.map((trick) => trick.name).join(", ")}
               leading={
                 <TrickCard trick={entryTrick} state={getTrickState(entryTrick, bag)} width={36} />

@@ -1,12 +1,13 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { findMatchedAlias, getDeck, searchTricks } from "@spindrift/catalog";
-import { getTrickState, type Trick } from "@spindrift/domain";
+import type { Trick } from "@spindrift/domain";
 import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactElement, useDeferredValue, useEffect, useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Badge, EmptyState, TrickRow } from "../../../components";
 import { useBag } from "../../../hooks/riderData";
+import { useTrickStates } from "../useTrickStates";
 
 type SearchResultsProps = {
   query: string;
@@ -26,6 +27,7 @@ export function SearchResults({
 }: SearchResultsProps): ReactElement {
   const { t } = useTranslation(["tricks", "shared"]);
   const bag = useBag();
+  const getState = useTrickStates();
   const listRef = useRef<FlashListRef<Trick>>(null);
   const deferredQuery = useDeferredValue(query);
   const results = useMemo(() => searchTricks(deferredQuery, tricks), [deferredQuery, tricks]);
@@ -57,7 +59,7 @@ export function SearchResults({
       renderItem={({ item: trick }) => (
         <TrickRow
           trick={trick}
-          state={getTrickState(trick, bag)}
+          state={getState(trick)}
           subtitle={describeTrick(trick)}
           trailing={
             trick.earlyAccess && !bag.has(trick.id) ? (

@@ -4,8 +4,8 @@ import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Chip, ChipRow, Screen, SearchField } from "../../../components";
+import { useProfile } from "../../../hooks/riderData";
 import type { RootScreenProps } from "../../../navigation/params";
-import { useVisibleSports } from "../useVisibleSports";
 import { SearchResults } from "./SearchResults";
 
 export function TrickSearchScreen({
@@ -13,7 +13,7 @@ export function TrickSearchScreen({
   route,
 }: RootScreenProps<"TrickSearch">): ReactElement {
   const { t } = useTranslation(["tricks", "shared"]);
-  const sports = useVisibleSports(route.params?.sport);
+  const { sports } = useProfile();
   const [scope, setScope] = useState<Sport | "all">(route.params?.sport ?? "all");
   const [query, setQuery] = useState("");
   const tricks = useMemo(

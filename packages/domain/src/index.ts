@@ -1,5 +1,7 @@
+export * from "./analytics";
 export * from "./bag/bag";
 export * from "./bag/level";
+export * from "./briefing";
 export * from "./conditions";
 export * from "./format/displayName";
 export * from "./format/displayName";

@@ -11,6 +11,8 @@ type ChartScrubber = {
   onChange: (index: number) => void;
   /** The selected point, for screen readers. */
   valueText: string;
+  /** For a chart that marks the selected point itself. */
+  isCursorHidden?: boolean;
 };
 
 type ChartFrameProps = {
@@ -45,7 +47,7 @@ export function ChartFrame({
       {width > 0 && (
         <Svg width={width} height={height}>
           {children(scale)}
-          {scrubber && (
+          {scrubber && !scrubber.isCursorHidden && (
             <Line
               x1={scale.getX(scrubber.index)}
               x2={scale.getX(scrubber.index)}

@@ -1,6 +1,6 @@
 export { VerdictBars } from "./charts/VerdictBars";
 export { describeReason, describeSummary } from "./describeConditions";
-export { formatSnapshotAge, getForecastTimeZone } from "./forecastTime";
+export { formatSnapshotAge, formatWindow, getForecastTimeZone } from "./forecastTime";
 export { NoSpotState } from "./NoSpotState";
 export { RefreshNotice } from "./RefreshNotice";
 export { findSessionContext, locateRecordingSession } from "./sessionContext";
@@ -10,4 +10,3 @@ export { useActiveSpot } from "./travel/useTravel";
 export { usePullToRefresh } from "./usePullToRefresh";
 export { useSpotSnapshots } from "./useSnapshots";
 export { type SpotConditions, useActiveConditions, useSpotConditions } from "./useSpotConditions";
-export { VerdictPanel } from "./VerdictPanel";

@@ -62,11 +62,10 @@ export type Analytics = {
 export function computeAnalytics(input: AnalyticsInput): Analytics {
   const { history, bag, riderSports, findTrick, period, sport } = input;
   // After a flight west, the latest session's local day can be the phone's tomorrow.
-  const dayKeys = [input.todayKey, ...history.map(({ dayKey }) => dayKey)];
-  const todayKey = dayKeys.reduce((latest, dayKey) => (dayKey > latest ? dayKey : latest));
-  const firstDayKey = dayKeys.reduce((earliest, dayKey) => (dayKey < earliest ? dayKey : earliest));
+  const dayKeys = [input.todayKey, ...history.map(({ dayKey }) => dayKey)].sort();
+  const todayKey = dayKeys.at(-1) ?? input.todayKey;
 
-  const { unit, range, buckets } = getPeriodBuckets(period, todayKey, firstDayKey);
+  const { unit, range, buckets } = getPeriodBuckets(period, todayKey, dayKeys[0] ?? todayKey);
   const sportHistory = history.filter((session) => !sport || session.sport === sport);
   const sessions = filterByDays(sportHistory, range);
   const previousSessions = filterByDays(sportHistory, getPreviousRange(range));

@@ -1,0 +1,32 @@
+import { useNavigation } from "@react-navigation/native";
+import Sparkles from "lucide-react-native/icons/sparkles";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Badge, Banner, Button, Screen } from "../../../components";
+import { showUpgradePrompt } from "../../subscription";
+
+type ExampleScreenProps = { feature: "analytics" | "briefing"; title: string; children: ReactNode };
+
+/** The label and the upgrade offer stay in view while the example scrolls. */
+export function ExampleScreen({ feature, title, children }: ExampleScreenProps): ReactElement {
+  const { t } = useTranslation("analytics");
+  const navigation = useNavigation();
+  return (
+    <Screen
+      title={title}
+      onBack={navigation.goBack}
+      actions={<Badge kind="marginal" label={t("example.badge")} />}
+      footer={
+        <Button
+          icon={Sparkles}
+          label={t(`example.unlock.${feature}`)}
+          onPress={() => showUpgradePrompt(feature)}
+        />
+      }
+    >
+      <Banner kind="info" message={t(`example.notice.${feature}`)} />
+      {children}
+    </Screen>
+  );
+}

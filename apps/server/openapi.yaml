@@ -268,6 +268,83 @@ components:
         - type
         - crewId
       type: object
+    Clip:
+      additionalProperties: false
+      properties:
+        avatarUrl:
+          type:
+            - string
+            - "null"
+        createdAt:
+          format: int64
+          type: integer
+        displayName:
+          type: string
+        durationS:
+          format: int64
+          type: integer
+        id:
+          format: uuid
+          type: string
+        posterUrl:
+          type: string
+        trickId:
+          type: string
+        userId:
+          format: uuid
+          type: string
+      required:
+        - id
+        - trickId
+        - durationS
+        - createdAt
+        - posterUrl
+        - userId
+        - displayName
+        - avatarUrl
+      type: object
+    ClipPage:
+      additionalProperties: false
+      properties:
+        clips:
+          items:
+            $ref: "#/components/schemas/Clip"
+          type: array
+        nextCursor:
+          description: Null on the last page.
+          format: int64
+          type:
+            - integer
+            - "null"
+      required:
+        - clips
+        - nextCursor
+      type: object
+    ClipRequest:
+      additionalProperties: false
+      properties:
+        id:
+          format: uuid
+          type: string
+        trickId:
+          type: string
+      required:
+        - id
+        - trickId
+      type: object
+    ClipUsage:
+      additionalProperties: false
+      properties:
+        clipCount:
+          format: int64
+          type: integer
+        freeLimit:
+          format: int64
+          type: integer
+      required:
+        - clipCount
+        - freeLimit
+      type: object
     ConditionsSnapshot:
       additionalProperties: false
       properties:
@@ -1004,6 +1081,44 @@ components:
         - plannedAt
         - sentToWatchAt
       type: object
+    PlayableClip:
+      additionalProperties: false
+      properties:
+        avatarUrl:
+          type:
+            - string
+            - "null"
+        createdAt:
+          format: int64
+          type: integer
+        displayName:
+          type: string
+        durationS:
+          format: int64
+          type: integer
+        id:
+          format: uuid
+          type: string
+        posterUrl:
+          type: string
+        trickId:
+          type: string
+        userId:
+          format: uuid
+          type: string
+        videoUrl:
+          type: string
+      required:
+        - videoUrl
+        - id
+        - trickId
+        - durationS
+        - createdAt
+        - posterUrl
+        - userId
+        - displayName
+        - avatarUrl
+      type: object
     Profile:
       additionalProperties: false
       properties:
@@ -1262,6 +1377,59 @@ components:
         - authorId
         - text
         - mediaUrl
+      type: object
+    RiderCard:
+      additionalProperties: false
+      properties:
+        state:
+          enum:
+            - landed
+            - mastered
+          type: string
+        trickId:
+          type: string
+      required:
+        - trickId
+        - state
+      type: object
+    RiderProfile:
+      additionalProperties: false
+      properties:
+        avatarUrl:
+          type:
+            - string
+            - "null"
+        cards:
+          items:
+            $ref: "#/components/schemas/RiderCard"
+          type: array
+        displayName:
+          type: string
+        id:
+          format: uuid
+          type: string
+        isMember:
+          type: boolean
+        points:
+          format: double
+          type: number
+        sports:
+          items:
+            enum:
+              - wake
+              - kite
+              - wing
+              - surf
+            type: string
+          type: array
+      required:
+        - id
+        - displayName
+        - avatarUrl
+        - sports
+        - isMember
+        - points
+        - cards
       type: object
     SaveGoalInputBody:
       additionalProperties: false
@@ -1795,6 +1963,30 @@ components:
         - source
         - markedAt
       type: object
+    UploadTarget:
+      additionalProperties: false
+      properties:
+        failureReason:
+          enum:
+            - too_long
+            - too_large
+            - unsupported_format
+          type: string
+        status:
+          enum:
+            - uploading
+            - processing
+            - ready
+            - failed
+            - hidden
+          type: string
+        uploadUrl:
+          description: Relative to the API's address. It takes a PUT while the status is uploading.
+          type: string
+      required:
+        - status
+        - uploadUrl
+      type: object
     VerifyCodeInputBody:
       additionalProperties: false
       properties:
@@ -2010,6 +2202,94 @@ paths:
                 $ref: "#/components/schemas/Error"
           description: Error
       summary: Block a rider
+  /clips:
+    post:
+      operationId: createClip
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ClipRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/UploadTarget"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Reserve a clip, or get the state of one that the caller has reserved
+  /clips/{id}:
+    delete:
+      operationId: deleteClip
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Delete the caller's clip, in any status
+    get:
+      operationId: getClip
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PlayableClip"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Get a public clip with its video URL
+  /clips/{id}/video:
+    put:
+      operationId: uploadClipVideo
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          video/mp4:
+            schema:
+              contentMediaType: application/octet-stream
+              format: binary
+              type: string
+        required: true
+      responses:
+        "204":
+          description: No Content
+      summary: Upload the MP4 or MOV file of a reserved clip, of at most 50 MB
   /conditions:
     post:
       description: A POST keeps the position out of URLs, and so out of proxy logs and crash reports.
@@ -2480,6 +2760,56 @@ paths:
                 $ref: "#/components/schemas/Error"
           description: Error
       summary: Change the given fields of the caller's profile
+  /me/avatar:
+    delete:
+      operationId: deleteAvatar
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Delete the caller's avatar
+    put:
+      operationId: saveAvatar
+      requestBody:
+        content:
+          image/jpeg:
+            schema:
+              contentMediaType: application/octet-stream
+              format: binary
+              type: string
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Replace the caller's avatar with a JPEG of at most 1024 x 1024 pixels
+  /me/clip-usage:
+    get:
+      operationId: getClipUsage
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ClipUsage"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Count the caller's clips against the free limit
   /me/data-counts:
     get:
       operationId: countAccountData
@@ -2515,6 +2845,96 @@ paths:
                 $ref: "#/components/schemas/Error"
           description: Error
       summary: Download all of the caller's data
+  /media/avatars/{id}:
+    get:
+      operationId: getAvatar
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            type: string
+        - in: query
+          name: expires
+          required: true
+          schema:
+            type: string
+        - in: query
+          name: signature
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          content:
+            image/jpeg:
+              schema:
+                contentMediaType: application/octet-stream
+                format: binary
+                type: string
+          description: The file, or with status 206 a range of it
+      security: []
+      summary: Get an avatar by signed URL
+  /media/posters/{id}:
+    get:
+      operationId: getClipPoster
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            type: string
+        - in: query
+          name: expires
+          required: true
+          schema:
+            type: string
+        - in: query
+          name: signature
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          content:
+            image/jpeg:
+              schema:
+                contentMediaType: application/octet-stream
+                format: binary
+                type: string
+          description: The file, or with status 206 a range of it
+      security: []
+      summary: Get a clip's poster by signed URL
+  /media/videos/{id}:
+    get:
+      operationId: getClipVideo
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            type: string
+        - in: query
+          name: expires
+          required: true
+          schema:
+            type: string
+        - in: query
+          name: signature
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          content:
+            video/mp4:
+              schema:
+                contentMediaType: application/octet-stream
+                format: binary
+                type: string
+          description: The file, or with status 206 a range of it
+      security: []
+      summary: Get a clip's video by signed URL
   /plans/{id}:
     delete:
       operationId: deletePlan
@@ -2616,6 +3036,61 @@ paths:
                 $ref: "#/components/schemas/Error"
           description: Error
       summary: Report a clip, a message or a rider
+  /riders/{userId}:
+    get:
+      operationId: getRider
+      parameters:
+        - in: path
+          name: userId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/RiderProfile"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: Get a rider's public profile
+  /riders/{userId}/clips:
+    get:
+      operationId: listRiderClips
+      parameters:
+        - in: path
+          name: userId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - explode: false
+          in: query
+          name: cursor
+          schema:
+            format: int64
+            minimum: 0
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ClipPage"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: List a rider's public clips, newest first
   /sessions:
     post:
       operationId: createSession
@@ -2951,5 +3426,37 @@ paths:
                 $ref: "#/components/schemas/Error"
           description: Error
       summary: List the changes after a cursor
+  /tricks/{trickId}/clips:
+    get:
+      operationId: listTrickClips
+      parameters:
+        - in: path
+          name: trickId
+          required: true
+          schema:
+            maxLength: 100
+            pattern: ^[a-z0-9-]+$
+            type: string
+        - explode: false
+          in: query
+          name: cursor
+          schema:
+            format: int64
+            minimum: 0
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ClipPage"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+          description: Error
+      summary: List a trick's public clips, newest first
 security:
   - bearer: []

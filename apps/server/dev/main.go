@@ -69,8 +69,12 @@ func runServer(ctx context.Context) error {
 	p.Router.Get("/dev/push", pushGateway.serveNotifications)
 	p.Router.Put("/dev/forecast", forecast.handleOverride(p.DB))
 	p.Router.Post("/dev/id-tokens", providers.serveIDToken)
+	p.Router.Get("/dev/video", serveVideo)
 	p.Router.Post("/dev/riders", handleCreateRider(p))
 	if err := seedDemoRiders(ctx, p); err != nil {
+		return err
+	}
+	if err := seedDemoClips(ctx, p); err != nil {
 		return err
 	}
 	return app.ServeUntilSignal(ctx, p)

@@ -13,6 +13,13 @@ import { fakeImageCapture } from "./imageCapture";
 import { createFakeKeepAwake, type FakeKeepAwake } from "./keepAwake";
 import { createFakeLocation, type FakeLocation } from "./location";
 import { createFakeMap, type FakeMap } from "./map";
+import {
+  createFakeMedia,
+  createFakeStaging,
+  type FakeMedia,
+  type FakeStaging,
+  fakeVideoPlayer,
+} from "./media";
 import { createFakeNetwork, type FakeNetwork } from "./network";
 import { createFakePreferenceStore } from "./preferences";
 import { createFakeSharing, type FakeSharing } from "./sharing";
@@ -41,8 +48,10 @@ export type FakeControls = {
   keepAwake: FakeKeepAwake;
   location: FakeLocation;
   map: FakeMap;
+  media: FakeMedia;
   network: FakeNetwork;
   sharing: FakeSharing;
+  staging: FakeStaging;
   subscription: FakeSubscription;
   watchLink: FakeWatchLink;
 };
@@ -64,8 +73,10 @@ export function createFakeServices(options: FakeServicesOptions): {
     keepAwake: createFakeKeepAwake(),
     location,
     map: createFakeMap(network),
+    media: createFakeMedia(network, async (uri) => JSON.stringify(uri)),
     network,
     sharing: createFakeSharing(network),
+    staging: createFakeStaging(options.storage),
     subscription: createFakeSubscription(clock, options.createId),
     watchLink: createFakeWatchLink(options.radio, options.createId),
   };
@@ -80,6 +91,7 @@ export function createFakeServices(options: FakeServicesOptions): {
     imageCapture: fakeImageCapture,
     preferences: createFakePreferenceStore(options.storage),
     sqlite: options.sqlite,
+    videoPlayer: fakeVideoPlayer,
   };
 
   return { services, controls };

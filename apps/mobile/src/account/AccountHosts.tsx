@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { CardRevealHost } from "../features/bag";
+import { ClipUploadHost } from "../features/clips";
 import { TravelHost } from "../features/conditions";
 import { RecordingHost } from "../features/recording";
 import { ReceiptSyncHost, UpgradePromptHost } from "../features/subscription";
@@ -13,6 +14,7 @@ export function AccountHosts(): ReactElement {
       <RecordingHost />
       <TravelHost />
       <WatchLinkHost />
+      <ClipUploadHost />
       <ReceiptSyncHost />
       <UpgradePromptHost />
       <CardRevealHost />

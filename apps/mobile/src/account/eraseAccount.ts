@@ -24,6 +24,7 @@ export async function eraseAccount(services: Services, userId: string): Promise<
   await getRecorder(services).releaseAccount(userId);
   await scheduleWatchRemoval(services.preferences, userId, "erase");
   await deleteAccountDatabase(services.sqlite, userId);
+  await services.staging.deleteFilesExcept(userId, []);
   await clearCaches(services);
 }
 
@@ -34,5 +35,6 @@ export async function eraseSyncedData(services: Services, userId: string): Promi
   const database = await openAccountDatabase(services.sqlite, userId);
   if (hasUnsentData(await countUnsentData(database))) return true;
   await deleteAccountDatabase(services.sqlite, userId);
+  await services.staging.deleteFilesExcept(userId, []);
   return false;
 }

@@ -1,4 +1,5 @@
 import type { Reader } from "../db/database";
+import { countUnsentClips } from "../features/clips";
 import { findRecordingSession } from "../repositories/recording";
 import { listOutboxEntries } from "../sync/outbox";
 
@@ -6,6 +7,7 @@ import { listOutboxEntries } from "../sync/outbox";
 export type UnsentData = {
   isRecording: boolean;
   sessionCount: number;
+  clipCount: number;
   /** The other aggregates with an unsent write. */
   changeCount: number;
 };
@@ -17,6 +19,7 @@ export async function countUnsentData(reader: Reader): Promise<UnsentData> {
   return {
     isRecording: (await findRecordingSession(reader)) !== null,
     sessionCount,
+    clipCount: await countUnsentClips(reader),
     changeCount: aggregateCount - sessionCount,
   };
 }

@@ -12,11 +12,14 @@ import { imageCaptureService } from "./imageCapture";
 import { keepAwakeService } from "./keepAwake";
 import { locationService } from "./location";
 import { createMapService } from "./map";
+import { mediaService } from "./media";
 import { createNetworkService } from "./network";
 import { readSettings } from "./settings";
 import { sharingService } from "./sharing";
 import { sqliteService } from "./sqlite";
+import { stagingService } from "./staging";
 import { subscriptionService } from "./subscription";
+import { videoPlayerService } from "./videoPlayer";
 import { watchLinkService } from "./watchLink";
 
 export function createNativeServices(): Services {
@@ -36,11 +39,14 @@ export function createNativeServices(): Services {
     keepAwake: keepAwakeService,
     location: locationService,
     map: createMapService(settings.mapboxToken),
+    media: mediaService,
     network: createNetworkService(),
     preferences: AsyncStorage,
     sharing: sharingService,
     sqlite: sqliteService,
+    staging: stagingService,
     subscription: subscriptionService,
+    videoPlayer: videoPlayerService,
     watchLink: watchLinkService,
   };
 }

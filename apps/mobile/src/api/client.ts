@@ -18,7 +18,7 @@ const TRANSFER_TIMEOUT_MS = 300_000;
 /** Routes that carry a track or an export, which can be megabytes. */
 const TRANSFER_PATH_PATTERN = /\/(sessions|track|export)$/;
 
-async function readApiError(response: Response): Promise<ApiError> {
+export async function readApiError(response: Response): Promise<ApiError> {
   const body: Partial<ErrorBody> | null = await response.json().catch(() => null);
   return new ApiError(response.status, body?.code ?? "unexpected_response");
 }

@@ -1,9 +1,9 @@
-import { Image } from "expo-image";
 import type { ReactElement } from "react";
-import { StyleSheet, Text, View } from "react-native";
+import { Text, View } from "react-native";
 
 import { SPORT_COLORS } from "../theme";
 import { hashText } from "./card/random";
+import { MediaImage } from "./MediaImage";
 
 const BACKGROUND_COLORS = Object.values(SPORT_COLORS).map((ramp) => ramp.base);
 
@@ -32,7 +32,7 @@ export function Avatar({ name, url, size = 44 }: AvatarProps): ReactElement {
       >
         {getInitials(name)}
       </Text>
-      {!!url && <Image source={{ uri: url }} recyclingKey={url} style={StyleSheet.absoluteFill} />}
+      {!!url && <MediaImage url={url} />}
     </View>
   );
 }

@@ -14,6 +14,7 @@ export { ErrorText } from "./ErrorText";
 export { Hero, LightStatusBar } from "./Hero";
 export { IconButton } from "./IconButton";
 export { ListRow, SwitchRow } from "./ListRow";
+export { MediaImage } from "./MediaImage";
 export { Divider, Panel } from "./Panel";
 export { ProgressBar } from "./ProgressBar";
 export { QueryPlaceholder } from "./QueryPlaceholder";

@@ -51,6 +51,7 @@ export type RootStackParams = {
   /** Without `userId`, the signed-in rider. */
   Profile: { userId?: string } | undefined;
   AddClip: { trickId: string };
+  ClipGallery: { trickId: string } | { userId: string };
   ClipPlayer: { clipId: string };
 
   Briefing: undefined;

@@ -3,6 +3,7 @@ package main
 
 import (
 	"context"
+	"errors"
 	"log/slog"
 	"os"
 
@@ -14,9 +15,11 @@ import (
 	"spindrift/server/internal/config"
 	"spindrift/server/internal/database"
 	"spindrift/server/internal/mail"
+	"spindrift/server/internal/media"
 	"spindrift/server/internal/push"
 	"spindrift/server/internal/socialsignin"
 	"spindrift/server/internal/subscription"
+	"spindrift/server/internal/video"
 )
 
 func main() {
@@ -29,6 +32,9 @@ func main() {
 func runServer(ctx context.Context) error {
 	settings, err := config.Parse(env.ToMap(os.Environ()))
 	if err != nil {
+		return err
+	}
+	if err := errors.Join(media.CheckDirectory(settings.MediaDirectory), video.CheckCommands()); err != nil {
 		return err
 	}
 	logger := slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel}))

@@ -4,6 +4,7 @@ import (
 	"spindrift/server/internal/bag"
 	"spindrift/server/internal/changefeed"
 	"spindrift/server/internal/chat"
+	"spindrift/server/internal/clips"
 	"spindrift/server/internal/conditions"
 	"spindrift/server/internal/crews"
 	"spindrift/server/internal/deletion"
@@ -11,11 +12,13 @@ import (
 	"spindrift/server/internal/goals"
 	"spindrift/server/internal/health"
 	"spindrift/server/internal/mail"
+	"spindrift/server/internal/media"
 	"spindrift/server/internal/moderation"
 	"spindrift/server/internal/plans"
 	"spindrift/server/internal/platform"
 	"spindrift/server/internal/profile"
 	"spindrift/server/internal/push"
+	"spindrift/server/internal/riders"
 	"spindrift/server/internal/sessions"
 	"spindrift/server/internal/signin"
 	"spindrift/server/internal/socialsignin"
@@ -53,5 +56,8 @@ func registerFeatures(p *platform.Platform, adapters Adapters) {
 	crews.Register(p)
 	push.Register(p)
 	messages := chat.Register(p, adapters.Push)
-	moderation.Register(p, moderation.Targets{moderation.MessageTarget: messages})
+	files := media.Register(p)
+	riders.Register(p, files)
+	clipTarget := clips.Register(p, files)
+	moderation.Register(p, moderation.Targets{moderation.MessageTarget: messages, moderation.ClipTarget: clipTarget})
 }

@@ -27,6 +27,9 @@ type Config struct {
 	RedisURL       string `env:"REDIS_URL,notEmpty"`
 	RedisNamespace string `env:"REDIS_NAMESPACE" envDefault:"spindrift"`
 
+	// MediaDirectory is validated by media.CheckDirectory.
+	MediaDirectory string `env:"MEDIA_DIRECTORY"`
+
 	SignInCodesPerEmail int `env:"SIGN_IN_CODES_PER_EMAIL" envDefault:"10"`
 	SignInCodesPerIP    int `env:"SIGN_IN_CODES_PER_IP" envDefault:"100"`
 	CrewJoinsPerIP      int `env:"CREW_JOINS_PER_IP" envDefault:"300"`

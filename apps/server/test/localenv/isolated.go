@@ -7,6 +7,8 @@ import (
 	"errors"
 	"fmt"
 	"io/fs"
+	"os"
+	"path/filepath"
 	"strings"
 
 	"github.com/redis/go-redis/v9"
@@ -16,8 +18,8 @@ import (
 	"spindrift/server/migrations"
 )
 
-// CreateIsolatedConfig returns settings with a new migrated database and a new Redis namespace,
-// and a function that deletes both.
+// CreateIsolatedConfig returns settings with a new migrated database, Redis namespace and media
+// directory, and a function that deletes them.
 func CreateIsolatedConfig(ctx context.Context) (config.Config, func() error, error) {
 	settings, err := LoadConfig()
 	if err != nil {
@@ -38,11 +40,15 @@ func CreateIsolatedConfig(ctx context.Context) (config.Config, func() error, err
 		return settings, nil, fmt.Errorf("create database %s: %w", name, err)
 	}
 	settings.RedisNamespace = name
+	settings.MediaDirectory = filepath.Join(os.TempDir(), name)
 	settings.DatabaseURL, err = ReplaceDatabaseName(settings.DatabaseURL, name)
 
 	cleanupCtx := context.WithoutCancel(ctx)
 	return settings, func() error {
-		return errors.Join(dropDatabase(cleanupCtx, settings.DatabaseURL, name), deleteNamespace(cleanupCtx, settings.RedisURL, name))
+		return errors.Join(
+			dropDatabase(cleanupCtx, settings.DatabaseURL, name),
+			deleteNamespace(cleanupCtx, settings.RedisURL, name),
+			os.RemoveAll(settings.MediaDirectory))
 	}, err
 }
 

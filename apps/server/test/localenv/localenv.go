@@ -21,6 +21,7 @@ func LoadConfig() (config.Config, error) {
 	environment := map[string]string{
 		"DATABASE_URL":            "postgres://postgres@127.0.0.1:5432/spindrift_dev?sslmode=disable",
 		"DATABASE_POOL_SIZE":      "6",
+		"MEDIA_DIRECTORY":         "../../.cache/media",
 		"REDIS_URL":               "redis://127.0.0.1:6379/0",
 		"SECRET_KEY":              "local-development-only-secret-key",
 		"SIGN_IN_CODES_PER_EMAIL": "1000",

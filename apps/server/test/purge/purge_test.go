@@ -66,6 +66,15 @@ func TestPurgeLeavesNoRowThatRefersToTheUser(t *testing.T) {
 	}
 }
 
+func TestPurgeLeavesNoFile(t *testing.T) {
+	r := createRiders(t)
+	require.NotEmpty(t, r.server.ListMediaFiles())
+
+	r.deleteAndPurge(t)
+
+	assert.Empty(t, r.server.ListMediaFiles())
+}
+
 func TestEveryExportSectionRunsOnAFullAccount(t *testing.T) {
 	r := createRiders(t)
 

@@ -2,6 +2,7 @@ import { createSyncTables } from "./001-sync";
 import { createRiderTables } from "./002-rider";
 import { createSessionTables } from "./003-sessions";
 import { createSnapshotTable } from "./004-conditions";
+import { createClipUploadTable } from "./005-clips";
 
 /** Append only: the number of applied migrations is the format version of a rider's database. */
 export const MIGRATIONS: readonly string[] = [
@@ -9,4 +10,5 @@ export const MIGRATIONS: readonly string[] = [
   createRiderTables,
   createSessionTables,
   createSnapshotTable,
+  createClipUploadTable,
 ];

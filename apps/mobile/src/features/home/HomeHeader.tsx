@@ -5,15 +5,16 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
-import { Avatar, Badge, Text } from "../../components";
+import { Badge, Text } from "../../components";
 import { useProfile } from "../../hooks/riderData";
 import { useThemeColors } from "../../theme";
+import { OwnAvatar } from "../profile";
 
 export function HomeHeader({ spotName }: { spotName: string }): ReactElement {
   const { t } = useTranslation("home");
   const navigation = useNavigation();
   const colors = useThemeColors();
-  const { displayName, avatarUrl, travelMode } = useProfile();
+  const { travelMode } = useProfile();
   return (
     <View className="flex-row items-center justify-between gap-3">
       <Pressable
@@ -34,7 +35,7 @@ export function HomeHeader({ spotName }: { spotName: string }): ReactElement {
         onPress={() => navigation.navigate("Profile")}
         className="active:opacity-70"
       >
-        <Avatar name={displayName} url={avatarUrl} size={44} />
+        <OwnAvatar size={44} />
       </Pressable>
     </View>
   );

@@ -1,2 +1,3 @@
+export { ModerationButton } from "./ModerationButton";
 export { ReportDialog } from "./ReportDialog";
 export { useBlockRider } from "./useBlockRider";

@@ -1,49 +1,12 @@
-import { useNavigation } from "@react-navigation/native";
-import { getTrickBand } from "@spindrift/catalog";
-import { computePoints } from "@spindrift/domain";
-import Settings from "lucide-react-native/icons/settings";
-import { type ReactElement, useMemo } from "react";
-import { useTranslation } from "react-i18next";
+import type { ReactElement } from "react";
 
-import { Avatar, IconButton, Screen } from "../../components";
-import { useBag, useProfile } from "../../hooks/riderData";
-import { useIsPaid } from "../../hooks/useIsPaid";
-import { BestCards } from "./BestCards";
-import { HERO_AVATAR_SIZE, ProfileHero } from "./ProfileHero";
-import { ProfileLinks } from "./ProfileLinks";
+import { useAccount } from "../../account/AccountContext";
+import type { RootScreenProps } from "../../navigation/params";
+import { OtherProfile } from "./OtherProfile";
+import { OwnProfile } from "./OwnProfile";
 
-export function ProfileScreen(): ReactElement {
-  const { t } = useTranslation("profile");
-  const navigation = useNavigation();
-  const profile = useProfile();
-  const isPaid = useIsPaid();
-  const bag = useBag();
-  const cards = useMemo(() => [...bag.values()], [bag]);
-  return (
-    <Screen
-      hero={
-        <ProfileHero
-          displayName={profile.displayName}
-          sports={profile.sports}
-          isMember={isPaid}
-          points={computePoints(bag, getTrickBand)}
-          cards={cards}
-          avatar={
-            <Avatar name={profile.displayName} url={profile.avatarUrl} size={HERO_AVATAR_SIZE} />
-          }
-          action={
-            <IconButton
-              icon={Settings}
-              variant="overlay"
-              label={t("links.settings")}
-              onPress={() => navigation.navigate("Settings")}
-            />
-          }
-        />
-      }
-    >
-      <ProfileLinks />
-      <BestCards cards={cards} isOwn />
-    </Screen>
-  );
+export function ProfileScreen({ route }: RootScreenProps<"Profile">): ReactElement {
+  const ownId = useAccount().userId;
+  const userId = route.params?.userId ?? ownId;
+  return userId === ownId ? <OwnProfile /> : <OtherProfile key={userId} userId={userId} />;
 }

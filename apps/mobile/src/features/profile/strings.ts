@@ -19,7 +19,6 @@ export const profileStrings = {
     unreadable: "That photo couldn’t be opened. Choose another one.",
   },
   options: "More options",
-  report: "Report rider",
   block: "Block rider",
   unblock: "Unblock rider",
   unblockShort: "Unblock",

@@ -4,19 +4,11 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import {
-  Avatar,
-  Banner,
-  Dialog,
-  DiscardDialog,
-  Hero,
-  IconButton,
-  Text,
-  TextField,
-} from "../../components";
+import { Banner, Dialog, DiscardDialog, Hero, IconButton, Text, TextField } from "../../components";
 import { useProfile } from "../../hooks/riderData";
 import { useLocalWrite } from "../../hooks/useLocalWrite";
 import { updateProfile } from "../../repositories/profile";
+import { OwnAvatar } from "../profile";
 
 function NameDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation(["settings", "shared"]);
@@ -63,12 +55,12 @@ function NameDialog({ onClose }: { onClose: () => void }): ReactElement {
 
 export function NamePanel(): ReactElement {
   const { t } = useTranslation("settings");
-  const { displayName, avatarUrl, email } = useProfile();
+  const { displayName, email } = useProfile();
   const [isEditing, setIsEditing] = useState(false);
   return (
     <>
       <Hero shape="panel" className="flex-row items-center gap-3">
-        <Avatar name={displayName} url={avatarUrl} size={56} />
+        <OwnAvatar size={56} />
         <View className="flex-1">
           <Text variant="titleSmall" numberOfLines={2}>
             {displayName}

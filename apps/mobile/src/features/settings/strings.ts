@@ -54,6 +54,8 @@ export const settingsStrings = {
     isRecording: "A session is still recording.",
     sessionCount_one: "1 session hasn’t synced yet.",
     sessionCount_other: "{{count}} sessions haven’t synced yet.",
+    clipCount_one: "1 clip hasn’t been posted yet.",
+    clipCount_other: "{{count}} clips haven’t been posted yet.",
     changeCount_one: "1 change hasn’t synced yet.",
     changeCount_other: "{{count}} changes haven’t synced yet.",
   },

@@ -6,7 +6,7 @@ import { useLocalQuery } from "../../hooks/useLocalQuery";
 
 const unsentDataQuery: LocalQuery<UnsentData> = {
   key: ["unsentData"],
-  tableNames: ["outbox", "sessions"],
+  tableNames: ["outbox", "sessions", "clip_uploads"],
   read: countUnsentData,
 };
 
@@ -18,6 +18,7 @@ export function useUnsentSummary(): string {
   return [
     data.isRecording && t("unsent.isRecording"),
     data.sessionCount > 0 && t("unsent.sessionCount", { count: data.sessionCount }),
+    data.clipCount > 0 && t("unsent.clipCount", { count: data.clipCount }),
     data.changeCount > 0 && t("unsent.changeCount", { count: data.changeCount }),
   ]
     .filter(Boolean)

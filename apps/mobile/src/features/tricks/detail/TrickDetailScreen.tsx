@@ -12,6 +12,7 @@ import { useBag } from "../../../hooks/riderData";
 import { useIsPaid } from "../../../hooks/useIsPaid";
 import type { RootScreenProps } from "../../../navigation/params";
 import { SPORT_COLORS, useThemeColors } from "../../../theme";
+import { AddClipButton, ClipSection } from "../../clips";
 import { GoalPanel } from "./GoalPanel";
 import { LandedButton } from "./LandedButton";
 import { RelatedTricks } from "./RelatedTricks";
@@ -51,6 +52,9 @@ function TrickDetail({ trick, navigation }: TrickDetailProps): ReactElement {
       footer={
         <View className="flex-row gap-2">
           <LandedButton trick={trick} entry={entry} isPreview={isPreview} />
+          {!isPreview && (
+            <AddClipButton trickId={trick.id} variant={entry ? "primary" : "outline"} />
+          )}
         </View>
       }
     >
@@ -78,6 +82,7 @@ function TrickDetail({ trick, navigation }: TrickDetailProps): ReactElement {
         onOpen={openTrick}
         showsSport
       />
+      <ClipSection source={{ trickId: trick.id }} />
     </Screen>
   );
 }

@@ -1,0 +1,81 @@
+import { File, Paths } from "expo-file-system";
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { launchImageLibraryAsync } from "expo-image-picker";
+import { getThumbnailAsync } from "expo-video-thumbnails";
+import { Video } from "react-native-compressor";
+
+import type { MediaService } from "../services/media";
+
+const MAX_VIDEO_SIDE_PIXELS = 1920;
+const JPEG_QUALITY = 0.85;
+
+export const mediaService: MediaService = {
+  pickVideo: async () => {
+    const { assets } = await launchImageLibraryAsync({ mediaTypes: "videos" });
+    const asset = assets?.[0];
+    return asset ? { uri: asset.uri, durationMs: asset.duration ?? 0 } : null;
+  },
+
+  pickAvatar: async (sidePixels) => {
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: "images",
+      allowsEditing: true,
+      aspect: [1, 1],
+    });
+    const asset = assets?.[0];
+    if (!asset) return null;
+    // The iOS editor returns a rectangle when the photo does not fill its square.
+    const side = Math.min(asset.width, asset.height);
+    const image = await ImageManipulator.manipulate(asset.uri)
+      .crop({
+        originX: Math.floor((asset.width - side) / 2),
+        originY: Math.floor((asset.height - side) / 2),
+        width: side,
+        height: side,
+      })
+      .resize({ width: sidePixels, height: sidePixels })
+      .renderAsync();
+    return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+  },
+
+  createThumbnail: async (videoUri, timeMs) =>
+    (await getThumbnailAsync(videoUri, { time: Math.round(timeMs), quality: JPEG_QUALITY })).uri,
+
+  compressVideo: async (uri, bitsPerSecond, { onProgress, signal }) => {
+    let cancellationId = "";
+    const cancelCompression = (): void => Video.cancelCompression(cancellationId);
+    signal?.addEventListener("abort", cancelCompression);
+    try {
+      const outputUri = await Video.compress(
+        uri,
+        {
+          compressionMethod: "manual",
+          bitrate: bitsPerSecond,
+          maxSize: MAX_VIDEO_SIDE_PIXELS,
+          progressDivider: 2,
+          getCancellationId: (id) => {
+            cancellationId = id;
+          },
+        },
+        onProgress,
+      );
+      return { uri: outputUri, sizeBytes: new File(outputUri).size };
+    } finally {
+      signal?.removeEventListener("abort", cancelCompression);
+    }
+  },
+
+  uploadFile: (uri, { url, headers }, { onProgress, signal } = {}) =>
+    new File(uri).upload(url, {
+      httpMethod: "PUT",
+      headers,
+      signal,
+      onProgress: ({ bytesSent, totalBytes }) => onProgress?.(bytesSent / Math.max(totalBytes, 1)),
+    }),
+
+  deleteTemporaryFile: async (uri) => {
+    const file = new File(uri);
+    // The compressor returns its input when it cannot shrink it, and that input is a staged file.
+    if (file.exists && !file.uri.startsWith(Paths.document.uri)) file.delete();
+  },
+};

@@ -1,0 +1,34 @@
+import { useEventListener } from "expo";
+import { useVideoPlayer, VideoView } from "expo-video";
+import { type ReactElement, useEffect } from "react";
+
+import type { VideoPlayerProps, VideoPlayerService } from "../services/media";
+
+const STATUSES = {
+  idle: "loading",
+  loading: "loading",
+  readyToPlay: "ready",
+  error: "failed",
+} as const;
+
+function VideoPlayer({ accessibilityLabel, uri, onStatusChange }: VideoPlayerProps): ReactElement {
+  const player = useVideoPlayer(uri, (newPlayer) => {
+    newPlayer.loop = true;
+  });
+  useEventListener(player, "statusChange", ({ status }) => onStatusChange(STATUSES[status]));
+  useEffect(() => {
+    player.play();
+  }, [player]);
+
+  return (
+    <VideoView
+      aria-label={accessibilityLabel}
+      player={player}
+      contentFit="contain"
+      fullscreenOptions={{ enable: false }}
+      style={{ width: "100%", height: "100%" }}
+    />
+  );
+}
+
+export const videoPlayerService: VideoPlayerService = { VideoPlayer };

@@ -1,0 +1,91 @@
+import { useNavigation } from "@react-navigation/native";
+import { formatDuration } from "@spindrift/domain";
+import { useMutation } from "@tanstack/react-query";
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useAccount } from "../../../account/AccountContext";
+import type { Schemas } from "../../../api/types";
+import { showToast } from "../../../components";
+import { useIsOffline } from "../../../hooks/useIsOffline";
+import { useIsPaid } from "../../../hooks/useIsPaid";
+import { useServices } from "../../../services/ServicesContext";
+import { showUpgradePrompt } from "../../subscription";
+import { isTooLong } from "../limits";
+import { useClipUsage } from "../queries";
+import { type ClipDraft, queueUpload } from "../upload/staging";
+
+type AddClip = {
+  draft: ClipDraft | null;
+  /** In the rider's words. */
+  problem: string | null;
+  /** Undefined for a member, and while the server has not answered. */
+  freeUsage: Schemas["ClipUsage"] | undefined;
+  isAtLimit: boolean;
+  isPicking: boolean;
+  isPosting: boolean;
+  pickVideo: () => void;
+  postClip: () => void;
+};
+
+export function useAddClip(trickId: string): AddClip {
+  const { t } = useTranslation("clips");
+  const navigation = useNavigation();
+  const account = useAccount();
+  const services = useServices();
+  const isOffline = useIsOffline();
+  const isPaid = useIsPaid();
+  const usage = useClipUsage().data;
+  const [draft, setDraft] = useState<ClipDraft | null>(null);
+  const [problem, setProblem] = useState<string | null>(null);
+  const freeUsage = isPaid ? undefined : usage;
+  const isAtLimit = !!freeUsage && freeUsage.clipCount >= freeUsage.freeLimit;
+
+  useEffect(() => {
+    if (isAtLimit) showUpgradePrompt("clips");
+  }, [isAtLimit]);
+
+  const picking = useMutation({
+    mutationFn: async () => {
+      const video = await services.media.pickVideo();
+      if (!video) return;
+      if (isTooLong(video.durationMs)) {
+        setProblem(
+          t("add.tooLong", {
+            duration: formatDuration(Math.round(video.durationMs / 1000) * 1000),
+          }),
+        );
+        return;
+      }
+      const thumbnailUri = await services.media.createThumbnail(video.uri, video.durationMs / 2);
+      setDraft({ ...video, thumbnailUri });
+      setProblem(null);
+    },
+    onError: () => setProblem(t("add.unreadable")),
+  });
+
+  const posting = useMutation({
+    mutationFn: (clip: ClipDraft) => queueUpload({ account, services }, trickId, clip),
+    onSuccess: () => {
+      showToast(t(isOffline ? "add.queuedOffline" : "add.queued"));
+      navigation.goBack();
+    },
+    onError: (error) => {
+      services.crashReporter.reportError(error);
+      // Staging may have moved the picked file.
+      setDraft(null);
+      setProblem(t("add.stagingFailed"));
+    },
+  });
+
+  return {
+    draft,
+    problem,
+    freeUsage,
+    isAtLimit,
+    isPicking: picking.isPending,
+    isPosting: posting.isPending || posting.isSuccess,
+    pickVideo: picking.mutate,
+    postClip: () => draft && posting.mutate(draft),
+  };
+}

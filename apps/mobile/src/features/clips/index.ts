@@ -1,0 +1,5 @@
+export { AddClipButton } from "./add/AddClipButton";
+export { ClipSection } from "./list/ClipSection";
+export { invalidateClipLists } from "./queries";
+export { ClipUploadHost } from "./upload/ClipUploadHost";
+export { countUnsentClips } from "./upload/uploadRepository";

@@ -1,0 +1,49 @@
+import { useNavigation } from "@react-navigation/native";
+import { useMutation } from "@tanstack/react-query";
+import Trash from "lucide-react-native/icons/trash";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useAccount } from "../../../account/AccountContext";
+import { callApi } from "../../../api/client";
+import { describeError } from "../../../api/describeError";
+import { ConfirmDialog, IconButton, showToast } from "../../../components";
+import { invalidateClipLists } from "../queries";
+
+export function DeleteClipButton({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation(["clips", "shared"]);
+  const navigation = useNavigation();
+  const { api, queryClient } = useAccount();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const deletion = useMutation({
+    mutationFn: async () => {
+      await callApi(api.DELETE("/clips/{id}", { params: { path: { id } } }));
+      await invalidateClipLists(queryClient);
+    },
+    onSuccess: () => {
+      setIsConfirming(false);
+      showToast(t("player.deleted"));
+      navigation.goBack();
+    },
+  });
+  return (
+    <>
+      <IconButton
+        icon={Trash}
+        variant="overlay"
+        label={t("player.delete")}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        isOpen={isConfirming}
+        title={t("player.deleteTitle")}
+        message={t("player.deleteMessage")}
+        confirmLabel={t("shared:action.delete")}
+        onConfirm={deletion.mutate}
+        onClose={() => setIsConfirming(false)}
+        isBusy={deletion.isPending}
+        error={deletion.error && describeError(deletion.error)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export { OwnAvatar } from "./OwnAvatar";

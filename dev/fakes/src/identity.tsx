@@ -1,6 +1,7 @@
 import { Button } from "@spindrift/mobile/src/components";
 import type { IdentityProvider, IdentityService } from "@spindrift/mobile/src/services/identity";
 import type { Services } from "@spindrift/mobile/src/services/services";
+import type { ReactElement } from "react";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 type IdentityState = {
@@ -12,6 +13,10 @@ type IdentityState = {
 };
 
 export type FakeIdentity = IdentityService & { store: StoreApi<IdentityState> };
+
+function AppleButton({ onPress }: { onPress: () => void }): ReactElement {
+  return <Button variant="outline" label="Continue with Apple" onPress={onPress} />;
+}
 
 /** Skips the consent screen and has the development server's stand-in provider sign the token. */
 export function createFakeIdentity({
@@ -27,9 +32,7 @@ export function createFakeIdentity({
 
   return {
     store,
-    AppleButton: ({ onPress }) => (
-      <Button variant="outline" label="Continue with Apple" onPress={onPress} />
-    ),
+    AppleButton,
     listProviders: async () => store.getState().providers,
     requestIdToken: async (provider, nonce) => {
       const { email, isEmailVerified, outcome } = store.getState();

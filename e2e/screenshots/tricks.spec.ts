@@ -87,6 +87,7 @@ test("trick search", async ({ openPhone }) => {
   const page = await openPhone(await createRider({ preset: "expert" }));
   await navigateTo(page, "TrickSearch");
   await page.getByRole("searchbox").fill("fs 360");
+  await expect(page.getByText("Frontside 360", { exact: true }).first()).toBeVisible();
   await captureScreen(page, "trick-search", "results");
 
   await page.getByRole("searchbox").fill("moonwalk flip");

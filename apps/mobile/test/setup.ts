@@ -1,7 +1,8 @@
 import "../src/i18n/i18n";
 
 import { jest } from "@jest/globals";
-import { configure } from "@testing-library/react-native";
+import { notifyManager } from "@tanstack/react-query";
+import { act, configure } from "@testing-library/react-native";
 import fc from "fast-check";
 import { setUpTests } from "react-native-reanimated";
 
@@ -19,6 +20,8 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
 }));
 
 setUpTests();
+// Query results arrive on a timer, outside the `act` of the event that caused them.
+notifyManager.setNotifyFunction((notify) => act(notify));
 // A first render loads its modules lazily, which takes seconds with a cold transform cache.
 configure({ asyncUtilTimeout: 15_000 });
 fc.configureGlobal({ seed: 20270110 });

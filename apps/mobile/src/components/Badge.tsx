@@ -19,6 +19,9 @@ const BACKGROUND_CLASSES = {
   neutral: "bg-text/10",
 } as const;
 
+/** Any larger, the badges of neighbouring cards on the path would overlap. */
+const MAX_LABEL_SCALE = 1.3;
+
 type NamedKind = Exclude<keyof typeof BACKGROUND_CLASSES, "neutral">;
 
 type BadgeProps = { icon?: IconComponent; className?: string } & (
@@ -35,7 +38,12 @@ export function Badge({ kind, label, icon: Icon, className = "" }: BadgeProps): 
       className={`flex-row items-center gap-1 rounded-lg px-2 py-[3px] ${BACKGROUND_CLASSES[kind]} ${className}`}
     >
       {Icon && <Icon size={12} color={isTinted ? colors.text : colors.ink} />}
-      <Text variant="overline" tone={isTinted ? "default" : "ink"} numberOfLines={1}>
+      <Text
+        variant="overline"
+        tone={isTinted ? "default" : "ink"}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+      >
         {kind === "neutral" ? label : (label ?? t(`badge.${kind}`))}
       </Text>
     </View>

@@ -40,6 +40,7 @@ export function ProgressBar({
         color={color ?? colors.progress}
         unfilledColor={colors.border}
         animated={!isMotionReduced}
+        useNativeDriver
       />
     </View>
   );

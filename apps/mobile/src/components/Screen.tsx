@@ -10,6 +10,8 @@ import { LightStatusBar } from "./Hero";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
+const FOOTER_PADDING = 12;
+
 type ScreenHeaderProps = { title?: string; onBack?: () => void; actions?: ReactNode };
 
 function ScreenHeader({ title, onBack, actions }: ScreenHeaderProps): ReactElement {
@@ -62,11 +64,18 @@ export function Screen({
   // The tab bar already covers the bottom inset.
   const bottomInset = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
   const contentInset = footer ? 0 : bottomInset;
+  const footerInset = Math.max(bottomInset, FOOTER_PADDING);
+  // The keyboard covers the home indicator, so the inset for it can slide under the keyboard.
+  const keyboardOffset = footer ? FOOTER_PADDING - footerInset : -contentInset;
   const hasHeader = Boolean(headerProps.title || headerProps.onBack);
   return (
     <View className="flex-1 bg-background">
       {!!hero && layout === "scroll" && <OverscrollFill color={heroColor} />}
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={keyboardOffset}
+        style={{ flex: 1 }}
+      >
         <View style={{ height: insets.top, backgroundColor: hero ? heroColor : undefined }} />
         {!!hero && <LightStatusBar />}
         {hasHeader && <ScreenHeader {...headerProps} />}
@@ -100,7 +109,7 @@ export function Screen({
         {!!footer && (
           <View
             className="gap-2 border-t border-border bg-surface px-4 pt-3"
-            style={{ paddingBottom: Math.max(bottomInset, 12) }}
+            style={{ paddingBottom: footerInset }}
           >
             {footer}
           </View>

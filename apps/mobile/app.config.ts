@@ -1,7 +1,13 @@
 import path from "node:path";
 
 import type { ExpoConfig } from "expo/config";
-import { type ConfigPlugin, withAndroidManifest } from "expo/config-plugins";
+import {
+  AndroidConfig,
+  type ConfigPlugin,
+  IOSConfig,
+  withAndroidManifest,
+  withInfoPlist,
+} from "expo/config-plugins";
 
 const APPLICATION_ID = "app.spindrift";
 const NAVY = "#07202E";
@@ -110,4 +116,32 @@ const withoutDuplicatePermissions: ConfigPlugin = (expoConfig) =>
     return modConfig;
   });
 
-export default withoutDuplicatePermissions(config);
+// expo-task-manager adds the `fetch` mode, but the app's only background task is for location.
+const withoutBackgroundFetch: ConfigPlugin = (expoConfig) =>
+  withInfoPlist(expoConfig, (modConfig) => {
+    const { modResults } = modConfig;
+    modResults.UIBackgroundModes = modResults.UIBackgroundModes?.filter((mode) => mode !== "fetch");
+    return modConfig;
+  });
+
+// Prebuild applies expo-dev-client's plugin whenever a workspace has installed it.
+const withoutDevelopmentClient: ConfigPlugin = (expoConfig) => {
+  const scheme = `exp+${expoConfig.slug}`;
+  const configWithAndroidMod = withAndroidManifest(expoConfig, (modConfig) => {
+    modConfig.modResults = AndroidConfig.Scheme.removeScheme(scheme, modConfig.modResults);
+    return modConfig;
+  });
+  return withInfoPlist(configWithAndroidMod, (modConfig) => {
+    modConfig.modResults = IOSConfig.Scheme.removeScheme(scheme, modConfig.modResults);
+    delete modConfig.modResults.NSBonjourServices;
+    delete modConfig.modResults.NSLocalNetworkUsageDescription;
+    return modConfig;
+  });
+};
+
+/** Config plugins mutate their argument, so each entry point gets its own copy. */
+export function createAppConfig(): ExpoConfig {
+  return withoutBackgroundFetch(withoutDuplicatePermissions({ ...config }));
+}
+
+export default withoutDevelopmentClient(createAppConfig());

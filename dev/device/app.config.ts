@@ -1,8 +1,10 @@
 // Expo transpiles only this file, so the app's configuration is loaded through tsx.
 import "tsx/cjs";
 
-import appConfig from "@spindrift/mobile/app.config";
+import { createAppConfig } from "@spindrift/mobile/app.config";
 import type { ExpoConfig } from "expo/config";
+
+const appConfig = createAppConfig();
 
 /** The app under another id, allowed to reach the development server over HTTP on the LAN. */
 const config: ExpoConfig = {

@@ -7,7 +7,7 @@ import { createEmptyRider } from "../support/recording";
 import { createRider } from "../support/riders";
 import { captureScreen } from "../support/screenshots";
 
-const BRIEFING_SECTIONS = { bails: "Recent bails" };
+const BRIEFING_SECTIONS = { bails: "Recent bails", goal: "Your goal" };
 const ANALYTICS_SECTIONS = {
   calendar: "Riding days",
   wind: "Where and when",
@@ -56,7 +56,7 @@ test("a member with a full season", async ({ openPhone }) => {
   await scrollToHeading(page, "Landing rate");
   await captureScreen(page, "analytics", "full-year");
   await page.getByRole("tab", { name: "Bails" }).click();
-  await expect(page.getByText(/^Your bails cluster/)).toBeVisible();
+  await expect(page.getByText(/^You log the most bails/)).toBeVisible();
   await scrollToHeading(page, "Spot heatmap");
   await captureScreen(page, "analytics", "full-bails");
 });

@@ -5,6 +5,7 @@ import {
   type SportOutlook,
 } from "../conditions/outlook";
 import { averageHours, type ConditionsSnapshot, HOUR_MS } from "../conditions/snapshot";
+import { findNearby } from "../conditions/travel";
 import { isWindSport } from "../conditions/windRange";
 import type { Conditions, Sport, Spot } from "../types";
 import {
@@ -84,6 +85,16 @@ export function rateWindows(
   });
 }
 
+/** Spots within 10 km of each other share their weather. */
+function isSameWindow(first: SpotWindow, second: SpotWindow): boolean {
+  return (
+    first.sport === second.sport &&
+    first.startsAt < second.endsAt &&
+    second.startsAt < first.endsAt &&
+    findNearby([first.spot], second.spot) !== null
+  );
+}
+
 type BestWindowsInput = {
   history: readonly HistoryEntry[];
   forecasts: readonly SpotForecast[];
@@ -91,14 +102,17 @@ type BestWindowsInput = {
   now: number;
 };
 
-/** Wake is Go in any weather, so its windows count only when it is the only one of `sports`. */
+/**
+ * Of one sport's overlapping windows at neighbouring spots, only the best is returned.
+ * Wake is Go in any weather, so its windows count only when it is the only one of `sports`.
+ */
 export function findBestWindows({
   history,
   forecasts,
   sports,
   now,
 }: BestWindowsInput): SpotWindow[] {
-  return sports
+  const windows = sports
     .filter((sport) => sport !== "wake" || sports.length === 1)
     .flatMap((sport) => {
       const winds = isWindSport(sport) ? compareWinds(history, sport) : null;
@@ -110,6 +124,11 @@ export function findBestWindows({
         })),
       );
     })
-    .sort(compareWindows)
-    .slice(0, MAX_WINDOW_COUNT);
+    .sort(compareWindows);
+
+  const bestWindows: SpotWindow[] = [];
+  for (const window of windows) {
+    if (!bestWindows.some((better) => isSameWindow(better, window))) bestWindows.push(window);
+  }
+  return bestWindows.slice(0, MAX_WINDOW_COUNT);
 }

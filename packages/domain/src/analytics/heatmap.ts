@@ -11,6 +11,7 @@ import type { HistoryEntry } from "./history";
 
 export const MAX_HEATMAP_TRACK_COUNT = 8;
 export const MIN_HEATMAP_SAMPLE_COUNT = 10;
+const MIN_PEAK_SAMPLE_COUNT = 3;
 const MAX_TRACK_SAMPLE_COUNT = 400;
 const MAX_ACCURACY_M = 50;
 const GRID_CELL_COUNT = 22;
@@ -25,8 +26,8 @@ export type SpotHeatmap = {
   /** `weight` is 1 for the densest cell. */
   cells: (Position & { weight: number })[];
   bounds: Bounds;
-  /** The densest cell, seen from the spot's pin. */
-  peak: { distanceM: number; bearingDeg: number };
+  /** The densest cell, seen from the spot's pin. With fewer than 3 samples it is not distinct. */
+  peak: { distanceM: number; bearingDeg: number; isDistinct: boolean };
 };
 
 /** The newest of `sessions` (oldest first) that have a track. No other track is loaded. */
@@ -102,6 +103,7 @@ export function computeSpotHeatmap(
     cells: cells.map(({ lat, lon, count }) => ({ lat, lon, weight: count / peak.count })),
     bounds,
     peak: {
+      isDistinct: peak.count >= MIN_PEAK_SAMPLE_COUNT,
       distanceM: getDistanceM(spot, peak),
       bearingDeg: ((Math.atan2(eastM, northM) * 180) / Math.PI + 360) % 360,
     },

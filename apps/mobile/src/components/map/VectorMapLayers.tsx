@@ -10,6 +10,7 @@ export const HEAT_RADIUS = 28;
 export const ROUTE_WIDTH = 2.5;
 
 const GRID_SPACING = 48;
+const HEAT_LEVELS = ["low", "medium", "high"] as const;
 
 export type MapLayerProps = { viewport: Viewport };
 
@@ -43,20 +44,26 @@ export function RouteLayer({
   );
 }
 
+function getHeatLevel(weight: number): (typeof HEAT_LEVELS)[number] {
+  if (weight >= 0.6) return "high";
+  return weight >= 0.25 ? "medium" : "low";
+}
+
 export function HeatLayer({
   viewport,
   heatPoints = [],
 }: MapLayerProps & Pick<MapViewProps, "heatPoints">): ReactElement {
   const gradientId = useId();
-  const { low, medium, high } = MAP_COLORS.heat;
   return (
     <G>
       <Defs>
-        <RadialGradient id={gradientId}>
-          <Stop offset={0} stopColor={high} stopOpacity={0.95} />
-          <Stop offset={0.4} stopColor={medium} stopOpacity={0.6} />
-          <Stop offset={1} stopColor={low} stopOpacity={0} />
-        </RadialGradient>
+        {HEAT_LEVELS.map((level) => (
+          <RadialGradient key={level} id={`${gradientId}${level}`}>
+            <Stop offset={0} stopColor={MAP_COLORS.heat[level]} stopOpacity={0.9} />
+            <Stop offset={0.4} stopColor={MAP_COLORS.heat[level]} stopOpacity={0.55} />
+            <Stop offset={1} stopColor={MAP_COLORS.heat[level]} stopOpacity={0} />
+          </RadialGradient>
+        ))}
       </Defs>
       {heatPoints.map((heatPoint, index) => {
         const { x, y } = projectPosition(viewport, heatPoint);
@@ -68,7 +75,7 @@ export function HeatLayer({
             cy={y}
             r={(HEAT_RADIUS * (1 + heatPoint.weight)) / 2}
             opacity={0.3 + 0.7 * heatPoint.weight}
-            fill={`url(#${gradientId})`}
+            fill={`url(#${gradientId}${getHeatLevel(heatPoint.weight)})`}
           />
         );
       })}

@@ -33,7 +33,7 @@ export const analyticsStrings = {
     days_other: "{{count}} days",
   },
   sample: "{{attempts}} in {{sessions}}",
-  unit: { hours: "h", minutes: "min", knots: "kt" },
+  unit: { hours: "h", minutes: "min", knots: "kt", metres: "m" },
   metric: {
     duration: "Time",
     distance: "Distance",
@@ -57,6 +57,7 @@ export const analyticsStrings = {
     },
     label: "{{title}} by {{unit}}",
     bucketUnit: { day: "day", week: "week", month: "month", year: "year" },
+    speedChip: "Speed",
     weekOf: "Week of {{day}}",
     best: "Best {{value}}",
     up: "{{current}}, up from {{previous}} in the period before.",
@@ -122,10 +123,11 @@ export const analyticsStrings = {
     pin: "Pin of {{spot}}",
     peak: {
       ride: "You spend the most time {{place}}.",
-      landed: "Your landings cluster {{place}}.",
-      bailed: "Your bails cluster {{place}}.",
+      landed: "You log the most landings {{place}}.",
+      bailed: "You log the most bails {{place}}.",
     },
     place: "about {{distance}} {{direction}} of the spot’s pin",
+    scattered: "No single place stands out yet.",
     atPin: "right by the spot’s pin",
     sample: {
       ride_one: "Latest track",
@@ -146,9 +148,9 @@ export const analyticsStrings = {
   },
   windows: {
     title: "Best windows",
-    detail: "Next 48 hours",
+    detail: "Next 48 h · all-time rates",
     bestWind: "Your wind",
-    record: "All time in {{wind}}: {{rate}} of {{attempts}} landed",
+    record: "You land {{rate}} in {{wind}} · {{attempts}}",
     unmatched:
       "These are Go windows. Log more attempts in different winds to have them matched to your best.",
     none: "No Go window at your spots in the next 48 hours.",

@@ -2,7 +2,7 @@ import { formatLocalTime, getDeviceTimeZone } from "@spindrift/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Text } from "../../components";
+import { Badge, Text } from "../../components";
 import { InsightPanel, WithheldNote } from "../analytics";
 import { BriefingTrickRow } from "./BriefingTrickRow";
 import type { BriefingView } from "./briefingView";
@@ -22,10 +22,12 @@ export function BailsPanel({ view: { briefing, bag } }: { view: BriefingView }):
           trick={trick}
           bag={bag}
           subtitle={t("bails.tally", {
-            attemptCount,
-            bailedCount: attemptCount - landedCount,
+            count: attemptCount,
             day: formatLocalTime(lastAttemptAt, getDeviceTimeZone(), "D MMM"),
           })}
+          trailing={
+            <Badge kind="bailed" label={t("bails.count", { count: attemptCount - landedCount })} />
+          }
         >
           <CoachingCue trick={trick} />
         </BriefingTrickRow>

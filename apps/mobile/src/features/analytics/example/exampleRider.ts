@@ -37,6 +37,13 @@ const LANDINGS: Record<string, [landCount: number, sessionCount: number]> = {
   "kite-tail-grab": [9, 4],
   "kite-indy-grab": [7, 3],
   "kite-front-roll": [2, 2],
+  "kite-mute-grab": [3, 2],
+  "kite-stalefish-grab": [2, 1],
+  "kite-toeside-jump": [4, 2],
+  "kite-downloop-turn": [14, 5],
+  "kite-hooked-raley": [5, 3],
+  "kite-jump-transition": [11, 4],
+  "kite-popped-back-roll": [3, 2],
   "wake-heelside-wake-jump": [18, 5],
   "wake-nose-grab": [12, 4],
   "wake-frontside-shifty": [8, 3],
@@ -118,7 +125,7 @@ function createExampleRider(currentTime: number): ExampleRider {
     (trickId, index): SessionAward => ({
       trickId,
       kind: "card",
-      sessionId: `example-${index * 3}`,
+      sessionId: `example-${index * 2}`,
     }),
   );
   const [home, away] = [createSpot("home"), createSpot("away")];

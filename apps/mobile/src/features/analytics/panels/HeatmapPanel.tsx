@@ -45,18 +45,16 @@ function SpotHeatmapPanel({
       title={t("heatmap.title")}
       sample={data?.sourceCount ? t(`heatmap.sample.${layer}`, { count: data.sourceCount }) : ""}
     >
-      {spots.length > 1 && (
-        <ChipRow>
-          {spots.map(({ id, name }) => (
-            <Chip
-              key={id}
-              label={name}
-              isSelected={id === spot.id}
-              onPress={() => onSpotChange(id)}
-            />
-          ))}
-        </ChipRow>
-      )}
+      <ChipRow>
+        {spots.map(({ id, name }) => (
+          <Chip
+            key={id}
+            label={name}
+            isSelected={id === spot.id}
+            onPress={() => onSpotChange(id)}
+          />
+        ))}
+      </ChipRow>
       <SegmentedControl
         options={LAYERS.map((value) => ({ value, label: t(`heatmap.layer.${value}`) }))}
         value={layer}

@@ -40,7 +40,11 @@ export function HeatmapView({ heatmap, spot, layer }: HeatmapViewProps): ReactEl
     distanceM === 0
       ? t("heatmap.atPin")
       : t("heatmap.place", {
-          distance: joinMeasurement(formatDistance(distanceM, units)),
+          distance: joinMeasurement(
+            units === "metric" && distanceM < 1000
+              ? { value: String(distanceM), unit: t("unit.metres") }
+              : formatDistance(distanceM, units),
+          ),
           direction: getCompassPoint(peak.bearingDeg),
         });
   const { id, lat, lon, name } = spot;
@@ -49,6 +53,7 @@ export function HeatmapView({ heatmap, spot, layer }: HeatmapViewProps): ReactEl
       <View className="overflow-hidden rounded-2xl" style={{ height: HEATMAP_HEIGHT }}>
         <MapView
           accessibilityLabel={t("heatmap.label", { spot: name })}
+          mode="static"
           camera={camera}
           heatPoints={cells}
           pins={[
@@ -56,7 +61,9 @@ export function HeatmapView({ heatmap, spot, layer }: HeatmapViewProps): ReactEl
           ]}
         />
       </View>
-      <Takeaway text={t(`heatmap.peak.${layer}`, { place })} />
+      <Takeaway
+        text={peak.isDistinct ? t(`heatmap.peak.${layer}`, { place }) : t("heatmap.scattered")}
+      />
     </>
   );
 }

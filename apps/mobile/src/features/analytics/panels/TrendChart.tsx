@@ -30,7 +30,7 @@ const HEADROOM_FACTOR = 1.16;
 const DATE_TEMPLATES: Record<BucketUnit, { axis: string; readout: string }> = {
   day: { axis: "D MMM", readout: "dddd D MMM" },
   week: { axis: "D MMM", readout: "D MMM" },
-  month: { axis: "MMM YY", readout: "MMMM YYYY" },
+  month: { axis: "MMM ’YY", readout: "MMMM YYYY" },
   year: { axis: "YYYY", readout: "YYYY" },
 };
 
@@ -110,7 +110,7 @@ export function TrendChart({ analytics, metric }: TrendChartProps): ReactElement
           index: selectedIndex,
           onChange: setTouchedIndex,
           valueText: `${readout.label}: ${readout.value}, ${readout.detail}`,
-          isCursorHidden: !isLine,
+          isCursorHidden: true,
         }}
       >
         {(scale) => (

@@ -38,7 +38,7 @@ export function TrendPanel({ analytics }: { analytics: Analytics }): ReactElemen
         {METRICS.map((option) => (
           <Chip
             key={option}
-            label={t(`metric.${option}`)}
+            label={option === "topSpeed" ? t("trend.speedChip") : t(`metric.${option}`)}
             isSelected={option === metric}
             onPress={() => setMetric(option)}
           />

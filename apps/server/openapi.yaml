@@ -492,7 +492,6 @@ components:
             - plans
             - clips
             - crews
-            - messages
           type: string
       required:
         - kind

@@ -39,10 +39,11 @@ test("settings", async ({ openPhone }) => {
   await captureScreen(page, "settings", "name-invalid");
   await page.getByLabel("Name", { exact: true }).fill("Maximiliana Wolkenstein-Okafor");
   await pressButton(page, "Save");
+  await page.getByRole("button", { name: /Edit your name, Maximiliana/ }).waitFor();
+  await captureScreen(page, "settings", "long-name");
   await pressButton(page, /^Sports/);
   await captureScreen(page, "settings", "sports");
   await pressButton(page, "Cancel");
-  await captureScreen(page, "settings", "long-name");
 
   await page.getByText(/^Spindrift \d/).scrollIntoViewIfNeeded();
   await captureScreen(page, "settings", "end");
@@ -50,12 +51,13 @@ test("settings", async ({ openPhone }) => {
   await pressButton(page, /Export my data/);
   await page.getByText(/couldn’t be exported/).waitFor();
   await captureScreen(page, "settings", "export-failed");
-  await page.reload();
-  await navigateTo(page, "Settings");
+  await page.getByText(/couldn’t be exported/).waitFor({ state: "hidden" });
   await pressButton(page, "Sign out");
   await captureScreen(page, "settings", "sign-out");
-  await pressButton(page, "Cancel");
+});
 
+test("privacy and licences", async ({ openPhone }) => {
+  const page = await openPhone(await createRider({ preset: "beginner" }));
   await navigateTo(page, "Privacy");
   await captureScreen(page, "privacy", "default");
   await navigateTo(page, "Licences");
@@ -77,6 +79,7 @@ test("sync status", async ({ openPhone }) => {
   await navigateTo(page, "Settings");
   await page.getByRole("tab", { name: "Imperial" }).click();
   await pressButton(page, "Sign out");
+  await page.getByText("1 session hasn’t synced yet. 1 change hasn’t synced yet.").waitFor();
   await captureScreen(page, "settings", "sign-out-unsent");
   await pressButton(page, "Cancel");
   await navigateTo(page, "SyncStatus");

@@ -70,7 +70,6 @@ func registerUserData(registry *userdata.Registry) {
 	registry.RegisterDeletionStep(func(tx *user.Tx) error {
 		return tx.WhereOwned().Model(&messageRow{}).Update("user_id", nil).Error
 	})
-	registry.RegisterCount(userdata.MessageCount, "SELECT count(*) FROM messages WHERE user_id = $1")
 	registry.RegisterExportQuery("messages", `
 		SELECT id, crew_id AS "crewId", text, epoch_ms(sent_at) AS "sentAt", is_hidden AS "isHidden"
 		FROM messages WHERE user_id = $1 ORDER BY sent_at, sequence_number`)

@@ -11,7 +11,7 @@ import (
 
 // DataCount is the number of items of one kind.
 type DataCount struct {
-	Kind  userdata.CountKind `json:"kind" enum:"sessions,cards,spots,plans,clips,crews,messages"`
+	Kind  userdata.CountKind `json:"kind" enum:"sessions,cards,spots,plans,clips,crews"`
 	Count int                `json:"count"`
 }
 

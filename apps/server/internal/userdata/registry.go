@@ -22,7 +22,6 @@ const (
 	PlanCount    CountKind = "plans"
 	ClipCount    CountKind = "clips"
 	CrewCount    CountKind = "crews"
-	MessageCount CountKind = "messages"
 )
 
 // Count is a query that returns one integer. Its parameter $1 is the user id.

@@ -84,3 +84,12 @@ func TestEveryExportSectionRunsOnAFullAccount(t *testing.T) {
 		assert.Contains(t, actual, section.Name)
 	}
 }
+
+func TestPurgeLeavesNoMediaFile(t *testing.T) {
+	r := createRiders(t)
+	require.NotEmpty(t, r.server.ListMediaFiles())
+
+	r.deleteAndPurge(t)
+
+	assert.Empty(t, r.server.ListMediaFiles())
+}

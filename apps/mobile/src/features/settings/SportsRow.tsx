@@ -4,7 +4,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Banner, Dialog, ListRow, Text } from "../../components";
+import { Banner, Dialog, ErrorText, ListRow, Text } from "../../components";
 import { useProfile } from "../../hooks/riderData";
 import { useLocalWrite } from "../../hooks/useLocalWrite";
 import { updateProfile } from "../../repositories/profile";
@@ -51,9 +51,7 @@ function SportsDialog({ onClose }: { onClose: () => void }): ReactElement {
         ))}
       </View>
       {sports.length === 0 ? (
-        <Text variant="label" tone="danger" role="alert">
-          {t("sports.missing")}
-        </Text>
+        <ErrorText message={t("sports.missing")} />
       ) : (
         <Text variant="caption" tone="muted">
           {t("sports.hint")}

@@ -9,7 +9,6 @@ import { callApi } from "../../../api/client";
 import { Banner, Hero, Skeleton, Stat, Text } from "../../../components";
 import { useIsOffline } from "../../../hooks/useIsOffline";
 
-// Messages outlive the account, so they are not listed among what goes.
 const KINDS = ["cards", "sessions", "clips", "spots", "plans", "crews"] as const;
 
 export function DataCounts(): ReactElement {

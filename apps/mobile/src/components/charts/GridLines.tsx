@@ -13,17 +13,21 @@ export function GridLines({ scale, lines }: GridLinesProps): ReactElement {
     <G>
       {lines.map(({ value, label }) => {
         const y = scale.getY(value);
+        const textProps = {
+          x: scale.width - 2,
+          y: y - 3,
+          textAnchor: "end",
+          fontFamily: FONTS.strong,
+          fontSize: 11,
+        } as const;
         return (
           <G key={value}>
             <Line x1={0} x2={scale.width} y1={y} y2={y} stroke={colors.text} opacity={0.1} />
-            <SvgText
-              x={scale.width - 2}
-              y={y - 3}
-              textAnchor="end"
-              fontFamily={FONTS.strong}
-              fontSize={11}
-              fill={colors.textMuted}
-            >
+            {/* The outline keeps the label legible where a series crosses it. */}
+            <SvgText {...textProps} stroke={colors.surface} strokeWidth={3} strokeLinejoin="round">
+              {label}
+            </SvgText>
+            <SvgText {...textProps} fill={colors.textMuted}>
               {label}
             </SvgText>
           </G>

@@ -20,9 +20,11 @@ const config: ExpoConfig = {
       "android.permission.BODY_SENSORS",
       "android.permission.health.READ_HEART_RATE",
       "android.permission.FOREGROUND_SERVICE_HEALTH",
+      "android.permission.POST_NOTIFICATIONS",
       // expo-task-manager persists its job across reboots and crashes without this permission.
       "android.permission.RECEIVE_BOOT_COMPLETED",
       "android.permission.VIBRATE",
+      "android.permission.WAKE_LOCK",
     ],
     blockedPermissions: [
       "android.permission.READ_EXTERNAL_STORAGE",

@@ -2,6 +2,9 @@ module.exports = {
   preset: "jest-expo/android",
   testMatch: ["<rootDir>/src/**/*.test.{ts,tsx}"],
   testTimeout: 60_000,
+  transformIgnorePatterns: [
+    "/node_modules/(?!((jest-)?react-native[^/]*|@react-native[^/]*|expo[^/]*|@expo[^/]*|uuid)/)",
+  ],
   moduleNameMapper: {
     "^lucide-react-native/icons/(.*)$":
       "<rootDir>/../../node_modules/lucide-react-native/dist/cjs/icons/$1.js",

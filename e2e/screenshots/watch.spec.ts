@@ -70,6 +70,8 @@ test("watch pairing on the free tier", async ({ openPhone }) => {
   const phone = await openPhone(await createRider({ preset: "beginner" }));
   await navigateTo(phone, "WatchPairing");
   await capturePairing(phone, "free-tier", "For members");
+  await phone.getByRole("button", { name: "Unlock watch tracking" }).click();
+  await capturePairing(phone, "upgrade-prompt", "Go further as a member");
 });
 
 test("watch pairing problems", async ({ openPhone }) => {

@@ -119,8 +119,10 @@ export async function launchRide(options = {}) {
 
 /** A new process on the storage of `watch`, `downtimeMs` later. */
 export function restartWatch(watch, downtimeMs) {
+  // Read first, because clearing the timers also resets the fake time.
+  const restartTime = watch.clock.getTime() + downtimeMs;
   jest.clearAllTimers();
-  jest.setSystemTime(watch.clock.getTime() + downtimeMs);
+  jest.setSystemTime(restartTime);
   const restarted = createUnpairedWatch({ storage: watch.storage });
   restarted.controller.attach();
   return restarted;

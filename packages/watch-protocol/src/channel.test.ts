@@ -20,7 +20,7 @@ function openChannels(ackDelayMs = 0) {
     onClose: () => {},
   });
   const sender = new Channel(watch, new Reassembler(), { onMessage: () => {}, onClose: () => {} });
-  return { sender, received };
+  return { sender, received, senderTransport: watch };
 }
 
 async function sendAll(sender, messages) {
@@ -40,6 +40,16 @@ it("delivers over a link that is slower than the first timeout", async () => {
   const message = Uint8Array.from({ length: 1_000 }, (_, index) => index);
   await sendAll(sender, [message]);
   expect(received).toEqual([message]);
+});
+
+it("delivers the first message of a sender that restarted on the same transport", async () => {
+  const { sender, received, senderTransport } = openChannels();
+  await sendAll(sender, [Uint8Array.of(1)]);
+
+  const listener = { onMessage: () => {}, onClose: () => {} };
+  await sendAll(new Channel(senderTransport, new Reassembler(), listener), [Uint8Array.of(2)]);
+
+  expect(received).toEqual([Uint8Array.of(1), Uint8Array.of(2)]);
 });
 
 it("refuses a message above the size limit", async () => {

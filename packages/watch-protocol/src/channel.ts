@@ -25,6 +25,11 @@ type ChannelListener = {
   onClose: () => void;
 };
 
+/** The sequence alone does not suffice, because a sender that restarts counts from 1 again. */
+function isSameMessage(a: OfferFrame, b: OfferFrame): boolean {
+  return a.sequence === b.sequence && a.checksum === b.checksum && a.size === b.size;
+}
+
 /** Delivers whole messages once and in order, in both directions, over an unreliable transport. */
 export class Channel {
   private readonly messageQueue = new TaskQueue();
@@ -32,7 +37,7 @@ export class Channel {
   private sequence = 0;
   private round = 0;
   private resolveAck: ((offset: number | null) => void) | null = null;
-  private incoming: { sequence: number; partial: PartialMessage } | null = null;
+  private incoming: { offer: OfferFrame; partial: PartialMessage } | null = null;
   private isClosed = false;
 
   constructor(
@@ -123,8 +128,8 @@ export class Channel {
   }
 
   private receiveOffer(offer: OfferFrame): void {
-    if (this.incoming?.sequence !== offer.sequence) {
-      this.incoming = { sequence: offer.sequence, partial: this.reassembler.openMessage(offer) };
+    if (!this.incoming || !isSameMessage(this.incoming.offer, offer)) {
+      this.incoming = { offer, partial: this.reassembler.openMessage(offer) };
     }
     const { receivedSize, bytes } = this.incoming.partial;
     if (receivedSize < bytes.length) this.listener.onProgress?.(receivedSize / bytes.length);

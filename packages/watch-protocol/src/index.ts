@@ -13,6 +13,6 @@ export { computeRevision } from "./messageCodec";
 export type { PhoneMessage, RefusalReason, WatchResponse } from "./messages";
 export { acceptPhoneConnection, type PhoneConnection } from "./phoneConnection";
 export { Reassembler } from "./reassembler";
-export { decodeTrack, encodeTrack, MAX_POINT_COUNT } from "./trackCodec";
+export { decodeTrack, encodeTrack } from "./trackCodec";
 export { GATT_UUIDS, getMaxFrameSize, type Transport, type TransportListener } from "./transport";
 export { RefusedError, WatchClient } from "./watchClient";

@@ -28,6 +28,7 @@ const refusalReasonSchema = z.enum([
   "invalidMessage",
   "internalError",
   "notPaired",
+  "helloRequired",
   "pairedToOtherAccount",
   "declined",
   "unknownSession",

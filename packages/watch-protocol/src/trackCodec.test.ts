@@ -1,10 +1,11 @@
+import { MAX_POINT_COUNT } from "@spindrift/domain";
 import fc from "fast-check";
 import { expect, it } from "vitest";
 
 import { createRideTrack } from "../test/rideTrack";
 import { writeBlock } from "./block";
 import { DecodeError } from "./errors";
-import { decodeTrack, encodeTrack, MAX_POINT_COUNT } from "./trackCodec";
+import { decodeTrack, encodeTrack } from "./trackCodec";
 import { writeVarint } from "./varint";
 
 const optionalNumber = (min, max) => fc.option(fc.double({ min, max, noNaN: true }));

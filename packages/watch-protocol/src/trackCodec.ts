@@ -1,10 +1,8 @@
-import type { TrackPoint } from "@spindrift/domain";
+import { MAX_POINT_COUNT, type TrackPoint } from "@spindrift/domain";
 
 import { readBlock, writeBlock } from "./block";
 import { DecodeError } from "./errors";
 import { ByteReader, decodeZigzag, encodeZigzag, MAX_VARINT_SIZE, writeVarint } from "./varint";
-
-export const MAX_POINT_COUNT = 100_000;
 
 const NULL_CODE = 0;
 

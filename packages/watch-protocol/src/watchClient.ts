@@ -59,7 +59,12 @@ export class WatchClient {
     options: RequestOptions = {},
   ): Promise<Extract<WatchResponse, { type: Type }>> {
     const response = await this.requestQueue.enqueue(() => this.exchange(message, options));
-    if (response.type === "refused") throw new RefusedError(response.reason);
+    if (response.type === "refused") {
+      if (response.reason !== "helloRequired") throw new RefusedError(response.reason);
+      // The watch has dropped its end of the connection while the radio link stayed up.
+      this.close();
+      throw new LinkError("The watch has not authorized this connection.");
+    }
     if (response.type !== expectedType) {
       throw new DecodeError(`Expected a ${expectedType} response, got ${response.type}.`);
     }

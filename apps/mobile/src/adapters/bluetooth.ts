@@ -35,6 +35,12 @@ async function requestAndroidPermissions(apiLevel: number): Promise<boolean> {
   return Object.values(results).every((result) => result === PermissionsAndroid.RESULTS.GRANTED);
 }
 
+/** Android's adapter state ignores the permission, which the rider or the system can revoke. */
+export async function canConnect(): Promise<boolean> {
+  if (Platform.OS !== "android" || Platform.Version < ANDROID_12_API_LEVEL) return true;
+  return PermissionsAndroid.check(PermissionsAndroid.PERMISSIONS.BLUETOOTH_CONNECT);
+}
+
 /** Waits until the adapter has left its transient states. It shows no Android prompt. */
 export function getBluetoothState(): Promise<BluetoothState> {
   return new Promise((resolve) => {

@@ -1,5 +1,7 @@
 import { beforeEach, expect, it, jest } from "@jest/globals";
 import { GATT_UUIDS, LinkError } from "@spindrift/watch-protocol";
+// biome-ignore lint/correctness/useReactNativePlatformComponents: the test selects the platform.
+import { PermissionsAndroid, Platform } from "react-native";
 
 import { getBleManager } from "./bluetooth";
 import { watchLinkService } from "./watchLink";
@@ -8,6 +10,7 @@ jest.mock("react-native-ble-plx", () => ({
   State: {},
   BleManager: class {
     cancelDeviceConnection = jest.fn(async () => ({}));
+    characteristicsForDevice = jest.fn(async () => []);
     connectToDevice = jest.fn(async () => ({ mtu: 23 }));
     discoverAllServicesAndCharacteristicsForDevice = jest.fn(async () => ({}));
     monitorCharacteristicForDevice = jest.fn(() => ({ remove: jest.fn() }));
@@ -71,4 +74,18 @@ it("disconnects when discovery fails", async () => {
   await expect(connect()).rejects.toThrow(LinkError);
 
   expect(manager.cancelDeviceConnection).toHaveBeenCalledWith("watch");
+});
+
+it("fails to connect while the watch app's service is missing", async () => {
+  manager.characteristicsForDevice.mockRejectedValueOnce(new Error("Service not found."));
+
+  await expect(connect()).rejects.toThrow(LinkError);
+});
+
+it("reports a permission that Android has revoked", async () => {
+  jest.replaceProperty(Platform, "OS", "android");
+  jest.spyOn(Platform, "Version", "get").mockReturnValue(34);
+  jest.spyOn(PermissionsAndroid, "check").mockResolvedValue(false);
+
+  expect(await watchLinkService.getState()).toBe("unauthorized");
 });

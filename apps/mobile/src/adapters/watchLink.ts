@@ -2,6 +2,7 @@ import { GATT_UUIDS, LinkError, type Transport } from "@spindrift/watch-protocol
 
 import type { WatchConnectOptions, WatchLinkService } from "../services/watchLink";
 import {
+  canConnect,
   decodeBase64,
   getBleManager,
   getBluetoothState,
@@ -56,8 +57,14 @@ async function connect(watchId: string, options: WatchConnectOptions): Promise<T
   if (signal.aborted) throw new LinkError(`The connection to ${watchId} was aborted.`);
   signal.addEventListener("abort", close);
   try {
-    await manager.connectToDevice(watchId, { autoConnect: isBackground });
+    // Android caches a bonded device's services, and this one exists only while the watch app runs.
+    await manager.connectToDevice(watchId, {
+      autoConnect: isBackground,
+      refreshGatt: "OnConnected",
+    });
     await manager.discoverAllServicesAndCharacteristicsForDevice(watchId);
+    // Rejects while the service is missing.
+    await manager.characteristicsForDevice(watchId, service);
     const { mtu } = await manager.requestMTUForDevice(watchId, REQUESTED_MTU);
     return createTransport(watchId, mtu, close);
   } catch (cause) {
@@ -68,7 +75,7 @@ async function connect(watchId: string, options: WatchConnectOptions): Promise<T
 
 export const watchLinkService: WatchLinkService = {
   requestAccess: requestBluetoothAccess,
-  getState: getBluetoothState,
+  getState: async () => ((await canConnect()) ? getBluetoothState() : "unauthorized"),
   scan: (onWatch, onError) => scanForDevices(service, onWatch, onError),
   connect,
 };

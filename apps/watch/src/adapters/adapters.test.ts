@@ -1,9 +1,13 @@
 import { beforeEach, describe, expect, it, jest } from "@jest/globals";
+import { getBatteryLevelAsync } from "expo-battery";
 import * as Location from "expo-location";
+import { Storage } from "expo-sqlite/kv-store";
 import { defineTask } from "expo-task-manager";
-import { AppState } from "react-native";
+import { AppState, Vibration } from "react-native";
 
 import { wearModule } from "../../modules/spindrift-wear";
+import { createNativeServices } from "./createNativeServices";
+import { deviceService } from "./device";
 import { createInputService } from "./input";
 import { peripheralService } from "./peripheral";
 import { sensorService } from "./sensors";
@@ -27,16 +31,21 @@ jest.mock("../../modules/spindrift-wear", () => {
     },
   };
 });
+jest.mock("expo-battery", () => ({ getBatteryLevelAsync: jest.fn() }));
+jest.mock("expo-crypto", () => ({ getRandomValues: (bytes) => bytes.fill(7) }));
+jest.mock("expo-sqlite/kv-store", () => ({ Storage: { setItemSync: jest.fn() } }));
 jest.mock("expo-keep-awake", () => ({ activateKeepAwakeAsync: jest.fn() }));
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
 jest.mock("expo-location", () => ({
   Accuracy: { BestForNavigation: 6 },
+  enableNetworkProviderAsync: jest.fn(() => Promise.reject(new Error("Declined."))),
+  hasServicesEnabledAsync: jest.fn(async () => false),
   getForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
   requestForegroundPermissionsAsync: jest.fn(),
   startLocationUpdatesAsync: jest.fn(),
 }));
 jest.mock("react-native/Libraries/PermissionsAndroid/PermissionsAndroid", () => ({
-  default: { PERMISSIONS: {}, requestMultiple: async () => ({}) },
+  default: { PERMISSIONS: {}, request: async () => "denied", requestMultiple: async () => ({}) },
 }));
 
 const [[, runLocationTask]] = defineTask.mock.calls;
@@ -95,6 +104,14 @@ describe("peripheral", () => {
     stop();
     expect(connections).toHaveLength(2);
   });
+
+  it("does not disconnect a phone whose disconnection Android has reported", () => {
+    const { stop } = startPeripheral();
+    emitFrame("A");
+    wearModule.emit("onDisconnect", { address: "A" });
+    stop();
+    expect(wearModule.disconnect).not.toHaveBeenCalled();
+  });
 });
 
 describe("sensors", () => {
@@ -127,4 +144,42 @@ describe("sensors", () => {
     Location.requestForegroundPermissionsAsync.mockResolvedValueOnce(grant);
     expect((await sensorService.requestPermissions()).hasLocation).toBe(false);
   });
+
+  it.each([true, false])("has location %s after the prompt to switch it on", async (isEnabled) => {
+    const grant = { granted: true, android: { accuracy: "fine" } };
+    Location.requestForegroundPermissionsAsync.mockResolvedValueOnce(grant);
+    Location.hasServicesEnabledAsync.mockResolvedValueOnce(false).mockResolvedValueOnce(isEnabled);
+    expect((await sensorService.requestPermissions()).hasLocation).toBe(isEnabled);
+  });
+});
+
+describe("device", () => {
+  it.each([
+    [0.816, [[82]]],
+    [-1, []],
+  ])("reports the battery level %d as the calls %j", async (level, expected) => {
+    getBatteryLevelAsync.mockResolvedValue(level);
+    const listener = jest.fn();
+    const unsubscribe = deviceService.subscribeToBattery(listener);
+    await new Promise(setImmediate);
+    unsubscribe();
+    expect(listener.mock.calls).toEqual(expected);
+  });
+
+  it("vibrates a pattern once", () => {
+    const vibrate = jest.spyOn(Vibration, "vibrate").mockReturnValue(undefined);
+    deviceService.vibrate([0, 90]);
+    expect(vibrate.mock.calls).toEqual([[[0, 90]]]);
+  });
+});
+
+it("passes a failed SQLite write to its caller", () => {
+  Storage.setItemSync.mockImplementationOnce(() => {
+    throw new Error("database or disk is full");
+  });
+  expect(() => createNativeServices().storage.setItem("key", "value")).toThrow("disk is full");
+});
+
+it("creates a UUIDv7 from expo-crypto's random bytes", () => {
+  expect(createNativeServices().createId()).toMatch(/^\w{8}-\w{4}-7\w{3}-\w{4}-\w{2}(07){5}$/);
 });

@@ -20,8 +20,7 @@ function start({ onStateChange, onConnection }: PeripheralListener): () => void 
       },
       send: (frame) => wearModule.sendFrame(address, frame),
       close: () => {
-        connections.delete(address);
-        wearModule.disconnect(address);
+        if (connections.delete(address)) wearModule.disconnect(address);
       },
     };
   }
@@ -37,6 +36,13 @@ function start({ onStateChange, onConnection }: PeripheralListener): () => void 
     connection.listener?.onFrame(frame);
   }
 
+  // The phone may be connected again already, so `close` must not disconnect its address.
+  function handleDisconnect(address: string): void {
+    const connection = connections.get(address);
+    connections.delete(address);
+    connection?.listener?.onClose();
+  }
+
   function startServer(): void {
     wearModule.startServer(GATT_UUIDS.service, GATT_UUIDS.phoneToWatch, GATT_UUIDS.watchToPhone);
   }
@@ -46,9 +52,7 @@ function start({ onStateChange, onConnection }: PeripheralListener): () => void 
     wearModule.addListener("onFrame", ({ address, frame, mtu }) =>
       receiveFrame(address, frame, mtu),
     ),
-    wearModule.addListener("onDisconnect", ({ address }) =>
-      connections.get(address)?.listener?.onClose(),
-    ),
+    wearModule.addListener("onDisconnect", ({ address }) => handleDisconnect(address)),
     // The rider can grant the permission in the system settings and come back.
     AppState.addEventListener("change", (state) => state === "active" && startServer()),
   ];

@@ -1,6 +1,8 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import * as Location from "expo-location";
 import { defineTask, isTaskRegisteredAsync } from "expo-task-manager";
+// biome-ignore lint/correctness/useReactNativePlatformComponents: the app runs only on Android.
+import { PermissionsAndroid } from "react-native";
 
 import { wearModule } from "../../modules/spindrift-wear";
 import { translate } from "../i18n/i18n";
@@ -35,11 +37,21 @@ async function startLocation(): Promise<void> {
   });
 }
 
+/** With the system's location switch off, updates start without an error and never deliver. */
+async function requestLocationService(): Promise<boolean> {
+  if (await Location.hasServicesEnabledAsync()) return true;
+  // It rejects when the rider declines the system's prompt.
+  await Location.enableNetworkProviderAsync().catch(() => undefined);
+  return Location.hasServicesEnabledAsync();
+}
+
 export const sensorService: SensorService = {
   requestPermissions: async () => {
     const location = await Location.requestForegroundPermissionsAsync();
     const heartRate = await wearModule.requestHeartRatePermission();
-    const hasLocation = location.android?.accuracy === "fine";
+    // The session's icon on the watch face is a notification. Recording works without it.
+    await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
+    const hasLocation = location.android?.accuracy === "fine" && (await requestLocationService());
     return { hasLocation, hasHeartRate: heartRate.granted };
   },
 

@@ -6,8 +6,10 @@ import {
   launchRide,
   launchWatch,
   PAIRING,
+  restartWatch,
 } from "../../test/testWatch";
 
+const DAY_MS = 86_400_000;
 const PAIR = { type: "pair", accountId: "account-1", riderName: "Maya", code: "0421" };
 const START = { type: "startSession", sport: "kite", firstTrickId: null };
 
@@ -82,7 +84,8 @@ describe("access", () => {
   it("serves no session before hello", async () => {
     const { watch, sessionId } = await launchWithEndedSession();
     const client = await watch.connectPhone();
-    await expectRefusal(client.request({ type: "getSession", sessionId }, "session"), "notPaired");
+    const response = client.request({ type: "getSession", sessionId }, "session");
+    await expect(response).rejects.toThrow("has not authorized this connection");
   });
 
   it("hides an earlier account's session from the next account", async () => {
@@ -131,7 +134,37 @@ describe("sessions", () => {
   });
 });
 
+describe("the unsent session of an unpaired account", () => {
+  async function launchUnpaired() {
+    const { watch } = await launchWithEndedSession();
+    const { client } = await connectAsOwner(watch);
+    await client.request({ type: "unpair", shouldEraseSessions: false }, "done");
+    return watch;
+  }
+
+  it("is kept for 29 days", async () => {
+    expect(restartWatch(await launchUnpaired(), 29 * DAY_MS).getSessions()).toHaveLength(1);
+  });
+
+  it("is deleted after 30 days", async () => {
+    expect(restartWatch(await launchUnpaired(), 30 * DAY_MS).getSessions()).toEqual([]);
+  });
+
+  it("is kept without a limit once the account has paired again", async () => {
+    const watch = await launchUnpaired();
+    watch.controller.data.library.pairing.save(PAIRING);
+    expect(restartWatch(watch, 400 * DAY_MS).getSessions()).toHaveLength(1);
+  });
+});
+
 describe("a start from the phone", () => {
+  it("leaves out a requested trick that is not of the session's sport", async () => {
+    const watch = launchWatch();
+    const { client } = await connectAsOwner(watch);
+    await client.request({ ...START, sport: "wing", firstTrickId: "tail-grab" }, "done");
+    expect(watch.getSessions()[0].selectedTrickId).toBeNull();
+  });
+
   it("puts the requested trick before the plan", async () => {
     const watch = launchWatch();
     const { client } = await connectAsOwner(watch);

@@ -51,7 +51,9 @@ export class RequestHandler {
     if (request.type === "hello") {
       this.pairingKey = request.accountId === data.getAccountId() ? request.pairingKey : null;
     }
-    if (!this.isAuthorized()) return createRefusal("notPaired");
+    if (!this.isAuthorized()) {
+      return createRefusal(request.type === "hello" ? "notPaired" : "helloRequired");
+    }
 
     switch (request.type) {
       case "hello":

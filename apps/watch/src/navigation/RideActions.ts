@@ -44,11 +44,13 @@ export class RideActions {
     }
   }
 
-  start(setup: RideSetup): void {
+  start({ sport, shortlistIds }: RideSetup): void {
     const accountId = this.data.getAccountId();
     // The watch can be unpaired, or started from the phone, while a permission prompt is open.
     if (!accountId || this.data.sessions.findRecording()) return;
-    this.recorder.start({ ...setup, accountId });
+    // The server refuses a whole session for one attempt on a trick of another sport.
+    const sportTrickIds = shortlistIds.filter((id) => this.data.findTrick(id)?.sport === sport);
+    this.recorder.start({ accountId, sport, shortlistIds: sportTrickIds });
     this.navigator.show(LIVE_SCREEN);
   }
 

@@ -106,6 +106,27 @@ it("ends a session that passes 48 hours at its last point", async () => {
   expect(watch.getScreen().name).toBe("sync");
 });
 
+it("keeps a session without sensors within 48 hours", async () => {
+  const watch = await launchRide();
+  watch.clock.advance(50 * HOUR_MS);
+  await watch.click();
+  await watch.endSession();
+
+  const [{ startedAt, endedAt }] = watch.getSessions();
+  expect(endedAt - startedAt).toBe(48 * HOUR_MS);
+});
+
+it("stores no time before the start when the clock is set back", async () => {
+  const watch = await launchRide();
+  watch.clock.advance(-2 * HOUR_MS);
+  watch.sensors.ride(5);
+  await watch.click();
+
+  const [{ startedAt, attempts }] = watch.getSessions();
+  const times = [...readTrack(watch).map(({ t }) => t), attempts[0].at];
+  expect(Math.min(...times)).toBe(startedAt);
+});
+
 it("stops the sensors at the end", async () => {
   const watch = await launchRide();
   await watch.endSession();

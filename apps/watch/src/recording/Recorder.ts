@@ -3,6 +3,7 @@ import {
   getDeviceTimeZone,
   type LiveReading,
   MAX_ATTEMPT_COUNT,
+  MAX_SESSION_DURATION_MS,
   TrackAccumulator,
   type TrackStats,
 } from "@spindrift/domain";
@@ -12,8 +13,6 @@ import type { WatchServices } from "../services/services";
 import type { SessionRepository, StoredSession } from "./SessionRepository";
 import { TrackRecording } from "./TrackRecording";
 
-const MAX_DURATION_MS = 48 * 60 * 60 * 1000;
-
 export type SessionSummary = TrackStats & {
   durationMs: number;
   attemptCount: number;
@@ -21,6 +20,11 @@ export type SessionSummary = TrackStats & {
 };
 
 type SessionSetup = Pick<StoredSession, "accountId" | "sport" | "shortlistIds">;
+
+/** The server refuses a time outside the session, which a changed clock would produce. */
+function clampTime({ startedAt }: StoredSession, time: number): number {
+  return Math.min(Math.max(time, startedAt), startedAt + MAX_SESSION_DURATION_MS);
+}
 
 /** Records one session at a time. Every change is stored before it takes effect. */
 export class Recorder {
@@ -93,8 +97,9 @@ export class Recorder {
     if (session.attempts.length >= MAX_ATTEMPT_COUNT) {
       throw new RangeError(`A session holds at most ${MAX_ATTEMPT_COUNT} attempts.`);
     }
-    const at = this.services.clock.getTime();
-    const { lat = null, lon = null } = this.getLiveValues(at).position ?? {};
+    const now = this.services.clock.getTime();
+    const { lat = null, lon = null } = this.getLiveValues(now).position ?? {};
+    const at = clampTime(session, Math.max(now, session.attempts.at(-1)?.at ?? 0));
     const attempt = { id: this.services.createId(), trickId, result, at, lat, lon };
     this.repository.save({ ...session, attempts: [...session.attempts, attempt] });
   }
@@ -110,7 +115,7 @@ export class Recorder {
     const session = this.getSession();
     const now = this.services.clock.getTime();
     const isLive = this.isSensing && !this.hasExpired(now);
-    const endedAt = Math.max(this.getLastActivityTime(), isLive ? now : 0);
+    const endedAt = clampTime(session, Math.max(this.getLastActivityTime(), isLive ? now : 0));
     const stats = this.getLiveValues(now);
 
     this.repository.save({ ...session, endedAt, isRecording: false });
@@ -125,7 +130,7 @@ export class Recorder {
   }
 
   hasExpired(now: number): boolean {
-    return now - this.getSession().startedAt >= MAX_DURATION_MS;
+    return now - this.getSession().startedAt >= MAX_SESSION_DURATION_MS;
   }
 
   private getSession(): StoredSession {

@@ -1,5 +1,9 @@
-import { HeartRateMerger, TrackAccumulator, type TrackPoint } from "@spindrift/domain";
-import { MAX_POINT_COUNT } from "@spindrift/watch-protocol";
+import {
+  HeartRateMerger,
+  MAX_POINT_COUNT,
+  TrackAccumulator,
+  type TrackPoint,
+} from "@spindrift/domain";
 
 import type { LocationFix } from "../services/services";
 import type { SessionRepository, StoredSession } from "./SessionRepository";
@@ -11,11 +15,13 @@ export class TrackRecording {
   readonly accumulator = new TrackAccumulator();
   private readonly heartRateMerger = new HeartRateMerger();
   private readonly appendPoint: (point: TrackPoint) => void;
+  private readonly startedAt: number;
   private pointCount = 0;
   private lastFixAt: number;
   lastPointAt: number;
 
   constructor(repository: SessionRepository, session: StoredSession) {
+    this.startedAt = session.startedAt;
     this.lastFixAt = session.startedAt - 1;
     this.lastPointAt = session.startedAt;
     this.appendPoint = repository.openTrackWriter(session.id);
@@ -38,7 +44,8 @@ export class TrackRecording {
   }
 
   private addPoint(point: TrackPoint): void {
-    if (this.isFull()) return;
+    // A point predates the session when the watch's clock has been set back.
+    if (this.isFull() || point.t < this.startedAt) return;
     this.countPoint(point);
     this.appendPoint(point);
   }

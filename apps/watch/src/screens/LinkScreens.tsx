@@ -70,7 +70,9 @@ export function PairRequestScreen(props: { riderName: string; code: string }): R
         <Text variant="numberLarge" style={{ letterSpacing: 5 }}>
           {props.code}
         </Text>
-        <Text variant="body">{translate("pairRequest.heading")}</Text>
+        <Text variant="body" lineCount={2}>
+          {translate("pairRequest.heading")}
+        </Text>
         <Choice />
       </Column>
       <ChoiceDots />

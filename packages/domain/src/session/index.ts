@@ -2,6 +2,7 @@ export * from "./attemptTime";
 export * from "./fileName";
 export * from "./gpx";
 export * from "./history";
+export * from "./limits";
 export * from "./pastSession";
 export * from "./series";
 export * from "./sessionCards";

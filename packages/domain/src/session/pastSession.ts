@@ -1,6 +1,5 @@
 import type { Attempt, AttemptResult } from "../types";
-
-export const MAX_ATTEMPT_COUNT = 2000;
+import { MAX_ATTEMPT_COUNT } from "./limits";
 
 const EARLIEST_START = Date.UTC(2000, 0, 2);
 

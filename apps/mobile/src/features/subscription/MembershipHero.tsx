@@ -46,7 +46,7 @@ export function MembershipHero({
           label={t("shared:action.back")}
           onPress={navigation.goBack}
         />
-        <View aria-hidden className="flex-row pr-2 pt-1">
+        <View aria-hidden className="flex-row pb-2 pr-2 pt-1">
           {HERO_CARDS.map(({ trickId, angle }) => (
             <View key={trickId} className="-ml-4" style={{ transform: [{ rotate: angle }] }}>
               <TrickCard trick={getTrick(trickId)} state="landed" width={64} />

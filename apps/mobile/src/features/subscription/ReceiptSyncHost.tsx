@@ -19,7 +19,7 @@ export function ReceiptSyncHost(): null {
 
   useQuery({
     queryKey: ["subscription", "receipt", receipt],
-    queryFn: receipt ? () => submitReceipt(account, receipt).then(() => null) : skipToken,
+    queryFn: receipt ? () => submitReceipt(account, receipt) : skipToken,
     retry: (_failureCount, error) => isRetryableError(error),
   });
   return null;

@@ -1,10 +1,11 @@
 import { expect, it } from "@jest/globals";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildPaidProfile, buildProfile } from "../../../test/builders";
 import { createErrorResponse } from "../../../test/fakeApi";
 import { createTestPhone, type TestPhone } from "../../../test/phone";
 import { renderApp } from "../../../test/renderApp";
+import { showUpgradePrompt } from "./UpgradePrompt";
 
 function acceptReceipts({ api, userId }: TestPhone): void {
   api.handle("POST /subscription/receipts", ({ body }) => {
@@ -80,6 +81,26 @@ it("says when there is nothing to restore", async () => {
   fireEvent.press(screen.getByRole("button", { name: "Restore purchases" }));
 
   expect(await screen.findByText(/no running membership/)).toBeOnTheScreen();
+});
+
+it("does not welcome a rider whose restored purchase was refunded", async () => {
+  const app = await openSubscription();
+  app.controls.subscription.grantPurchase("annual");
+  app.api.handle("POST /subscription/receipts", () => buildProfile({ paidUntil: Date.now() - 1 }));
+
+  fireEvent.press(screen.getByRole("button", { name: "Restore purchases" }));
+
+  expect(await screen.findByText(/no running membership/)).toBeOnTheScreen();
+});
+
+it("drops an open upgrade prompt with its account", async () => {
+  await renderApp();
+  act(() => showUpgradePrompt("watch"));
+  screen.unmount();
+
+  await renderApp();
+
+  expect(screen.queryByText("Go further as a member")).toBeNull();
 });
 
 it("submits a purchase that completed while the app was closed", async () => {

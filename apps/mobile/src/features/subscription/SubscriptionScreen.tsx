@@ -48,12 +48,17 @@ export function SubscriptionScreen(): ReactElement {
         <Button variant="outline" label={t("manage")} onPress={() => runAction("manage")} />
       )}
       {!isPaid && offer && (
-        <Button
-          label={t("purchase", { price: offer.priceText, period: t(`period.${planId}`) })}
-          isBusy={runningAction === "purchase"}
-          isDisabled={isBlocked}
-          onPress={() => runAction("purchase")}
-        />
+        <>
+          <Button
+            label={t("purchase", { price: offer.priceText, period: t(`period.${planId}`) })}
+            isBusy={runningAction === "purchase"}
+            isDisabled={isBlocked}
+            onPress={() => runAction("purchase")}
+          />
+          <Text variant="caption" tone="muted" className="text-center">
+            {t("renewal")}
+          </Text>
+        </>
       )}
     </>
   );

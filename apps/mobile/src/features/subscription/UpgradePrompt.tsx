@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { create } from "zustand";
 
 import { Dialog, Hero, Text } from "../../components";
@@ -21,6 +22,7 @@ export function UpgradePromptHost(): ReactElement | null {
   const { t } = useTranslation("subscription");
   const navigation = useNavigation();
   const feature = usePromptedFeature();
+  // A sign-out unmounts the host, and the next rider must not see the prompt.
   useEffect(() => closeUpgradePrompt, []);
   if (!feature) return null;
   const Icon = FEATURE_ICONS[feature];
@@ -39,7 +41,9 @@ export function UpgradePromptHost(): ReactElement | null {
       onClose={closeUpgradePrompt}
     >
       <Hero shape="panel" className="items-center gap-2">
-        <Icon size={44} color={FIXED_COLORS.accent} />
+        <View className="h-20 w-20 items-center justify-center rounded-full bg-white/10">
+          <Icon size={40} color={FIXED_COLORS.accent} />
+        </View>
         <Text variant="titleSmall" className="text-center">
           {t(`benefits.${feature}.title`)}
         </Text>

@@ -47,6 +47,7 @@ export const subscriptionStrings = {
   period: { monthly: "a month", annual: "a year" },
   saving: "Save {{percent}}%",
   purchase: "Join for {{price}} {{period}}",
+  renewal: "Renews until you cancel.",
   restore: "Restore purchases",
   manage: "Manage in the store",
   terms:

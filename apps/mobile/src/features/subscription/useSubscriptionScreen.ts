@@ -47,8 +47,8 @@ export function useSubscriptionScreen(): SubscriptionScreenState {
 
   async function confirmEntitlement({ isPaid, receipt }: Entitlement): Promise<Notice> {
     if (!isPaid || !receipt) return "nothingToRestore";
-    await submitReceipt(account, receipt);
-    return "joined";
+    // The store's copy on the phone can predate a refund.
+    return (await submitReceipt(account, receipt)).isPaid ? "joined" : "nothingToRestore";
   }
 
   async function performAction(action: StoreAction): Promise<Notice | null> {

@@ -14,6 +14,7 @@ import { renderAppWithWatch } from "../../../../test/watch";
 import { getBag } from "../../../repositories/bag";
 import { listPlans, updatePlan } from "../../../repositories/plans";
 import { findSession } from "../../../repositories/sessions";
+import { useRevealQueue } from "../../bag/reveal/revealQueue";
 import { requestPlanDelivery } from "../plans/planRepository";
 
 async function recordAndSync(watch) {
@@ -92,6 +93,23 @@ describe("from the watch", () => {
     await waitFor(() => expect(watch.listSessions()).toEqual([]));
 
     expect((await getBag(app.database)).get("kite-back-roll").landCount).toBe(1);
+  });
+
+  it("reveals no card when the account closes while the session is being stored", async () => {
+    const { app, watch } = await renderAppWithWatch();
+    let finishWrite = (_awards) => {};
+    const write = jest.spyOn(app.database, "write").mockReturnValue(
+      new Promise((resolve) => {
+        finishWrite = resolve;
+      }),
+    );
+    await act(async () => watch.recordSession());
+    await waitFor(() => expect(write).toHaveBeenCalled());
+
+    screen.unmount();
+    await act(async () => finishWrite([{ trickId: "kite-back-roll", kind: "card" }]));
+
+    expect(useRevealQueue.getState().batches).toEqual([]);
   });
 
   it("syncs a session after a lapse", async () => {

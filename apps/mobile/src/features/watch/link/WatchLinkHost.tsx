@@ -45,17 +45,24 @@ function PairedLink({ pairing }: { pairing: WatchPairing }): null {
   const [sync, setSync] = useState<WatchSync>();
 
   useEffect(() => {
+    let isMounted = true;
     const newSync = new WatchSync(services, pairing, {
       onPlansDelivered: (plans) => recordPlanDelivery(database, plans, services.clock.getTime()),
       storeSession: async (session, track) => {
-        revealCards(await storeWatchSession(database, session, track));
+        const awards = await storeWatchSession(database, session, track);
+        // After a sign-out, the cards and the toast would reach the next rider.
+        if (!isMounted) return;
+        revealCards(awards);
         const onPress = (): void => navigation.navigate("SessionReview", { sessionId: session.id });
         showToast(t("sessionArrived"), { action: { label: t("review"), onPress } });
       },
     });
     newSync.start();
     setSync(newSync);
-    return () => newSync.stop();
+    return () => {
+      isMounted = false;
+      newSync.stop();
+    };
   }, [services, pairing, database, navigation, t]);
 
   useEffect(() => {

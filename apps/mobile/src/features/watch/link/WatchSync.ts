@@ -16,6 +16,9 @@ import { keepConnecting } from "./keepConnecting";
 import { useLinkState } from "./linkState";
 import type { WatchPairing } from "./pairings";
 
+/** The radio link can outlive the watch app, and only a request shows that the app has gone. */
+const HEARTBEAT_INTERVAL_MS = 30_000;
+
 export type SyncDelegate = {
   storeSession: (session: WatchSession, track: TrackPoint[]) => Promise<void>;
   /** Called whenever the watch is known to hold exactly `plans`. */
@@ -59,6 +62,7 @@ export class WatchSync {
       onStatusChange: () => this.requestPass(),
       onClose: () => this.requestPass(),
     });
+    const heartbeat = setInterval(() => this.requestPass(), HEARTBEAT_INTERVAL_MS);
     try {
       for (;;) {
         const passRequest = new Promise<void>((resolve) => {
@@ -68,6 +72,7 @@ export class WatchSync {
         await passRequest;
       }
     } finally {
+      clearInterval(heartbeat);
       client.close();
       useLinkState.setState({ client: null, transfer: null, failedSessionIds: [] });
     }

@@ -6,7 +6,8 @@ import { renderApp } from "../../../../test/renderApp";
 import { launchWatch, renderAppWithWatch } from "../../../../test/watch";
 
 async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
+  const button = await screen.findByRole("button", { name });
+  await act(async () => fireEvent.press(button));
 }
 
 async function openAsMember() {

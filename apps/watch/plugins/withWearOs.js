@@ -15,6 +15,8 @@ function withWatchManifest(config) {
     manifest["uses-feature"] = ["android.hardware.type.watch", "android.hardware.bluetooth_le"].map(
       (name) => ({ $: { "android:name": name, "android:required": "true" } }),
     );
+    // Prebuild applies expo-dev-client's plugin whenever a workspace has installed it.
+    AndroidConfig.Scheme.removeScheme(`exp+${config.slug}`, manifestConfig.modResults);
     // Pairing needs the phone app.
     AndroidConfig.Manifest.addMetaDataItemToMainApplication(
       AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults),

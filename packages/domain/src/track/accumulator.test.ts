@@ -70,9 +70,41 @@ describe("computeTrackStats", () => {
     expect(computeTrackStats([])).toEqual({ distanceM: 0, maxSpeedKmh: 0, avgHr: null });
   });
 
-  it("takes the best 2 s mean as top speed", () => {
-    const stats = computeTrackStats(createRun([8, 8, 8, 9, 11, 8, 8]));
+  it("takes the best 2 s mean of the interpolated speed as top speed", () => {
+    const stats = computeTrackStats(createRun([8, 8, 8, 9, 11, 9, 8]));
     expect(stats.maxSpeedKmh).toBeCloseTo(36, 1);
+  });
+
+  it("does not hold one sparse speed sample for the whole 2 s", () => {
+    const stats = computeTrackStats(createRun([8, 8, 8, 12, 8, 8], { intervalS: 4 }));
+    expect(stats.maxSpeedKmh).toBeCloseTo(39.6, 1);
+  });
+
+  it("ignores positions that run off for 1 s at 10 Hz without a speed field", () => {
+    const speeds = [...repeatSpeed(8, 100), ...repeatSpeed(11, 10), ...repeatSpeed(8, 100)];
+    const track = createRun(speeds, { hasSpeed: false, intervalS: 0.1 });
+    expect(computeTrackStats(track).maxSpeedKmh).toBeLessThan(28.9);
+  });
+
+  it("takes no top speed from positions that slide while the receiver reports a stop", () => {
+    const dopplerSpeeds = [...repeatSpeed(0.5, 15), ...repeatSpeed(0, 5)];
+    const track = createRun([...repeatSpeed(0.5, 10), ...repeatSpeed(3, 10)]).map(
+      (point, index) => ({ ...point, speed: dopplerSpeeds[index]! }),
+    );
+    expect(computeTrackStats(track).maxSpeedKmh).toBeCloseTo(1.8, 1);
+  });
+
+  it("ignores a rising Doppler speed while the positions jump", () => {
+    const speeds = [...repeatSpeed(8, 10), 11, 14, 17, 19, ...repeatSpeed(8, 10)];
+    const track = createRun(speeds).map((point, index) =>
+      displaceNorth(point, 60 * Math.min(4, Math.max(0, index - 9))),
+    );
+    expect(computeTrackStats(track).maxSpeedKmh).toBeCloseTo(28.8, 1);
+  });
+
+  it("counts paddling when the receiver always reports a speed of 0", () => {
+    const track = createRun(repeatSpeed(0.6, 101)).map((point) => ({ ...point, speed: 0 }));
+    expect(computeTrackStats(track).distanceM).toBeGreaterThan(57);
   });
 
   it("ignores a cached first fix", () => {

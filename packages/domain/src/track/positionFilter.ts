@@ -11,8 +11,9 @@ const MAX_GAP_SPEED = 15;
 /** A fix may lie this far beyond the distance that the speed explains. */
 const POSITION_TOLERANCE_M = 25;
 
-/** After this many consecutive fixes that disagree with the route, the route was the wrong one. */
+/** When consecutive fixes disagree with the route beyond both limits, the route was wrong. */
 const MAX_OUTLIER_COUNT = 8;
+const MAX_OUTLIER_DURATION_S = 8;
 
 export type PositionEstimate = {
   routePoint: RoutePoint;
@@ -61,6 +62,8 @@ export class PositionFilter {
     }
     if (isReachable) return "continues";
     this.outlierCount += 1;
-    return this.outlierCount > MAX_OUTLIER_COUNT ? "restarts" : null;
+    const isRouteWrong =
+      this.outlierCount > MAX_OUTLIER_COUNT && step.durationS > MAX_OUTLIER_DURATION_S;
+    return isRouteWrong ? "restarts" : null;
   }
 }

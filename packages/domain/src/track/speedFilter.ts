@@ -6,6 +6,7 @@ import {
   MAX_SPEED,
   type Step,
 } from "./fix";
+import { StepWindow } from "./stepWindow";
 
 /** In m/s². Only increases are limited, because a crash stops a rider at once. */
 const MAX_ACCELERATION = 4;
@@ -13,16 +14,21 @@ const MAX_ACCELERATION = 4;
 /** How long a receiver may stay wrong after a gap or a spike. */
 const SETTLING_TIME_MS = 5000;
 
-const MEDIAN_STEP_COUNT = 5;
-const MIN_MEDIAN_STEP_COUNT = 3;
+/**
+ * In m/s. Android reports an unknown speed as 0; positions that move faster reveal it. The limit is
+ * lower for a receiver that has never measured a speed, so that paddling counts.
+ */
+const MAX_STATIONARY_SPEED = { withDoppler: 2, withoutDoppler: 0.3 };
 
-/** In m/s. Android reports an unknown speed as 0; positions that move faster reveal it. */
-const MAX_STATIONARY_SPEED = 2;
+/** Net speed over step speed. Below it, the steps are jitter around one position. */
+const MIN_STRAIGHTNESS = 0.5;
 
 /** Doppler speed counts for top speed only up to this multiple of the speed between positions. */
 const MAX_DOPPLER_RATIO = 1.5;
 
 type Motion = {
+  /** In m/s, at the previous fix. The speed changes linearly from there. */
+  startSpeed: number;
   /** In m/s. */
   speed: number;
   /** The distance since the previous fix; 0 after a gap. */
@@ -37,31 +43,33 @@ export type SpeedEstimate = Motion & {
   isSpike: boolean;
 };
 
-function getLowerMedian(values: number[]): number {
-  return [...values].sort((a, b) => a - b)[Math.floor((values.length - 1) / 2)] ?? 0;
-}
-
 /** Estimates speed and distance from fixes in time order, preferring the receiver's Doppler speed. */
 export class SpeedFilter {
-  /** The latest fixes since the last gap, oldest first. */
-  private recentFixes: Fix[] = [];
-  private recentStepSpeeds: number[] = [];
+  private previousFix: Fix | null = null;
+  private stepWindow = new StepWindow();
   private lastPlausible: { t: number; speed: number } | null = null;
   private settledAt = Number.NEGATIVE_INFINITY;
+  /** Whether the receiver has ever reported a speed above 0. */
+  private hasDoppler = false;
 
   addFix(fix: Fix): SpeedEstimate {
-    const previousFix = this.recentFixes.at(-1);
-    const step = previousFix ? getStep(previousFix, fix) : null;
-    if (!step || step.durationS > MAX_SAMPLE_INTERVAL_S) return this.restart(fix, step !== null);
+    const { previousFix } = this;
+    this.previousFix = fix;
+    this.hasDoppler ||= (fix.speed ?? 0) > 0;
+    if (!previousFix) return this.restart(fix, false);
+    const step = getStep(previousFix, fix);
+    if (step.durationS > MAX_SAMPLE_INTERVAL_S) return this.restart(fix, true);
 
-    this.recentFixes = [...this.recentFixes.slice(-MEDIAN_STEP_COUNT), fix];
     const dopplerSpeed = this.getDopplerSpeed(fix);
     const measuredSpeed = dopplerSpeed ?? step.speed;
     const isSpike = !this.isPlausible(fix.t, measuredSpeed);
-    const motion = isSpike ? this.holdLastSpeed(step) : this.measureMotion(step, dopplerSpeed);
-    if (isSpike) this.settledAt = fix.t + SETTLING_TIME_MS;
-    else this.lastPlausible = { t: fix.t, speed: measuredSpeed };
+    if (!isSpike) this.stepWindow.addStep(previousFix, fix);
+    const motion = isSpike ? this.holdLastSpeed(step) : this.measureMotion(fix, step, dopplerSpeed);
+    if (!isSpike) this.lastPlausible = { t: fix.t, speed: measuredSpeed };
+    // A receiver whose position jumps can also report a wrong speed that looks plausible.
+    if (isSpike || step.speed > MAX_SPEED) this.settledAt = fix.t + SETTLING_TIME_MS;
     return {
+      startSpeed: motion.startSpeed,
       speed: motion.speed,
       distanceM: motion.distanceM,
       countsForTopSpeed: motion.countsForTopSpeed && fix.t >= this.settledAt,
@@ -72,15 +80,16 @@ export class SpeedFilter {
   }
 
   private restart(fix: Fix, isAfterGap: boolean): SpeedEstimate {
-    this.recentFixes = [fix];
-    this.recentStepSpeeds = [];
+    this.stepWindow = new StepWindow();
     if (isAfterGap) this.settledAt = fix.t + SETTLING_TIME_MS;
-    const speed = this.getDopplerSpeed(fix);
-    const isSpike = speed !== null && speed > MAX_SPEED;
+    const dopplerSpeed = this.getDopplerSpeed(fix);
+    const isSpike = dopplerSpeed !== null && dopplerSpeed > MAX_SPEED;
     // An initial 0 may mean "unknown", so it must not limit the next speed.
-    this.lastPlausible = speed && !isSpike ? { t: fix.t, speed } : null;
+    this.lastPlausible = dopplerSpeed && !isSpike ? { t: fix.t, speed: dopplerSpeed } : null;
+    const speed = this.lastPlausible?.speed ?? 0;
     return {
-      speed: this.lastPlausible?.speed ?? 0,
+      startSpeed: speed,
+      speed,
       distanceM: 0,
       countsForTopSpeed: false,
       durationS: 0,
@@ -96,12 +105,11 @@ export class SpeedFilter {
 
   /** Jitter gives long steps but no net displacement; a jump gives displacement in one step. */
   private isMovingByPosition(fix: Fix): boolean {
-    const [oldestFix] = this.recentFixes;
-    if (!oldestFix || !hasGoodAccuracy(fix)) return false;
-    if (this.recentStepSpeeds.length < MIN_MEDIAN_STEP_COUNT) return false;
-    const netSpeed = getStep(oldestFix, fix).speed;
-    const medianSpeed = getLowerMedian(this.recentStepSpeeds);
-    return Math.min(netSpeed, medianSpeed) > MAX_STATIONARY_SPEED;
+    if (!hasGoodAccuracy(fix) || !this.stepWindow.hasEnoughSteps()) return false;
+    const netSpeed = this.stepWindow.getNetSpeed(fix);
+    const medianSpeed = this.stepWindow.getMedianSpeed();
+    const limit = MAX_STATIONARY_SPEED[this.hasDoppler ? "withDoppler" : "withoutDoppler"];
+    return Math.min(netSpeed, medianSpeed) > limit && netSpeed >= MIN_STRAIGHTNESS * medianSpeed;
   }
 
   private isPlausible(t: number, speed: number): boolean {
@@ -114,25 +122,24 @@ export class SpeedFilter {
 
   private holdLastSpeed(step: Step): Motion {
     const speed = this.lastPlausible?.speed ?? 0;
-    return { speed, distanceM: speed * step.durationS, countsForTopSpeed: false };
+    const distanceM = speed * step.durationS;
+    return { startSpeed: speed, speed, distanceM, countsForTopSpeed: false };
   }
 
-  private measureMotion(step: Step, dopplerSpeed: number | null): Motion {
-    if (step.speed <= MAX_SPEED) {
-      this.recentStepSpeeds = [...this.recentStepSpeeds.slice(1 - MEDIAN_STEP_COUNT), step.speed];
-    }
+  private measureMotion(fix: Fix, step: Step, dopplerSpeed: number | null): Motion {
     if (dopplerSpeed === null) {
-      return {
-        speed: getLowerMedian(this.recentStepSpeeds),
-        distanceM: step.distanceM,
-        countsForTopSpeed: this.recentStepSpeeds.length >= MIN_MEDIAN_STEP_COUNT,
-      };
+      const speed = this.stepWindow.getMedianSpeed();
+      // Where a working receiver says 0, moving positions may be the ones that are wrong.
+      const isContradicted = this.hasDoppler && fix.speed === 0;
+      const countsForTopSpeed = !isContradicted && this.stepWindow.hasEnoughSteps();
+      return { startSpeed: speed, speed, distanceM: step.distanceM, countsForTopSpeed };
     }
-    const meanSpeed = ((this.lastPlausible?.speed ?? dopplerSpeed) + dopplerSpeed) / 2;
+    const startSpeed = this.lastPlausible?.speed ?? dopplerSpeed;
     return {
+      startSpeed,
       speed: dopplerSpeed,
-      distanceM: meanSpeed * step.durationS,
-      countsForTopSpeed: dopplerSpeed <= MAX_DOPPLER_RATIO * step.speed,
+      distanceM: ((startSpeed + dopplerSpeed) / 2) * step.durationS,
+      countsForTopSpeed: Math.max(startSpeed, dopplerSpeed) <= MAX_DOPPLER_RATIO * step.speed,
     };
   }
 }

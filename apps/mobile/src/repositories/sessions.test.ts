@@ -7,7 +7,7 @@ import { saveAttempt } from "./attempts";
 import { getBag } from "./bag";
 import { appendPoints, endSession, listRecordedPoints, startSession } from "./recording";
 import { deleteSession, findSession, importSession } from "./sessions";
-import { loadTrack } from "./tracks";
+import { findStoredTrack, loadTrack } from "./tracks";
 
 describe("a recording session", () => {
   async function startRecording() {
@@ -97,6 +97,23 @@ describe("importing a session", () => {
 
     expect(await findSession(database, session.id)).toBeNull();
   });
+});
+
+it("stores a 10 Hz track of 3 hours within the limit of 100,000 points", async () => {
+  const { database } = await createSyncHarness();
+  const details = buildSession();
+  const track = Array.from({ length: 108_000 }, (_, index) => ({
+    t: details.startedAt + index * 100,
+    lat: null,
+    lon: null,
+    speed: null,
+    accuracyM: null,
+    hr: 140,
+  }));
+
+  await importSession(database, details, track, []);
+
+  expect(await findStoredTrack(database, details.id)).toHaveLength(54_000);
 });
 
 it("downloads another device's track once", async () => {

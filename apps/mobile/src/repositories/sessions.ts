@@ -5,7 +5,9 @@ import {
   createRoutePreview,
   type Session,
   type TrackPoint,
+  thinTrack,
 } from "@spindrift/domain";
+import { MAX_POINT_COUNT } from "@spindrift/watch-protocol";
 
 import type { SessionChanges } from "../api/types";
 import type { Database, Reader, Transaction } from "../db/database";
@@ -40,15 +42,17 @@ export async function writeEndedSession(
   details: SessionDetails,
   track: TrackPoint[],
 ): Promise<Session> {
+  // A receiver faster than 1 Hz can pass the limit. The statistics still use every point.
+  const storedTrack = thinTrack(track, MAX_POINT_COUNT);
   const session: Session = {
     ...details,
     ...computeTrackStats(track),
     state: details.source === "manual" ? "reviewed" : "ended",
-    routePreview: createRoutePreview(track),
-    pointCount: track.length,
+    routePreview: createRoutePreview(storedTrack),
+    pointCount: storedTrack.length,
   };
   await saveRows(transaction, sessionTable, [session]);
-  await storeTrack(transaction, session.id, track);
+  await storeTrack(transaction, session.id, storedTrack);
   await appendOperation(
     transaction,
     { type: "createSession", sessionId: session.id },

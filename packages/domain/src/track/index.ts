@@ -9,3 +9,4 @@ export { HeartRateMerger, isValidHeartRate } from "./heartRate";
 export * from "./position";
 export type { RoutePoint } from "./positionFilter";
 export * from "./route";
+export { thinTrack } from "./thinning";

@@ -15,7 +15,7 @@ import {
 } from "../../../repositories/recording";
 import type { LocationFix } from "../../../services/location";
 
-/** At 1 Hz this stays under the server's limit of 100,000 points. */
+/** Stops a session that the rider forgot to end. The server accepts 48 hours. */
 const MAX_DURATION_MS = 24 * 3_600_000;
 
 /** One running session: its live statistics, and the points that are not stored yet. */

@@ -1,0 +1,7 @@
+import type { TrackPoint } from "../types";
+
+/** Keeps every nth point, with the smallest n that leaves at most `maxPointCount` points. */
+export function thinTrack(track: readonly TrackPoint[], maxPointCount: number): TrackPoint[] {
+  const stride = Math.ceil(track.length / maxPointCount);
+  return track.filter((_, index) => index % stride === 0);
+}

@@ -1,57 +1,27 @@
-import X from "lucide-react-native/icons/x";
-import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from "react-native";
+import { createContext, type ReactElement, useContext, useEffect, useState } from "react";
+import { Keyboard, KeyboardAvoidingView, Modal, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ThemeScope, useSystemPalette } from "../theme";
-import { Button, type ButtonProps } from "./Button";
+import { DialogCard, type DialogCardProps } from "./DialogCard";
 import { ErrorText } from "./ErrorText";
-import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
-type DialogProps = {
-  isOpen: boolean;
-  title: string;
-  onClose: () => void;
-  children: ReactNode;
-  /** `list` gives a full-height body that does not scroll, for a FlashList. */
-  layout?: "scroll" | "list";
-  /** Adds the footer: cancel on the left and this button on the right. */
-  confirm?: Omit<ButtonProps, "className" | "size">;
-  cancelLabel?: string;
-  /** Replaces the cancel and confirm buttons. */
-  footer?: ReactNode;
-};
+type DialogProps = DialogCardProps & { isOpen: boolean };
 
-export function Dialog({
-  isOpen,
-  title,
-  onClose,
-  children,
-  layout = "scroll",
-  confirm,
-  cancelLabel,
-  footer,
-}: DialogProps): ReactElement {
-  const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
+type ShowConfirmation = (confirmation: DialogCardProps | null) => void;
+
+/**
+ * A confirmation inside a dialog shares that dialog's Modal. When two nested Modals unmount
+ * together, iOS dismisses only the inner one and the outer one blocks the app.
+ */
+const ShowConfirmationContext = createContext<ShowConfirmation | null>(null);
+
+export function Dialog({ isOpen, ...cardProps }: DialogProps): ReactElement {
   const palette = useSystemPalette();
   const isMotionReduced = useReducedMotion();
-  const footerContent =
-    footer ??
-    (confirm && (
-      <View className="flex-row gap-2">
-        <Button
-          label={cancelLabel ?? t("action.cancel")}
-          variant="outline"
-          onPress={onClose}
-          className="flex-1"
-        />
-        <Button {...confirm} className="flex-1" />
-      </View>
-    ));
+  const [confirmation, setConfirmation] = useState<DialogCardProps | null>(null);
+  const { onClose } = confirmation ?? cardProps;
   return (
     <Modal
       visible={isOpen}
@@ -62,43 +32,34 @@ export function Dialog({
       onRequestClose={onClose}
     >
       <ThemeScope palette={palette} onAccessibilityEscape={onClose} className="flex-1 bg-black/60">
-        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-          <View
-            className="flex-1 items-center justify-center px-3"
-            style={{ paddingTop: insets.top + 12, paddingBottom: insets.bottom + 12 }}
-          >
-            <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
-            <View
-              className={`w-full max-w-[420px] overflow-hidden rounded-[28px] border border-border bg-background ${layout === "list" ? "flex-1" : "shrink"}`}
-            >
-              <View className="flex-row items-center gap-2 py-3 pl-4 pr-2">
-                <Text variant="titleSmall" role="heading" className="flex-1">
-                  {title}
-                </Text>
-                <IconButton icon={X} variant="plain" label={t("action.close")} onPress={onClose} />
-              </View>
-              {layout === "list" ? (
-                <View className="flex-1 gap-3 px-4">{children}</View>
-              ) : (
-                <ScrollView
-                  className="grow-0"
-                  contentContainerClassName="gap-3 px-4 pb-4"
-                  keyboardShouldPersistTaps="handled"
-                >
-                  {children}
-                </ScrollView>
-              )}
-              {!!footerContent && (
-                <View className="gap-2 border-t border-border bg-surface px-4 py-3">
-                  {footerContent}
-                </View>
-              )}
-            </View>
-          </View>
+        <KeyboardAvoidingView
+          aria-hidden={confirmation !== null}
+          behavior="padding"
+          style={{ flex: 1 }}
+        >
+          <ShowConfirmationContext value={setConfirmation}>
+            <DialogCard {...cardProps} />
+          </ShowConfirmationContext>
         </KeyboardAvoidingView>
+        {confirmation && (
+          <View className="absolute inset-0 bg-black/60">
+            <DialogCard {...confirmation} />
+          </View>
+        )}
       </ThemeScope>
     </Modal>
   );
+}
+
+/** Shows `card` over the enclosing dialog for as long as it is mounted. */
+function NestedConfirmation({ card }: { card: DialogCardProps }): null {
+  const showConfirmation = useContext(ShowConfirmationContext);
+  useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => {
+    showConfirmation?.(card);
+    return () => showConfirmation?.(null);
+  }, [showConfirmation, card]);
+  return null;
 }
 
 type ConfirmDialogProps = Pick<DialogProps, "isOpen" | "title" | "onClose" | "cancelLabel"> & {
@@ -111,20 +72,25 @@ type ConfirmDialogProps = Pick<DialogProps, "isOpen" | "title" | "onClose" | "ca
 
 /** The second step of a destructive action. */
 export function ConfirmDialog({
+  isOpen,
   message,
   confirmLabel,
   onConfirm,
   isBusy,
   error,
-  ...dialogProps
-}: ConfirmDialogProps): ReactElement {
-  return (
-    <Dialog
-      {...dialogProps}
-      confirm={{ label: confirmLabel, variant: "danger", onPress: onConfirm, isBusy }}
-    >
-      <Text>{message}</Text>
-      {!!error && <ErrorText message={error} />}
-    </Dialog>
-  );
+  ...cardProps
+}: ConfirmDialogProps): ReactElement | null {
+  const isNested = useContext(ShowConfirmationContext) !== null;
+  const card: DialogCardProps = {
+    ...cardProps,
+    confirm: { label: confirmLabel, variant: "danger", onPress: onConfirm, isBusy },
+    children: (
+      <>
+        <Text>{message}</Text>
+        {!!error && <ErrorText message={error} />}
+      </>
+    ),
+  };
+  if (!isNested) return <Dialog isOpen={isOpen} {...card} />;
+  return isOpen ? <NestedConfirmation card={card} /> : null;
 }

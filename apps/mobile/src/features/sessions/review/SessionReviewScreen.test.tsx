@@ -1,5 +1,6 @@
 import { expect, it } from "@jest/globals";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Modal } from "react-native";
 
 import { buildMark, buildProfile, buildSession } from "../../../../test/builders";
 import { createErrorResponse } from "../../../../test/fakeApi";
@@ -78,6 +79,15 @@ it("asks before it discards a typed name", async () => {
   await pressButton("Cancel");
 
   expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
+});
+
+it("asks about a typed name without presenting a second modal", async () => {
+  await openReview();
+  await pressButton("Rename session");
+  fireEvent.changeText(screen.getByLabelText("Session name"), "Levante");
+  await pressButton("Cancel");
+
+  expect(screen.UNSAFE_getAllByType(Modal).filter(({ props }) => props.visible)).toHaveLength(1);
 });
 
 it("marks a saved session as reviewed and shows the history", async () => {

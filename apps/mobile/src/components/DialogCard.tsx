@@ -1,0 +1,81 @@
+import X from "lucide-react-native/icons/x";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Button, type ButtonProps } from "./Button";
+import { IconButton } from "./IconButton";
+import { Text } from "./Text";
+
+export type DialogCardProps = {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  /** `list` gives a full-height body that does not scroll, for a FlashList. */
+  layout?: "scroll" | "list";
+  /** Adds the footer: cancel on the left and this button on the right. */
+  confirm?: Omit<ButtonProps, "className" | "size">;
+  cancelLabel?: string;
+  /** Replaces the cancel and confirm buttons. */
+  footer?: ReactNode;
+};
+
+/** A dialog's card, centred over a backdrop that closes it. */
+export function DialogCard({
+  title,
+  onClose,
+  children,
+  layout = "scroll",
+  confirm,
+  cancelLabel,
+  footer,
+}: DialogCardProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const footerContent =
+    footer ??
+    (confirm && (
+      <View className="flex-row gap-2">
+        <Button
+          label={cancelLabel ?? t("action.cancel")}
+          variant="outline"
+          onPress={onClose}
+          className="flex-1"
+        />
+        <Button {...confirm} className="flex-1" />
+      </View>
+    ));
+  return (
+    <View
+      className="flex-1 items-center justify-center px-3"
+      style={{ paddingTop: insets.top + 12, paddingBottom: insets.bottom + 12 }}
+    >
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
+      <View
+        className={`w-full max-w-[420px] overflow-hidden rounded-[28px] border border-border bg-background ${layout === "list" ? "flex-1" : "shrink"}`}
+      >
+        <View className="flex-row items-center gap-2 py-3 pl-4 pr-2">
+          <Text variant="titleSmall" role="heading" className="flex-1">
+            {title}
+          </Text>
+          <IconButton icon={X} variant="plain" label={t("action.close")} onPress={onClose} />
+        </View>
+        {layout === "list" ? (
+          <View className="flex-1 gap-3 px-4">{children}</View>
+        ) : (
+          <ScrollView
+            className="grow-0"
+            contentContainerClassName="gap-3 px-4 pb-4"
+            keyboardShouldPersistTaps="handled"
+          >
+            {children}
+          </ScrollView>
+        )}
+        {!!footerContent && (
+          <View className="gap-2 border-t border-border bg-surface px-4 py-3">{footerContent}</View>
+        )}
+      </View>
+    </View>
+  );
+}

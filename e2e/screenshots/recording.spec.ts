@@ -12,6 +12,7 @@ import {
 } from "../support/recording";
 import { createRider } from "../support/riders";
 import { captureScreen } from "../support/screenshots";
+import { breakTable } from "../support/sqlite";
 
 test("start session", async ({ openPhone }) => {
   const rider = await createRider({ preset: "beginner" });
@@ -32,6 +33,7 @@ test("start session", async ({ openPhone }) => {
 for (const [access, stateName, warning] of [
   ["denied", "location-denied", "No location access"],
   ["whileUsing", "background-denied", "Keep the screen on"],
+  ["approximate", "approximate-location", "Turn on Precise Location"],
 ] as const) {
   test(stateName, async ({ openPhone }) => {
     const page = await openPhone(await createRider({ preset: "beginner" }));
@@ -48,6 +50,40 @@ for (const [access, stateName, warning] of [
   });
 }
 
+test("recording failures", async ({ openPhone }) => {
+  const rider = await createRider({ preset: "beginner" });
+  const page = await openPhone(rider);
+  await setLocationAccess(page, "always");
+  await page.evaluate(() => window.spindrift.location.store.setState({ isStartFailing: true }));
+  await startSession(page);
+  await expect(page.getByText("GPS didn’t start")).toBeVisible();
+  await captureScreen(page, "live-session", "gps-failed");
+
+  await page.evaluate(() => window.spindrift.location.store.setState({ isStartFailing: false }));
+  await page.getByRole("button", { name: "Try again" }).click();
+  await logAttempt(page, "Bailed");
+  const restoreTable = await breakTable(page, rider, "recording_points");
+  await expect(page.getByText("Free up storage")).toBeVisible();
+  await captureScreen(page, "live-session", "save-failed");
+
+  await holdButton(page, "Hold to end");
+  await expect(page.getByText("your session is still here")).toBeVisible();
+  await captureScreen(page, "live-session", "end-failed");
+
+  await restoreTable();
+  await page.getByRole("button", { name: "Keep riding" }).click();
+  await page.getByRole("button", { name: "Hold to end" }).click();
+  await page.getByRole("button", { name: "Discard session" }).click();
+  await captureScreen(page, "live-session", "confirm-discard");
+
+  await page.getByRole("button", { name: "Discard", exact: true }).click();
+  await expect(page.getByRole("timer")).toBeHidden();
+  await page.evaluate(() => window.spindrift.location.store.setState({ isServiceEnabled: false }));
+  await navigateTo(page, "StartSession", { sport: "kite" });
+  await expect(page.getByText("Location is switched off")).toBeVisible();
+  await captureScreen(page, "start-session", "location-off");
+});
+
 test("heart-rate sensor", async ({ openPhone }) => {
   const page = await openPhone(await createRider({ preset: "beginner" }));
   await navigateTo(page, "HeartRateSensor");
@@ -55,9 +91,16 @@ test("heart-rate sensor", async ({ openPhone }) => {
   await captureScreen(page, "heart-rate-sensor", "empty");
 
   await page.evaluate(() =>
-    window.spindrift.heartRate.store.setState({ bluetoothState: "unauthorized" }),
+    window.spindrift.heartRate.store.setState({ bluetoothState: "poweredOff" }),
   );
   await page.getByRole("button", { name: "Find my sensor" }).click();
+  await expect(page.getByText("Bluetooth is off")).toBeVisible();
+  await captureScreen(page, "heart-rate-sensor", "bluetooth-off");
+
+  await page.evaluate(() =>
+    window.spindrift.heartRate.store.setState({ bluetoothState: "unauthorized" }),
+  );
+  await page.getByRole("button", { name: "Try again" }).click();
   await expect(page.getByText("Allow Bluetooth")).toBeVisible();
   await captureScreen(page, "heart-rate-sensor", "permission-denied");
 

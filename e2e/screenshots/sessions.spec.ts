@@ -8,6 +8,7 @@ import { navigateTo, openTab, setConnected } from "../support/phone";
 import { createRider } from "../support/riders";
 import { captureScreen } from "../support/screenshots";
 import { chooseTrick, logPastLandings, uploadRide, waitForSharedItem } from "../support/sessions";
+import { breakTable } from "../support/sqlite";
 
 const LONG_NAME = "Downwinder to Valdevaqueros with the whole Wednesday crew";
 const PAST_LANDINGS = { date: "2025-06-01", trickName: "Pop", landCount: 2 };
@@ -87,6 +88,7 @@ test("review", async ({ openPhone }) => {
 test("review without a track", async ({ openPhone }) => {
   const rider = await createRider({ preset: "beginner" });
   const sessionId = await uploadRide(rider, { name: LONG_NAME });
+  const failingSessionId = await uploadRide(rider);
   const noRouteSessionId = await uploadRide(rider, {
     name: "",
     track: [],
@@ -111,6 +113,20 @@ test("review without a track", async ({ openPhone }) => {
   await expect(page.getByText("Loading your route…")).toBeVisible();
   await captureScreen(page, "session-review", "track-loading");
 
+  await page.route(`${apiUrl}/sessions/*/track`, (route) =>
+    route.fulfill({ status: 404, json: { code: "not_found", message: "no track" } }),
+  );
+  await navigateTo(page, "SessionReview", { sessionId: failingSessionId });
+  await expect(page.getByRole("button", { name: "Try again" })).toBeVisible();
+  await captureScreen(page, "session-review", "track-failed");
+
+  const restoreTable = await breakTable(page, rider, "sessions");
+  await navigateTo(page, "SessionReview", { sessionId: "unreadable" });
+  await expect(page.getByRole("heading", { name: "Session", exact: true })).toBeVisible();
+  await expect(page.getByRole("button", { name: "Try again" })).toBeVisible();
+  await captureScreen(page, "session-review", "read-failed");
+  await restoreTable();
+
   await navigateTo(page, "SessionReview", { sessionId: "deleted" });
   await expect(page.getByText("This session is gone")).toBeVisible();
   await captureScreen(page, "session-review", "deleted");
@@ -132,6 +148,11 @@ test("share", async ({ openPhone }) => {
   await page.getByRole("switch", { name: "Show map" }).click();
   await page.getByRole("switch", { name: "Show spot name" }).click();
   await captureScreen(page, "share", "private");
+
+  await page.evaluate(() => window.spindrift.sharing.store.setState({ isFailing: true }));
+  await pressButton(page, "Share image");
+  await expect(page.getByRole("alert")).toBeVisible();
+  await captureScreen(page, "share", "failed");
 
   await openTab(page, "Sessions");
   await page.evaluate(() => window.spindrift.map.store.setState({ areTilesFailing: true }));

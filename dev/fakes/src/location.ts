@@ -31,6 +31,7 @@ export type FakeLocationState = {
   /** Null for no signal. */
   accuracyM: number | null;
   isTracking: boolean;
+  isStartFailing: boolean;
 };
 
 export type FakeLocation = LocationService & {
@@ -57,6 +58,7 @@ const INITIAL_STATE: FakeLocationState = {
   playbackRate: 1,
   accuracyM: 4,
   isTracking: false,
+  isStartFailing: false,
 };
 
 function toPermission(state: FakeLocationState): LocationPermission {
@@ -148,6 +150,8 @@ export function createFakeLocation(clock: FakeClock, storage: KeyValueStorage): 
       handleFixes = handler;
     },
     startTracking: async () => {
+      if (store.getState().isStartFailing)
+        throw new Error("Tracking failed: isStartFailing is set.");
       store.setState({ isTracking: true });
       clearInterval(replayTimer);
       replayTimer = setInterval(replaySecond, 1000);

@@ -2,7 +2,7 @@ import { describe, expect, it, jest } from "@jest/globals";
 import { setTelemetryEnabled } from "@rnmapbox/maps";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { useImperativeHandle } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import type { MapViewProps } from "../services/map";
 import { createMapService } from "./map";
@@ -111,6 +111,12 @@ describe("with a token", () => {
     await emitMapEvent("onDidFinishLoadingMap");
     await emitMapEvent("onMapLoadingError");
     expect(screen.getByTestId("mapbox")).toBeTruthy();
+  });
+
+  it("adds the logo that only Android's snapshot lacks", async () => {
+    renderMap({ mode: "snapshot" });
+    await emitMapEvent("onDidFinishLoadingMap");
+    expect(screen.queryAllByTestId("map-logo")).toHaveLength(Platform.OS === "android" ? 1 : 0);
   });
 
   it("is ready for capture only when its snapshot has loaded", async () => {

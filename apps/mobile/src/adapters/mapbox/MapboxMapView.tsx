@@ -1,15 +1,14 @@
 import { Camera, type CameraStop, type MapState, MapView, StyleURL } from "@rnmapbox/maps";
 import type { Position } from "@spindrift/domain";
 import { type ReactElement, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
-import { Image, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { CenterPin } from "../../components/map/CenterPin";
 import { MapWithoutTiles } from "../../components/map/VectorMap";
-import { MapCaption } from "../../components/map/VectorMapControls";
 import { MAX_ZOOM, MIN_ZOOM } from "../../components/map/viewport";
 import type { MapCamera, MapViewProps } from "../../services/map";
 import { HeatSource, PinSource, RouteSource, toCoordinates } from "./MapboxLayers";
+import { MapboxSnapshot } from "./MapboxSnapshot";
 
 const CAMERA_ANIMATION_MS = 400;
 const ORNAMENT_MARGIN = 8;
@@ -37,7 +36,6 @@ function toPosition([lon = 0, lat = 0]: GeoJSON.Position): Position {
 
 export function MapboxMapView(props: MapViewProps): ReactElement {
   const { mode = "interactive", style = { flex: 1 }, bottomInset = 0 } = props;
-  const { t } = useTranslation("recording");
   const mapRef = useRef<MapView>(null);
   const isLoadedRef = useRef(false);
   const isMovedByRiderRef = useRef(false);
@@ -109,19 +107,12 @@ export function MapboxMapView(props: MapViewProps): ReactElement {
       </MapView>
       {props.hasCenterPin ? <CenterPin /> : null}
       {snapshotUri ? (
-        <>
-          <Image
-            testID="map-snapshot"
-            source={{ uri: snapshotUri }}
-            style={StyleSheet.absoluteFill}
-            fadeDuration={0}
-            onLoad={props.onReady}
-            onError={() => setHasFailed(true)}
-          />
-          <View className="absolute right-2" style={{ bottom }}>
-            <MapCaption text={t("map.attribution")} />
-          </View>
-        </>
+        <MapboxSnapshot
+          uri={snapshotUri}
+          bottom={bottom}
+          onLoad={props.onReady}
+          onError={() => setHasFailed(true)}
+        />
       ) : null}
     </View>
   );

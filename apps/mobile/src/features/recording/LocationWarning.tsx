@@ -1,13 +1,17 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Banner } from "../../components";
 import { useServices } from "../../services/ServicesContext";
 import { findLocationProblem } from "./locationProblem";
+import { SessionWarning } from "./SessionWarning";
 import { useLocationPermission } from "./useLocationPermission";
 
 /** Says what the location settings cost a session, and offers the way to change them. */
-export function LocationWarning(): ReactElement | null {
+export function LocationWarning({
+  isCompact = false,
+}: {
+  isCompact?: boolean;
+}): ReactElement | null {
   const { t } = useTranslation("recording");
   const { location, crashReporter } = useServices();
   const { permission, refresh } = useLocationPermission();
@@ -18,9 +22,10 @@ export function LocationWarning(): ReactElement | null {
   const canPrompt = problem === "denied" && permission.foreground === "undetermined";
   const changePermission = canPrompt ? location.requestForegroundPermission : location.openSettings;
   return (
-    <Banner
+    <SessionWarning
       kind="warning"
-      message={t(`warning.${problem}`)}
+      problem={problem}
+      isCompact={isCompact}
       action={{
         label: t(canPrompt ? "warning.allow" : "warning.settings"),
         onPress: () => void changePermission().then(refresh, crashReporter.reportError),

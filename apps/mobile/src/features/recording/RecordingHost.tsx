@@ -3,7 +3,7 @@ import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAccount } from "../../account/AccountContext";
-import { Button, Dialog, Text } from "../../components";
+import { Button, Dialog, ErrorText, Text } from "../../components";
 import { useServices } from "../../services/ServicesContext";
 import { RecordingSummary } from "./RecordingSummary";
 import type { Recording } from "./recorder/Recording";
@@ -63,11 +63,7 @@ function InterruptedSessionDialog({ recording }: { recording: Recording }): Reac
     >
       <Text>{t("interrupted.message")}</Text>
       <RecordingSummary recording={recording} until={recording.lastActivityAt} />
-      {finish.hasFailed && (
-        <Text variant="label" tone="danger" role="alert">
-          {t("end.failed")}
-        </Text>
-      )}
+      {finish.hasFailed && <ErrorText message={t("end.failed")} />}
     </Dialog>
   );
 }

@@ -62,6 +62,14 @@ export const recordingStrings = {
     allow: "Allow",
     settings: "Settings",
   },
+  warningShort: {
+    serviceOff: "Location is off",
+    denied: "No location access",
+    approximate: "Turn on Precise Location",
+    backgroundDenied: "Keep the screen on",
+    trackingFailed: "GPS didn’t start. Try again",
+    saveFailed: "Not saving. Free up storage",
+  },
   live: {
     gps: { good: "GPS good", weak: "GPS weak", searching: "Finding GPS", off: "No GPS" },
     gpsShort: { good: "Good", weak: "Weak", searching: "Wait", off: "Off" },

@@ -82,7 +82,6 @@ export const sessionsStrings = {
     gold: "Gold card",
     points: "+{{points}}",
     label: "{{kind}}: {{trick}}, plus {{points}} points",
-    showAll: "Show all {{count}} cards",
   },
   attempts: {
     title: "Attempts",

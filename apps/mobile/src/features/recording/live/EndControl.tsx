@@ -2,7 +2,7 @@ import Square from "lucide-react-native/icons/square";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, Dialog, Text } from "../../../components";
+import { Button, Dialog, ErrorText, Text } from "../../../components";
 import { useServices } from "../../../services/ServicesContext";
 import { useThemeColors } from "../../../theme";
 import { RecordingSummary } from "../RecordingSummary";
@@ -57,11 +57,7 @@ export function EndControl({ recording, onFinished }: EndControlProps): ReactEle
       >
         {isDiscarding && <Text>{t("end.discardMessage")}</Text>}
         <RecordingSummary recording={recording} until={clock.getTime()} />
-        {finish.hasFailed && (
-          <Text variant="label" tone="danger" role="alert">
-            {t("end.failed")}
-          </Text>
-        )}
+        {finish.hasFailed && <ErrorText message={t("end.failed")} />}
         {!isDiscarding && (
           <Button variant="text" label={t("end.discard")} onPress={() => setQuestion("discard")} />
         )}

@@ -96,13 +96,11 @@ export function LiveControls({
               />
             )}
           </View>
-          {!isCompact && <LiveWarning />}
+          <LiveWarning isCompact={isCompact} />
           <TrickSelector sport={sport} selection={selection} isCompact={isCompact} />
           {(!isCompact || attempts.length > 0) && (
             <LastAttemptBar attempts={attempts} onUndo={undoAttempt} />
           )}
-          {/* On a small screen the warning must not push the selected trick out of view. */}
-          {isCompact && <LiveWarning />}
         </ScrollView>
       </View>
       <View className={`px-4 ${isCompact ? "mt-2 h-[120px]" : "mt-3 h-[148px]"}`}>

@@ -2,22 +2,24 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
-import { Banner } from "../../../components";
 import { LocationWarning } from "../LocationWarning";
+import { SessionWarning } from "../SessionWarning";
 import { useRecorder } from "../useRecorder";
 
 /** The most serious problem of the running session, if it has one. */
-export function LiveWarning(): ReactElement {
-  const { t } = useTranslation(["recording", "shared"]);
+export function LiveWarning({ isCompact }: { isCompact: boolean }): ReactElement {
+  const { t } = useTranslation();
   const recorder = useRecorder();
   const { hasSaveFailed, hasTrackingFailed } = useStore(recorder.sensors.state);
-  if (hasSaveFailed) return <Banner kind="error" message={t("warning.saveFailed")} />;
-  if (!hasTrackingFailed) return <LocationWarning />;
+  if (hasSaveFailed)
+    return <SessionWarning kind="error" problem="saveFailed" isCompact={isCompact} />;
+  if (!hasTrackingFailed) return <LocationWarning isCompact={isCompact} />;
   return (
-    <Banner
+    <SessionWarning
       kind="error"
-      message={t("warning.trackingFailed")}
-      action={{ label: t("shared:action.retry"), onPress: () => void recorder.resumeSession() }}
+      problem="trackingFailed"
+      isCompact={isCompact}
+      action={{ label: t("action.retry"), onPress: () => void recorder.resumeSession() }}
     />
   );
 }

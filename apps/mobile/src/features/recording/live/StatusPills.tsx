@@ -34,7 +34,7 @@ export function GpsPill({
   const { gpsQuality } = recording.getLiveReading(useNow(1000));
   const { permission } = useLocationPermission();
   const problem = permission && findLocationProblem(permission);
-  const status = problem === "denied" || problem === "serviceOff" ? "off" : gpsQuality;
+  const status = problem && problem !== "backgroundDenied" ? "off" : gpsQuality;
   const tone = GPS_TONES[status];
   return (
     <View

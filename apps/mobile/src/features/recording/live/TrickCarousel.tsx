@@ -122,7 +122,7 @@ export function TrickCarousel({
       <View
         collapsable={false}
         testID="trick-carousel"
-        className="-mx-4 min-h-[96px] grow items-center justify-center overflow-hidden"
+        className="-mx-4 min-h-[60px] grow items-center justify-center overflow-hidden"
         onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
       >
         {entries.map(({ trick }, index) =>

@@ -41,6 +41,12 @@ function HeartRateRow(): ReactElement {
   );
 }
 
+/** Shows nothing for a permission that the start of the session will request. */
+export function ReadinessWarning(): ReactElement | null {
+  const { permission } = useLocationPermission();
+  return permission && getLocationState(permission) !== "unasked" ? <LocationWarning /> : null;
+}
+
 /** What the session will record, and what is missing. */
 export function ReadinessPanel({ sport }: { sport: Sport }): ReactElement {
   const { t } = useTranslation("recording");
@@ -49,28 +55,25 @@ export function ReadinessPanel({ sport }: { sport: Sport }): ReactElement {
   const { permission } = useLocationPermission();
   const locationState = permission && getLocationState(permission);
   return (
-    <>
-      {locationState !== "unasked" && <LocationWarning />}
-      <Panel padding="rows">
-        <ListRow
-          icon={Satellite}
-          title={t("start.location")}
-          subtitle={locationState && t(`start.locationState.${locationState}`)}
-        />
-        <Divider />
-        <HeartRateRow />
-        <Divider />
-        <ListRow
-          icon={ListChecks}
-          title={t("start.plan")}
-          subtitle={
-            plan
-              ? t("start.planDetail", { name: plan.name, count: plan.trickIds.length })
-              : t("start.noPlan")
-          }
-          onPress={() => navigation.navigate("Planner", plan ? { planId: plan.id } : { sport })}
-        />
-      </Panel>
-    </>
+    <Panel padding="rows">
+      <ListRow
+        icon={Satellite}
+        title={t("start.location")}
+        subtitle={locationState && t(`start.locationState.${locationState}`)}
+      />
+      <Divider />
+      <HeartRateRow />
+      <Divider />
+      <ListRow
+        icon={ListChecks}
+        title={t("start.plan")}
+        subtitle={
+          plan
+            ? t("start.planDetail", { name: plan.name, count: plan.trickIds.length })
+            : t("start.noPlan")
+        }
+        onPress={() => navigation.navigate("Planner", plan ? { planId: plan.id } : { sport })}
+      />
+    </Panel>
   );
 }

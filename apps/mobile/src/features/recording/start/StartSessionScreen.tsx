@@ -11,7 +11,7 @@ import type { RootScreenProps } from "../../../navigation/params";
 import { RecordOnWatchButton } from "../../watch";
 import { useRecorderState } from "../useRecorder";
 import { PermissionDialog } from "./PermissionDialog";
-import { ReadinessPanel } from "./ReadinessPanel";
+import { ReadinessPanel, ReadinessWarning } from "./ReadinessPanel";
 import { SportPicker } from "./SportPicker";
 import { useStartSession } from "./useStartSession";
 
@@ -57,6 +57,7 @@ export function StartSessionScreen({
         </>
       }
     >
+      <ReadinessWarning />
       <SportPicker sports={sports} value={sport} onChange={setSport} />
       {isOffline && <Banner kind="offline" message={t("start.offline")} />}
       <ReadinessPanel sport={sport} />

@@ -1,62 +1,69 @@
 import { useNavigation } from "@react-navigation/native";
 import { getTrick } from "@spindrift/catalog";
 import { type CardAward, formatPoints, getAwardPoints } from "@spindrift/domain";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { FlatList, Pressable, useWindowDimensions, View } from "react-native";
 
-import { Button, Text, TrickCard } from "../../../components";
+import { Text, TrickCard } from "../../../components";
 import { ThemeScope } from "../../../theme";
 
-const COLLAPSED_CARD_COUNT = 3;
+const SCREEN_MARGIN = 16;
+const CARD_GAP = 8;
+/** Leaves the edge of the next card in view. */
+const SCROLLING_WIDTH_FRACTION = 0.72;
 
-function CardRow({ award: { trickId, kind } }: { award: CardAward }): ReactElement {
+function AwardPanel({ award, width }: { award: CardAward; width: number }): ReactElement {
+  const { trickId, kind } = award;
   const { t } = useTranslation("sessions");
   const navigation = useNavigation();
   const trick = getTrick(trickId);
   const points = formatPoints(getAwardPoints(kind, trick.band));
   return (
-    <Pressable
-      role="button"
-      aria-label={t("cards.label", { kind: t(`cards.${kind}`), trick: trick.name, points })}
-      onPress={() => navigation.navigate("TrickDetail", { trickId })}
-      className="flex-row items-center min-h-11 gap-3 py-1 active:opacity-60"
+    <ThemeScope
+      palette="dark"
+      className="grow rounded-panel border border-border bg-surface"
+      style={{ width }}
     >
-      <TrickCard trick={trick} state={kind === "gold" ? "mastered" : "landed"} width={36} />
-      <View className="flex-1">
-        <Text variant="overline" tone={kind === "gold" ? "gold" : "link"}>
-          {t(`cards.${kind}`)}
-        </Text>
-        <Text variant="bodyStrong" numberOfLines={2}>
-          {trick.name}
-        </Text>
-      </View>
-      <Text variant="number">{t("cards.points", { points })}</Text>
-    </Pressable>
+      <Pressable
+        role="button"
+        aria-label={t("cards.label", { kind: t(`cards.${kind}`), trick: trick.name, points })}
+        onPress={() => navigation.navigate("TrickDetail", { trickId })}
+        className="grow flex-row items-center gap-3 px-4 py-2.5 active:opacity-60"
+      >
+        <TrickCard trick={trick} state={kind === "gold" ? "mastered" : "landed"} width={36} />
+        <View className="flex-1">
+          <Text variant="overline" tone={kind === "gold" ? "gold" : "link"}>
+            {t(`cards.${kind}`)}
+          </Text>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {trick.name}
+          </Text>
+        </View>
+        <Text variant="number">{t("cards.points", { points })}</Text>
+      </Pressable>
+    </ThemeScope>
   );
 }
 
+/** One row for any number of cards, so that the attempts below stay in view. */
 export function SessionCards({ cards }: { cards: readonly CardAward[] }): ReactElement | null {
-  const { t } = useTranslation("sessions");
-  const [isExpanded, setIsExpanded] = useState(false);
+  const windowWidth = useWindowDimensions().width;
   if (cards.length === 0) return null;
 
-  const visibleCards = isExpanded ? cards : cards.slice(0, COLLAPSED_CARD_COUNT);
+  const width =
+    cards.length === 1 ? windowWidth - 2 * SCREEN_MARGIN : windowWidth * SCROLLING_WIDTH_FRACTION;
   return (
-    <ThemeScope
-      palette="dark"
-      className="rounded-panel border border-border bg-surface px-4 py-1.5"
-    >
-      {visibleCards.map((award) => (
-        <CardRow key={`${award.kind}:${award.trickId}`} award={award} />
-      ))}
-      {visibleCards.length < cards.length && (
-        <Button
-          variant="text"
-          label={t("cards.showAll", { count: cards.length })}
-          onPress={() => setIsExpanded(true)}
-        />
-      )}
-    </ThemeScope>
+    <FlatList
+      horizontal
+      data={cards}
+      keyExtractor={({ kind, trickId }) => `${kind}:${trickId}`}
+      renderItem={({ item }) => <AwardPanel award={item} width={width} />}
+      showsHorizontalScrollIndicator={false}
+      snapToInterval={width + CARD_GAP}
+      decelerationRate="fast"
+      style={{ marginHorizontal: -SCREEN_MARGIN }}
+      contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, gap: CARD_GAP }}
+    />
   );
 }

@@ -3,11 +3,11 @@ import {
   type CardAward,
   computeTrackStats,
   createRoutePreview,
+  MAX_POINT_COUNT,
   type Session,
   type TrackPoint,
   thinTrack,
 } from "@spindrift/domain";
-import { MAX_POINT_COUNT } from "@spindrift/watch-protocol";
 
 import type { SessionChanges } from "../api/types";
 import type { Database, Reader, Transaction } from "../db/database";

@@ -81,6 +81,14 @@ func (c *Client) RegisterPushDevice() string {
 	return token
 }
 
+// WaitForPushes waits until the workers have run the push job of every message.
+func (s *Server) WaitForPushes() {
+	require.Eventually(s.t, func() bool {
+		var pendingCount int64
+		return s.DB.Table("messages").Where("is_push_pending").Count(&pendingCount).Error == nil && pendingCount == 0
+	}, EventTimeout, 20*time.Millisecond)
+}
+
 // SocketEvent has the fields of every server event.
 type SocketEvent struct {
 	Type      string

@@ -14,12 +14,9 @@ import (
 )
 
 // sendAndWaitForPush sends a message as the owner, and waits until the worker has run its job.
-func (f fixture) sendAndWaitForPush(t *testing.T) chat.Message {
+func (f fixture) sendAndWaitForPush() chat.Message {
 	message := f.owner.SendMessage(f.crew, "Wind is on")
-	require.Eventually(t, func() bool {
-		var pendingCount int64
-		return f.server.DB.Table("messages").Where("is_push_pending").Count(&pendingCount).Error == nil && pendingCount == 0
-	}, test.EventTimeout, 20*time.Millisecond)
+	f.server.WaitForPushes()
 	return message
 }
 
@@ -28,7 +25,7 @@ func TestMemberGetsAPush(t *testing.T) {
 	f.owner.SetUserColumn("display_name", "Maya")
 	token := f.member.RegisterPushDevice()
 
-	message := f.sendAndWaitForPush(t)
+	message := f.sendAndWaitForPush()
 
 	assert.Equal(t, []push.Notification{{
 		PushDevice: push.PushDevice{Platform: "ios", Token: token},
@@ -41,7 +38,7 @@ func TestPushHasNoPreviewWhenPreviewsAreOff(t *testing.T) {
 	token := f.member.RegisterPushDevice()
 	f.member.Put("/me", test.JSON{"showMessagePreviews": false}).RequireSuccess()
 
-	f.sendAndWaitForPush(t)
+	f.sendAndWaitForPush()
 
 	assert.Equal(t, "New message", f.server.Push.TakeNotifications(token)[0].Body)
 }
@@ -50,7 +47,7 @@ func TestSenderGetsNoPush(t *testing.T) {
 	f := newFixture(t)
 	token := f.owner.RegisterPushDevice()
 
-	f.sendAndWaitForPush(t)
+	f.sendAndWaitForPush()
 
 	assert.Empty(t, f.server.Push.TakeNotifications(token))
 }
@@ -72,7 +69,7 @@ func TestMemberGetsNoPush(t *testing.T) {
 			token := f.member.RegisterPushDevice()
 			applyCause(f)
 
-			f.sendAndWaitForPush(t)
+			f.sendAndWaitForPush()
 
 			assert.Empty(t, f.server.Push.TakeNotifications(token))
 		})
@@ -84,7 +81,7 @@ func TestTokenMovesToThePhonesNextAccount(t *testing.T) {
 	token := f.member.RegisterPushDevice()
 	f.server.CreateRider().Put("/push/device", test.JSON{"platform": "ios", "token": token}).RequireSuccess()
 
-	f.sendAndWaitForPush(t)
+	f.sendAndWaitForPush()
 
 	assert.Empty(t, f.server.Push.TakeNotifications(token))
 }
@@ -92,7 +89,7 @@ func TestTokenMovesToThePhonesNextAccount(t *testing.T) {
 func TestRepeatedJobSendsNothing(t *testing.T) {
 	f := newFixture(t)
 	token := f.member.RegisterPushDevice()
-	message := f.sendAndWaitForPush(t)
+	message := f.sendAndWaitForPush()
 
 	require.NoError(t, f.server.Jobs.RunJob(t.Context(), chat.PushJob, message.ID.String()))
 
@@ -101,7 +98,7 @@ func TestRepeatedJobSendsNothing(t *testing.T) {
 
 func TestSweepSendsAPushWhoseJobWasLost(t *testing.T) {
 	f := newFixture(t)
-	f.sendAndWaitForPush(t)
+	f.sendAndWaitForPush()
 	token := f.member.RegisterPushDevice()
 	require.NoError(t, f.server.DB.Exec("UPDATE messages SET is_push_pending = true").Error)
 	f.server.Clock.Advance(2 * time.Minute)
@@ -115,7 +112,7 @@ func TestInvalidTokenIsDeleted(t *testing.T) {
 	f := newFixture(t)
 	f.member.Put("/push/device", test.JSON{"platform": "android", "token": fakes.InvalidPushToken}).RequireSuccess()
 
-	f.sendAndWaitForPush(t)
+	f.sendAndWaitForPush()
 
 	var deviceCount int64
 	require.NoError(t, f.server.DB.Table("push_devices").Count(&deviceCount).Error)
@@ -126,7 +123,7 @@ func TestChatWorksWithPushOff(t *testing.T) {
 	f := newFixture(t, func(options *test.Options) { options.Adapters.Push = nil })
 	socket := f.member.OpenSocket(f.crew)
 
-	f.sendAndWaitForPush(t)
+	f.sendAndWaitForPush()
 
 	assert.Equal(t, "Wind is on", socket.RequireEvent("message:new").Message.Text)
 }

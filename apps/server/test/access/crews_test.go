@@ -15,6 +15,7 @@ func registerMembersOnly(operationID string, send func(r riders, crew test.Crew)
 	registerIsolation(operationID, func(t *testing.T, r riders) {
 		crew := r.owner.CreateCrew()
 		r.owner.SendMessage(crew, "Members only")
+		r.server.WaitForPushes()
 		r.assertOwnerUnchanged(t, func() { send(r, crew).RequireError(apierror.NotFound) })
 	})
 }

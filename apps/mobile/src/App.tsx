@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { AccountGate } from "./account/AccountGate";
+import { InviteLinkHost } from "./features/crews";
 import { ErrorBoundary } from "./account/ErrorBoundary";
 import { WatchRemovalHost } from "./features/watch";
 import type { RootNavigationRef } from "./navigation/params";
@@ -19,6 +20,7 @@ export function App({ services, navigationRef }: AppProps): ReactElement {
   return (
     <ServicesContext value={services}>
       <WatchRemovalHost />
+      <InviteLinkHost />
       <GestureHandlerRootView>
         <ThemeProvider>
           <ErrorBoundary crashReporter={services.crashReporter}>

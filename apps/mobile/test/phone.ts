@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import type { Attempt, Goal, Plan, Spot, TrickMark } from "@spindrift/domain";
 
 import { createFakeServices, type FakeControls } from "../../../dev/fakes/src/createFakeServices";
+import { createFakeSocketServer, type FakeSocketServer } from "./fakeSocketServer";
 import { createMemoryStorage } from "../../../dev/fakes/src/storage";
 import { createRadioPair, type Radio } from "../../../dev/fakes/src/watch/radio";
 import type { Profile, Schemas } from "../src/api/types";
@@ -26,6 +27,7 @@ export type TestPhone = {
   services: Services;
   controls: FakeControls;
   api: FakeApi;
+  socketServer: FakeSocketServer;
   sqlite: NodeSqlite;
   userId: string;
   /** The radio for a watch that is near this phone. */
@@ -54,6 +56,7 @@ function publishRiderData(api: FakeApi, profile: Profile, data: RiderData): void
 export function createTestPhone(data: RiderData = {}): TestPhone {
   const profile = data.profile ?? buildProfile();
   const api = createFakeApi();
+  const socketServer = createFakeSocketServer();
   const storage = createMemoryStorage();
   const radios = createRadioPair();
   publishRiderData(api, profile, data);
@@ -64,12 +67,14 @@ export function createTestPhone(data: RiderData = {}): TestPhone {
       createId: randomUUID,
       fetch: api.fetch,
       radio: radios.phone,
+      socket: socketServer,
       sqlite,
       storage,
     });
     return {
       ...fakes,
       api,
+      socketServer,
       sqlite,
       userId: profile.id,
       watchRadio: radios.watch,

@@ -1,8 +1,12 @@
 import type { NetworkService } from "@spindrift/mobile/src/services/network";
 import type { Services } from "@spindrift/mobile/src/services/services";
+import type { SocketService } from "@spindrift/mobile/src/services/socket";
 import type { SqliteService } from "@spindrift/mobile/src/services/sqlite";
 
 import { createFakeClock, type FakeClock } from "./clock";
+import { createFakeLinks, type FakeLinks } from "./links";
+import { createFakePush, type FakePush } from "./push";
+import { createFakeSocket } from "./socket";
 import { createFakeCrashReporter, type FakeCrashReporter } from "./crashReporter";
 import { createFakeCredentialStore } from "./credentials";
 import { fakeDateTimePicker } from "./dateTimePicker";
@@ -34,6 +38,7 @@ export type FakeServicesOptions = {
   createId: () => string;
   fetch: NetworkService["fetch"];
   radio: Radio;
+  socket: SocketService;
   sqlite: SqliteService;
   storage: KeyValueStorage;
 };
@@ -46,10 +51,12 @@ export type FakeControls = {
   heartRate: FakeHeartRate;
   identity: FakeIdentity;
   keepAwake: FakeKeepAwake;
+  links: FakeLinks;
   location: FakeLocation;
   map: FakeMap;
   media: FakeMedia;
   network: FakeNetwork;
+  push: FakePush;
   sharing: FakeSharing;
   staging: FakeStaging;
   subscription: FakeSubscription;
@@ -71,10 +78,12 @@ export function createFakeServices(options: FakeServicesOptions): {
     heartRate: createFakeHeartRate(clock, location),
     identity: createFakeIdentity({ apiUrl: options.apiUrl, network }),
     keepAwake: createFakeKeepAwake(),
+    links: createFakeLinks(),
     location,
     map: createFakeMap(network),
     media: createFakeMedia(network, async (uri) => JSON.stringify(uri)),
     network,
+    push: createFakePush(options.storage, options.createId),
     sharing: createFakeSharing(network),
     staging: createFakeStaging(options.storage),
     subscription: createFakeSubscription(clock, options.createId),
@@ -90,6 +99,7 @@ export function createFakeServices(options: FakeServicesOptions): {
     dateTimePicker: fakeDateTimePicker,
     imageCapture: fakeImageCapture,
     preferences: createFakePreferenceStore(options.storage),
+    socket: createFakeSocket(network, options.socket),
     sqlite: options.sqlite,
     videoPlayer: fakeVideoPlayer,
   };

@@ -1,6 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import type { Services } from "../services/services";
+import { linkService } from "./links";
+import { createPushService } from "./push";
+import { socketService } from "./socket";
 import { createCrashReporter } from "./crashReporter";
 import { createId } from "./createId";
 import { credentialStore } from "./credentials";
@@ -37,12 +40,15 @@ export function createNativeServices(): Services {
     identity: createIdentityService(settings.googleClientId),
     imageCapture: imageCaptureService,
     keepAwake: keepAwakeService,
+    links: linkService,
     location: locationService,
     map: createMapService(settings.mapboxToken),
     media: mediaService,
     network: createNetworkService(),
     preferences: AsyncStorage,
+    push: createPushService(),
     sharing: sharingService,
+    socket: socketService,
     sqlite: sqliteService,
     staging: stagingService,
     subscription: subscriptionService,

@@ -9,12 +9,13 @@ import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { type IconComponent, Text } from "../components";
+import { useUnreadLabel } from "../features/crews";
 import { BagScreen } from "../features/bag/BagScreen";
 import { CrewsScreen } from "../features/crews/CrewsScreen";
 import { HomeScreen } from "../features/home/HomeScreen";
 import { SessionsScreen } from "../features/sessions/history/SessionsScreen";
 import { TricksScreen } from "../features/tricks/TricksScreen";
-import { useThemeColors } from "../theme";
+import { FONTS, useThemeColors } from "../theme";
 import type { TabParams } from "./params";
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -35,6 +36,7 @@ export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
+  const unreadLabel = useUnreadLabel();
   return (
     <Tabs.Navigator
       screenOptions={({ route }) => {
@@ -73,7 +75,7 @@ export function TabNavigator(): ReactElement {
       <Tabs.Screen name="Tricks" component={TricksScreen} />
       <Tabs.Screen name="Bag" component={BagScreen} />
       <Tabs.Screen name="Sessions" component={SessionsScreen} />
-      <Tabs.Screen name="Crews" component={CrewsScreen} />
+      <Tabs.Screen name="Crews" component={CrewsScreen} options={{ tabBarBadge: unreadLabel, tabBarBadgeStyle: { backgroundColor: colors.accent, color: colors.ink, fontFamily: FONTS.strong } }} />
     </Tabs.Navigator>
   );
 }

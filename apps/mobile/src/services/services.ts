@@ -1,4 +1,7 @@
 import type { CrashReporter } from "./crashReporter";
+import type { LinkService } from "./links";
+import type { PushService } from "./push";
+import type { SocketService } from "./socket";
 import type { CredentialStore } from "./credentials";
 import type { DateTimePickerService } from "./dateTimePicker";
 import type { HapticsService } from "./haptics";
@@ -33,12 +36,15 @@ export type Services = {
   identity: IdentityService;
   imageCapture: ImageCaptureService;
   keepAwake: KeepAwakeService;
+  links: LinkService;
   location: LocationService;
   map: MapService;
   media: MediaService;
   network: NetworkService;
   preferences: PreferenceStore;
+  push: PushService;
   sharing: SharingService;
+  socket: SocketService;
   sqlite: SqliteService;
   staging: StagingService;
   subscription: SubscriptionService;

@@ -9,6 +9,8 @@ import type { RootStackParams } from "@spindrift/mobile/src/navigation/params";
 import type { ReactElement } from "react";
 
 import { apiUrl } from "../pageOptions";
+import { browserSocket } from "./browserSocket";
+import { pollPushGateway } from "./pollPushGateway";
 import { createBroadcastRadio } from "../watch/broadcastRadio";
 import { browserDateTimePicker } from "./browserDateTimePicker";
 import { browserImageCapture } from "./browserImageCapture";
@@ -20,6 +22,7 @@ const { services: fakeServices, controls } = createFakeServices({
   createId,
   fetch: (request, options) => fetch(request, options),
   radio: createBroadcastRadio(),
+  socket: browserSocket,
   sqlite: sqliteService,
   storage: localStorage,
 });
@@ -36,6 +39,7 @@ async function runSql(userId: string, sql: string): Promise<void> {
 }
 
 persistControls(controls);
+pollPushGateway(controls);
 window.spindrift = { ...controls, navigation, revealCards, runSql };
 
 export function PhoneView(): ReactElement {

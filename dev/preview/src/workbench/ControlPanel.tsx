@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 
 import type { SectionProps } from "./Section";
+import { LinkSection } from "./sections/LinkSection";
+import { PushSection } from "./sections/PushSection";
 import { BillingSection } from "./sections/BillingSection";
 import { ClockSection } from "./sections/ClockSection";
 import { HeartRateSection } from "./sections/HeartRateSection";
@@ -23,6 +25,8 @@ export function ControlPanel({ phone }: SectionProps): ReactElement {
       <LocationSection phone={phone} />
       <HeartRateSection phone={phone} />
       <BillingSection phone={phone} />
+      <PushSection phone={phone} />
+      <LinkSection phone={phone} />
       <SharingSection phone={phone} />
     </aside>
   );

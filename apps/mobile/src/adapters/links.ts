@@ -1,0 +1,13 @@
+import * as Linking from "expo-linking";
+
+import type { LinkService } from "../services/links";
+
+export const linkService: LinkService = {
+  createUrl: (path) => Linking.createURL(path),
+  subscribe: (listener) => {
+    const launchUrl = Linking.getLinkingURL();
+    if (launchUrl) listener(launchUrl);
+    const subscription = Linking.addEventListener("url", ({ url }) => listener(url));
+    return () => subscription.remove();
+  },
+};

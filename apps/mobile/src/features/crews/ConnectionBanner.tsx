@@ -1,0 +1,28 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { describeError } from "../../api/describeError";
+import { Banner } from "../../components";
+import { useIsOffline } from "../../hooks/useIsOffline";
+
+type ConnectionBannerProps = {
+  query: UseQueryResult;
+  /** Shown instead while the data is current. */
+  children?: ReactElement | false;
+};
+
+/** Says why the data of `query` may be out of date. */
+export function ConnectionBanner({ query, children }: ConnectionBannerProps): ReactElement | null {
+  const { t } = useTranslation("crews");
+  const isOffline = useIsOffline();
+  if (isOffline) return <Banner kind="offline" message={t("list.offline")} />;
+  if (!query.error) return children || null;
+  return (
+    <Banner
+      kind="warning"
+      message={describeError(query.error)}
+      action={{ label: t("action.retry"), onPress: query.refetch }}
+    />
+  );
+}

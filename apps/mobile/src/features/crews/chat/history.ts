@@ -1,0 +1,106 @@
+import { queryOptions } from "@tanstack/react-query";
+
+import type { Account } from "../../../account/account";
+import { callApi } from "../../../api/client";
+import type { Schemas } from "../../../api/types";
+import { getCrewKey } from "../crewList";
+
+export type Message = Schemas["Message"];
+
+type HistoryAccess = Pick<Account, "api" | "queryClient">;
+type HistoryQuery = ReturnType<typeof queryOptions<Message[], Error, Message[], string[]>>;
+
+const CATCH_UP_PAGE_SIZE = 200;
+
+export function getHistoryKey(crewId: string): string[] {
+  return getCrewKey(crewId, "messages");
+}
+
+/**
+ * A history is a run of consecutive sequence numbers. This extends it at both ends, and ignores
+ * the `received` messages that would leave a gap. A hidden message never becomes visible again.
+ */
+export function mergeMessages(history: Message[], received: Message[]): Message[] {
+  const messageByNumber = new Map(history.map((message) => [message.sequenceNumber, message]));
+  for (const message of received) {
+    const isHidden = messageByNumber.get(message.sequenceNumber)?.status === "hidden";
+    if (!isHidden || message.status !== "visible")
+      messageByNumber.set(message.sequenceNumber, message);
+  }
+  let firstNumber = (history[0] ?? received[0])?.sequenceNumber ?? 1;
+  while (messageByNumber.has(firstNumber - 1)) firstNumber--;
+
+  const merged: Message[] = [];
+  for (let next = messageByNumber.get(firstNumber); next; ) {
+    merged.push(next);
+    next = messageByNumber.get(next.sequenceNumber + 1);
+  }
+  return merged;
+}
+
+function fetchPage(
+  { api }: HistoryAccess,
+  crewId: string,
+  query: { after?: number; before?: number; limit?: number },
+): Promise<Schemas["MessagePage"]> {
+  return callApi(api.GET("/crews/{crewId}/messages", { params: { path: { crewId }, query } }));
+}
+
+async function fetchMessagesAfter(
+  access: HistoryAccess,
+  crewId: string,
+  after: number,
+): Promise<Message[]> {
+  const query = { after, limit: CATCH_UP_PAGE_SIZE };
+  const { messages, hasMore } = await fetchPage(access, crewId, query);
+  if (!hasMore) return messages;
+  return [...messages, ...(await fetchMessagesAfter(access, crewId, after + messages.length))];
+}
+
+/** A refetch reads the loaded messages again, which may have been hidden or blocked, and all later ones. */
+export function getHistoryQuery(access: HistoryAccess, crewId: string): HistoryQuery {
+  const queryKey = getHistoryKey(crewId);
+  const getHistory = (): Message[] => access.queryClient.getQueryData(queryKey) ?? [];
+  return queryOptions({
+    queryKey,
+    queryFn: async () => {
+      const [first] = getHistory();
+      const received = first
+        ? await fetchMessagesAfter(access, crewId, first.sequenceNumber - 1)
+        : (await fetchPage(access, crewId, {})).messages;
+      return mergeMessages(getHistory(), received);
+    },
+  });
+}
+
+function addMessages({ queryClient }: HistoryAccess, crewId: string, received: Message[]): void {
+  queryClient.setQueryData<Message[]>(
+    getHistoryKey(crewId),
+    (history) => history && mergeMessages(history, received),
+  );
+}
+
+export async function loadEarlierMessages(
+  access: HistoryAccess,
+  { crewId, sequenceNumber }: Message,
+): Promise<void> {
+  const { messages } = await fetchPage(access, crewId, { before: sequenceNumber });
+  addMessages(access, crewId, messages);
+}
+
+/** Adds a live message to a chat that has been opened, after fetching any that it skips. */
+export async function appendMessage(access: HistoryAccess, message: Message): Promise<void> {
+  const { crewId } = message;
+  if (!access.queryClient.getQueryState(getHistoryKey(crewId))) return;
+  const history = await access.queryClient.ensureQueryData(getHistoryQuery(access, crewId));
+  const lastNumber = history.at(-1)?.sequenceNumber ?? 0;
+  const hasGap = message.sequenceNumber > lastNumber + 1;
+  const received = hasGap ? await fetchMessagesAfter(access, crewId, lastNumber) : [message];
+  addMessages(access, crewId, received);
+}
+
+export function hideMessage(access: HistoryAccess, crewId: string, messageId: string): void {
+  const history = access.queryClient.getQueryData<Message[]>(getHistoryKey(crewId));
+  const message = history?.find(({ id, status }) => id === messageId && status === "visible");
+  if (message) addMessages(access, crewId, [{ ...message, status: "hidden", text: "" }]);
+}

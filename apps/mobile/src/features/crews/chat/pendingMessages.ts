@@ -1,0 +1,45 @@
+import type { Database, Reader } from "../../../db/database";
+import type { LocalQuery } from "../../../db/localQuery";
+import { deleteRows, saveRows, selectRows, type Table } from "../../../db/table";
+
+/** A message that the server has not acknowledged. A failed one waits for the rider's retry. */
+export type PendingMessage = {
+  id: string;
+  crewId: string;
+  text: string;
+  hasFailed: boolean;
+};
+
+export const pendingMessageTable: Table<PendingMessage> = {
+  name: "pending_messages",
+  keyColumn: "id",
+  columns: {
+    id: "scalar",
+    crewId: "scalar",
+    text: "scalar",
+    hasFailed: "boolean",
+  },
+};
+
+export function getPendingMessagesQuery(crewId: string): LocalQuery<PendingMessage[]> {
+  return {
+    key: ["pendingMessages", crewId],
+    tableNames: [pendingMessageTable.name],
+    read: (reader) =>
+      selectRows(reader, pendingMessageTable, "WHERE crewId = ? ORDER BY rowid", [crewId]),
+  };
+}
+
+export async function findNextMessage(reader: Reader): Promise<PendingMessage | undefined> {
+  const clauses = "WHERE NOT hasFailed ORDER BY rowid LIMIT 1";
+  return (await selectRows(reader, pendingMessageTable, clauses))[0];
+}
+
+/** Saving a message again moves it to the end of the queue. */
+export function savePendingMessage(database: Database, message: PendingMessage): Promise<void> {
+  return database.write((transaction) => saveRows(transaction, pendingMessageTable, [message]));
+}
+
+export function deletePendingMessage(database: Database, id: string): Promise<void> {
+  return database.write((transaction) => deleteRows(transaction, pendingMessageTable, [id]));
+}

@@ -1,0 +1,78 @@
+import { useMutation } from "@tanstack/react-query";
+import Ticket from "lucide-react-native/icons/ticket";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useAccount } from "../../../account/AccountContext";
+import { callApi } from "../../../api/client";
+import { Button, Hero, Screen, Text, TextField } from "../../../components";
+import type { RootScreenProps } from "../../../navigation/params";
+import { FIXED_COLORS } from "../../../theme";
+import { CREW_LIST_KEY } from "../crewList";
+import { describeCrewError } from "../crewText";
+import { findLinkedCode, parseInviteCode } from "./inviteCode";
+
+type JoinCrewScreenProps = RootScreenProps<"JoinCrew">;
+
+/** Another invite link starts the form again. */
+export function JoinCrewScreen(props: JoinCrewScreenProps): ReactElement {
+  return <JoinCrewForm key={props.route.params?.code} {...props} />;
+}
+
+function JoinCrewForm({ navigation, route }: JoinCrewScreenProps): ReactElement {
+  const { t } = useTranslation("crews");
+  const { api, queryClient } = useAccount();
+  const linkedCode = route.params?.code;
+  const [text, setText] = useState(linkedCode ?? "");
+  const [error, setError] = useState<string | null>(null);
+  const join = useMutation({
+    mutationFn: (code: string) => callApi(api.POST("/crews/join", { body: { code } })),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: CREW_LIST_KEY }),
+    onError: (cause) => setError(describeCrewError(cause)),
+  });
+
+  function submitCode(): void {
+    const code = parseInviteCode(text);
+    setError(code ? null : t("join.invalidCode"));
+    if (!code || join.isPending) return;
+    join.mutate(code, { onSuccess: ({ crewId }) => navigation.replace("Crew", { crewId }) });
+  }
+
+  return (
+    <Screen
+      title={t("join.title")}
+      onBack={navigation.goBack}
+      footer={<Button label={t("join.confirm")} onPress={submitCode} isBusy={join.isPending} />}
+    >
+      <Hero shape="panel" className="flex-row items-center gap-4">
+        <View className="h-14 w-14 items-center justify-center rounded-2xl bg-accent">
+          <Ticket size={28} color={FIXED_COLORS.ink} />
+        </View>
+        <View className="flex-1 gap-1">
+          <Text variant="titleSmall">{t(linkedCode ? "join.invitedHeading" : "join.heading")}</Text>
+          <Text variant="label" tone="muted">
+            {t("join.intro")}
+          </Text>
+        </View>
+      </Hero>
+      <TextField
+        label={t("join.code")}
+        hint={t("join.hint")}
+        error={error}
+        value={text}
+        onChangeText={(typedText) => {
+          setText(findLinkedCode(typedText) ?? typedText);
+          setError(null);
+        }}
+        onSubmitEditing={submitCode}
+        autoFocus={!linkedCode}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="go"
+        style={{ fontSize: 28, letterSpacing: 6, textAlign: "center" }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import Bell from "lucide-react-native/icons/bell";
+import BellOff from "lucide-react-native/icons/bell-off";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Banner } from "../../../components";
+import { useProfile } from "../../../hooks/riderData";
+import { usePushPermission } from "./usePushPermission";
+
+/** Offers notifications. A refusal is mentioned only with `isRefusalShown`. */
+export function PushBanner({ isRefusalShown }: { isRefusalShown?: boolean }): ReactElement | null {
+  const { t } = useTranslation("crews");
+  const { notifyCrewMessages } = useProfile();
+  const { permission, enablePush } = usePushPermission();
+  const isDenied = permission === "denied";
+  const isShown = permission === "undetermined" || (isDenied && isRefusalShown);
+  if (!notifyCrewMessages || !isShown) return null;
+  return (
+    <Banner
+      kind="info"
+      icon={isDenied ? BellOff : Bell}
+      message={t(isDenied ? "push.denied" : "push.prompt")}
+      action={{ label: t(isDenied ? "push.openSettings" : "push.enable"), onPress: enablePush }}
+    />
+  );
+}

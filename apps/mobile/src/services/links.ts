@@ -1,0 +1,6 @@
+export type LinkService = {
+  /** The URL that opens the app at `path`. */
+  createUrl: (path: string) => string;
+  /** Calls `listener` with the launch URL, if any, and each later one. Returns the unsubscribe function. */
+  subscribe: (listener: (url: string) => void) => () => void;
+};

@@ -72,8 +72,10 @@ test("crews: a first crew", async ({ openPhone }) => {
 
 test("crews: loading and failures", async ({ openPhone }) => {
   const page = await openPhone(await createCrewmate("Maya Keller"));
-  // The first load is held, so that no offline copy exists.
-  const { promise: isReleased, resolve: releaseRequests } = Promise.withResolvers<void>();
+  let releaseRequests = (): void => undefined;
+  const isReleased = new Promise<void>((resolve) => {
+ releaseRequests = resolve;
+});
   await page.route("**/crews", async (route) => {
     await isReleased;
     await route.fulfill({ status: 500, json: { code: "internal", message: "" } });

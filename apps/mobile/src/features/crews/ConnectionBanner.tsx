@@ -14,7 +14,7 @@ type ConnectionBannerProps = {
 
 /** Says why the data of `query` may be out of date. */
 export function ConnectionBanner({ query, children }: ConnectionBannerProps): ReactElement | null {
-  const { t } = useTranslation("crews");
+  const { t } = useTranslation(["crews", "shared"]);
   const isOffline = useIsOffline();
   if (isOffline) return <Banner kind="offline" message={t("list.offline")} />;
   if (!query.error) return children || null;
@@ -22,7 +22,7 @@ export function ConnectionBanner({ query, children }: ConnectionBannerProps): Re
     <Banner
       kind="warning"
       message={describeError(query.error)}
-      action={{ label: t("action.retry"), onPress: query.refetch }}
+      action={{ label: t("shared:action.retry"), onPress: query.refetch }}
     />
   );
 }

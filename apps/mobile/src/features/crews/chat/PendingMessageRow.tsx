@@ -12,7 +12,7 @@ import { BUBBLE_CLASSES } from "./MessageRow";
 import { deletePendingMessage, type PendingMessage, savePendingMessage } from "./pendingMessages";
 
 export function PendingMessageRow({ message }: { message: PendingMessage }): ReactElement {
-  const { t } = useTranslation("crews");
+  const { t } = useTranslation(["crews", "shared"]);
   const colors = useThemeColors();
   const isOffline = useIsOffline();
   const save = useLocalWrite(savePendingMessage);
@@ -36,12 +36,12 @@ export function PendingMessageRow({ message }: { message: PendingMessage }): Rea
           <>
             <Button
               variant="text"
-              label={t("action.delete")}
+              label={t("shared:action.delete")}
               onPress={() => discard.mutate(message.id)}
             />
             <Button
               variant="text"
-              label={t("action.retry")}
+              label={t("shared:action.retry")}
               onPress={() => save.mutate({ ...message, hasFailed: false })}
             />
           </>

@@ -20,7 +20,7 @@ import { EntryRow } from "./EntryRow";
 import { PODIUM_SIZE, Podium } from "./Podium";
 
 export function LeaderboardTab({ crewId }: { crewId: string }): ReactElement {
-  const { t } = useTranslation("crews");
+  const { t } = useTranslation(["crews", "shared"]);
   const { api } = useAccount();
   const [filter, setFilter] = useState<Sport | "all">("all");
   const query = useQuery({
@@ -35,7 +35,7 @@ export function LeaderboardTab({ crewId }: { crewId: string }): ReactElement {
     <SegmentedControl
       options={[
         { value: "all", label: t("leaderboard.allSports") },
-        ...SPORTS.map((sport) => ({ value: sport, label: t(`sport.${sport}`) })),
+        ...SPORTS.map((sport) => ({ value: sport, label: t(`shared:sport.${sport}`) })),
       ]}
       value={filter}
       onChange={setFilter}

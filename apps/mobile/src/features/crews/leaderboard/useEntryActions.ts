@@ -10,11 +10,11 @@ type EntryActions = { isOwn: boolean; name: string; label: string; openProfile: 
 
 /** What the podium and the rows below it share. */
 export function useEntryActions({ userId, displayName, rank, points, level }: Entry): EntryActions {
-  const { t } = useTranslation("crews");
+  const { t } = useTranslation(["crews", "shared"]);
   const navigation = useNavigation();
   const isOwn = userId === useAccount().userId;
   const name = isOwn ? t("you") : displayName;
-  const pointsText = t("points", { count: points });
+  const pointsText = t("shared:points", { count: points });
   return {
     isOwn,
     name,

@@ -17,7 +17,8 @@ test("a shared invite link survives a relaunch, sign-in and onboarding", async (
   await owner.getByLabel("Crew name").fill("  Dawn   Raiders ");
   await owner.getByRole("button", { name: "Create", exact: true }).click();
   await owner.getByRole("button", { name: "Share invite" }).click();
-  const [url] = /spindrift:\/\/join\/\w+/.exec(JSON.stringify(await waitForSharedItem(owner))) ?? [];
+  const [url] =
+    /spindrift:\/\/join\/\w+/.exec(JSON.stringify(await waitForSharedItem(owner))) ?? [];
 
   const guest = await openPhone();
   await guest.getByLabel("Email", { exact: true }).waitFor();

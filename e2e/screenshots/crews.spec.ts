@@ -74,8 +74,8 @@ test("crews: loading and failures", async ({ openPhone }) => {
   const page = await openPhone(await createCrewmate("Maya Keller"));
   let releaseRequests = (): void => undefined;
   const isReleased = new Promise<void>((resolve) => {
- releaseRequests = resolve;
-});
+    releaseRequests = resolve;
+  });
   await page.route("**/crews", async (route) => {
     await isReleased;
     await route.fulfill({ status: 500, json: { code: "internal", message: "" } });

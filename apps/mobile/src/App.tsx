@@ -5,8 +5,8 @@ import type { ReactElement } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { AccountGate } from "./account/AccountGate";
-import { InviteLinkHost } from "./features/crews";
 import { ErrorBoundary } from "./account/ErrorBoundary";
+import { InviteLinkHost } from "./features/crews";
 import { WatchRemovalHost } from "./features/watch";
 import type { RootNavigationRef } from "./navigation/params";
 import { ServicesContext } from "./services/ServicesContext";

@@ -3,13 +3,13 @@ import { randomUUID } from "node:crypto";
 import type { Attempt, Goal, Plan, Spot, TrickMark } from "@spindrift/domain";
 
 import { createFakeServices, type FakeControls } from "../../../dev/fakes/src/createFakeServices";
-import { createFakeSocketServer, type FakeSocketServer } from "./fakeSocketServer";
 import { createMemoryStorage } from "../../../dev/fakes/src/storage";
 import { createRadioPair, type Radio } from "../../../dev/fakes/src/watch/radio";
 import type { Profile, Schemas } from "../src/api/types";
 import type { Services } from "../src/services/services";
 import { buildProfile } from "./builders";
 import { createFakeApi, type FakeApi } from "./fakeApi";
+import { createFakeSocketServer, type FakeSocketServer } from "./fakeSocketServer";
 import { createNodeSqlite, type NodeSqlite } from "./nodeSqlite";
 
 /** What the server holds for the rider. */

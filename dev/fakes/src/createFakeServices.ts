@@ -4,9 +4,6 @@ import type { SocketService } from "@spindrift/mobile/src/services/socket";
 import type { SqliteService } from "@spindrift/mobile/src/services/sqlite";
 
 import { createFakeClock, type FakeClock } from "./clock";
-import { createFakeLinks, type FakeLinks } from "./links";
-import { createFakePush, type FakePush } from "./push";
-import { createFakeSocket } from "./socket";
 import { createFakeCrashReporter, type FakeCrashReporter } from "./crashReporter";
 import { createFakeCredentialStore } from "./credentials";
 import { fakeDateTimePicker } from "./dateTimePicker";
@@ -15,6 +12,7 @@ import { createFakeHeartRate, type FakeHeartRate } from "./heartRate";
 import { createFakeIdentity, type FakeIdentity } from "./identity";
 import { fakeImageCapture } from "./imageCapture";
 import { createFakeKeepAwake, type FakeKeepAwake } from "./keepAwake";
+import { createFakeLinks, type FakeLinks } from "./links";
 import { createFakeLocation, type FakeLocation } from "./location";
 import { createFakeMap, type FakeMap } from "./map";
 import {
@@ -26,7 +24,9 @@ import {
 } from "./media";
 import { createFakeNetwork, type FakeNetwork } from "./network";
 import { createFakePreferenceStore } from "./preferences";
+import { createFakePush, type FakePush } from "./push";
 import { createFakeSharing, type FakeSharing } from "./sharing";
+import { createFakeSocket } from "./socket";
 import type { KeyValueStorage } from "./storage";
 import { createFakeSubscription, type FakeSubscription } from "./subscription";
 import type { Radio } from "./watch/radio";

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { CardRevealHost } from "../features/bag";
 import { ClipUploadHost } from "../features/clips";
 import { TravelHost } from "../features/conditions";
+import { CrewsHost } from "../features/crews";
 import { RecordingHost } from "../features/recording";
 import { ReceiptSyncHost, UpgradePromptHost } from "../features/subscription";
 import { WatchLinkHost } from "../features/watch";
@@ -16,6 +17,7 @@ export function AccountHosts(): ReactElement {
       <WatchLinkHost />
       <ClipUploadHost />
       <ReceiptSyncHost />
+      <CrewsHost />
       <UpgradePromptHost />
       <CardRevealHost />
     </>

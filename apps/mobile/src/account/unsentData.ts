@@ -1,5 +1,6 @@
 import type { Reader } from "../db/database";
 import { countUnsentClips } from "../features/clips";
+import { countPendingMessages } from "../features/crews";
 import { findRecordingSession } from "../repositories/recording";
 import { listOutboxEntries } from "../sync/outbox";
 
@@ -8,6 +9,7 @@ export type UnsentData = {
   isRecording: boolean;
   sessionCount: number;
   clipCount: number;
+  messageCount: number;
   /** The other aggregates with an unsent write. */
   changeCount: number;
 };
@@ -20,6 +22,7 @@ export async function countUnsentData(reader: Reader): Promise<UnsentData> {
     isRecording: (await findRecordingSession(reader)) !== null,
     sessionCount,
     clipCount: await countUnsentClips(reader),
+    messageCount: await countPendingMessages(reader),
     changeCount: aggregateCount - sessionCount,
   };
 }

@@ -1,9 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import type { Services } from "../services/services";
-import { linkService } from "./links";
-import { createPushService } from "./push";
-import { socketService } from "./socket";
 import { createCrashReporter } from "./crashReporter";
 import { createId } from "./createId";
 import { credentialStore } from "./credentials";
@@ -13,12 +10,15 @@ import { heartRateService } from "./heartRate";
 import { createIdentityService } from "./identity";
 import { imageCaptureService } from "./imageCapture";
 import { keepAwakeService } from "./keepAwake";
+import { linkService } from "./links";
 import { locationService } from "./location";
 import { createMapService } from "./map";
 import { mediaService } from "./media";
 import { createNetworkService } from "./network";
+import { createPushService } from "./push";
 import { readSettings } from "./settings";
 import { sharingService } from "./sharing";
+import { socketService } from "./socket";
 import { sqliteService } from "./sqlite";
 import { stagingService } from "./staging";
 import { subscriptionService } from "./subscription";

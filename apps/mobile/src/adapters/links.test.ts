@@ -5,6 +5,7 @@ import { linkService } from "./links";
 
 jest.mock("expo-linking", () => ({
   addEventListener: jest.fn(),
+  clearInitialURL: jest.fn(),
   getLinkingURL: () => "spindrift://launch",
 }));
 

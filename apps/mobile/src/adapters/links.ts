@@ -6,6 +6,8 @@ export const linkService: LinkService = {
   createUrl: (path) => Linking.createURL(path),
   subscribe: (listener) => {
     const launchUrl = Linking.getLinkingURL();
+    // Android keeps it when it recreates the screen, which would open the link again.
+    Linking.clearInitialURL();
     if (launchUrl) listener(launchUrl);
     const subscription = Linking.addEventListener("url", ({ url }) => listener(url));
     return () => subscription.remove();

@@ -9,8 +9,8 @@ import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { type IconComponent, Text } from "../components";
-import { useUnreadLabel } from "../features/crews";
 import { BagScreen } from "../features/bag/BagScreen";
+import { useUnreadLabel } from "../features/crews";
 import { CrewsScreen } from "../features/crews/CrewsScreen";
 import { HomeScreen } from "../features/home/HomeScreen";
 import { SessionsScreen } from "../features/sessions/history/SessionsScreen";
@@ -75,7 +75,18 @@ export function TabNavigator(): ReactElement {
       <Tabs.Screen name="Tricks" component={TricksScreen} />
       <Tabs.Screen name="Bag" component={BagScreen} />
       <Tabs.Screen name="Sessions" component={SessionsScreen} />
-      <Tabs.Screen name="Crews" component={CrewsScreen} options={{ tabBarBadge: unreadLabel, tabBarBadgeStyle: { backgroundColor: colors.accent, color: colors.ink, fontFamily: FONTS.strong } }} />
+      <Tabs.Screen
+        name="Crews"
+        component={CrewsScreen}
+        options={{
+          tabBarBadge: unreadLabel,
+          tabBarBadgeStyle: {
+            backgroundColor: colors.accent,
+            color: colors.ink,
+            fontFamily: FONTS.strong,
+          },
+        }}
+      />
     </Tabs.Navigator>
   );
 }

@@ -9,12 +9,12 @@ import type { RootStackParams } from "@spindrift/mobile/src/navigation/params";
 import type { ReactElement } from "react";
 
 import { apiUrl } from "../pageOptions";
-import { browserSocket } from "./browserSocket";
-import { pollPushGateway } from "./pollPushGateway";
 import { createBroadcastRadio } from "../watch/broadcastRadio";
 import { browserDateTimePicker } from "./browserDateTimePicker";
 import { browserImageCapture } from "./browserImageCapture";
+import { browserSocket } from "./browserSocket";
 import { persistControls } from "./persistControls";
+import { pollPushGateway } from "./pollPushGateway";
 import { SimulatedDevice } from "./SimulatedDevice";
 
 const { services: fakeServices, controls } = createFakeServices({

@@ -1,15 +1,15 @@
 import type { ReactElement } from "react";
 
 import type { SectionProps } from "./Section";
-import { LinkSection } from "./sections/LinkSection";
-import { PushSection } from "./sections/PushSection";
 import { BillingSection } from "./sections/BillingSection";
 import { ClockSection } from "./sections/ClockSection";
 import { HeartRateSection } from "./sections/HeartRateSection";
 import { IdentitySection } from "./sections/IdentitySection";
+import { LinkSection } from "./sections/LinkSection";
 import { LocationSection } from "./sections/LocationSection";
 import { LoginSection } from "./sections/LoginSection";
 import { NetworkSection } from "./sections/NetworkSection";
+import { PushSection } from "./sections/PushSection";
 import { SharingSection } from "./sections/SharingSection";
 import { WatchLinkSection } from "./sections/WatchLinkSection";
 

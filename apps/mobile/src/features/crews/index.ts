@@ -1,4 +1,5 @@
 export { CrewsHost } from "./CrewsHost";
+export { countPendingMessages } from "./chat/pendingMessages";
 export { useUnreadLabel } from "./crewList";
 export { InviteLinkHost } from "./invite/pendingInvite";
-export { usePushPermission } from "./push/usePushPermission";
+export { PushBanner } from "./push/PushBanner";

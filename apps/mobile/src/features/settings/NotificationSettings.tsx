@@ -7,6 +7,7 @@ import { SwitchRow } from "../../components";
 import { useProfile } from "../../hooks/riderData";
 import { useLocalWrite } from "../../hooks/useLocalWrite";
 import { updateProfile } from "../../repositories/profile";
+import { PushBanner } from "../crews";
 import { SettingsGroup } from "./SettingsGroup";
 
 export function NotificationSettings(): ReactElement {
@@ -14,22 +15,25 @@ export function NotificationSettings(): ReactElement {
   const { notifyCrewMessages, showMessagePreviews } = useProfile();
   const update = useLocalWrite(updateProfile);
   return (
-    <SettingsGroup title={t("group.notifications")}>
-      <SwitchRow
-        icon={Bell}
-        title={t("notifications.crewMessages")}
-        subtitle={t("notifications.crewMessagesHint")}
-        value={notifyCrewMessages}
-        onChange={(value) => update.mutate({ notifyCrewMessages: value })}
-      />
-      <SwitchRow
-        icon={Eye}
-        title={t("notifications.previews")}
-        subtitle={t("notifications.previewsHint")}
-        value={showMessagePreviews}
-        isDisabled={!notifyCrewMessages}
-        onChange={(value) => update.mutate({ showMessagePreviews: value })}
-      />
-    </SettingsGroup>
+    <>
+      <SettingsGroup title={t("group.notifications")}>
+        <SwitchRow
+          icon={Bell}
+          title={t("notifications.crewMessages")}
+          subtitle={t("notifications.crewMessagesHint")}
+          value={notifyCrewMessages}
+          onChange={(value) => update.mutate({ notifyCrewMessages: value })}
+        />
+        <SwitchRow
+          icon={Eye}
+          title={t("notifications.previews")}
+          subtitle={t("notifications.previewsHint")}
+          value={showMessagePreviews}
+          isDisabled={!notifyCrewMessages}
+          onChange={(value) => update.mutate({ showMessagePreviews: value })}
+        />
+      </SettingsGroup>
+      <PushBanner isRefusalShown />
+    </>
   );
 }

@@ -56,6 +56,8 @@ export const settingsStrings = {
     sessionCount_other: "{{count}} sessions haven’t synced yet.",
     clipCount_one: "1 clip hasn’t been posted yet.",
     clipCount_other: "{{count}} clips haven’t been posted yet.",
+    messageCount_one: "1 crew message hasn’t been sent.",
+    messageCount_other: "{{count}} crew messages haven’t been sent.",
     changeCount_one: "1 change hasn’t synced yet.",
     changeCount_other: "{{count}} changes haven’t synced yet.",
   },

@@ -6,7 +6,7 @@ import { useLocalQuery } from "../../hooks/useLocalQuery";
 
 const unsentDataQuery: LocalQuery<UnsentData> = {
   key: ["unsentData"],
-  tableNames: ["outbox", "sessions", "clip_uploads"],
+  tableNames: ["outbox", "sessions", "clip_uploads", "pending_messages"],
   read: countUnsentData,
 };
 
@@ -19,6 +19,7 @@ export function useUnsentSummary(): string {
     data.isRecording && t("unsent.isRecording"),
     data.sessionCount > 0 && t("unsent.sessionCount", { count: data.sessionCount }),
     data.clipCount > 0 && t("unsent.clipCount", { count: data.clipCount }),
+    data.messageCount > 0 && t("unsent.messageCount", { count: data.messageCount }),
     data.changeCount > 0 && t("unsent.changeCount", { count: data.changeCount }),
   ]
     .filter(Boolean)

@@ -47,7 +47,12 @@ it("joins again on a new socket when heartbeats stop", () => {
 
 it("fails a message that is not acknowledged in time", async () => {
   startTestConnection();
-  const result = connection.sendMessage({ id: "m", crewId: "crew-1", text: "Hi", hasFailed: false });
+  const result = connection.sendMessage({
+    id: "m",
+    crewId: "crew-1",
+    text: "Hi",
+    hasFailed: false,
+  });
 
   jest.advanceTimersByTime(10_000);
 

@@ -31,7 +31,7 @@ export function mergeMessages(history: Message[], received: Message[]): Message[
   while (messageByNumber.has(firstNumber - 1)) firstNumber--;
 
   const merged: Message[] = [];
-  for (let next = messageByNumber.get(firstNumber); next; ) {
+  for (let next = messageByNumber.get(firstNumber); next;) {
     merged.push(next);
     next = messageByNumber.get(next.sequenceNumber + 1);
   }

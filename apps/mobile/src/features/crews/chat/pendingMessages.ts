@@ -35,6 +35,10 @@ export async function findNextMessage(reader: Reader): Promise<PendingMessage | 
   return (await selectRows(reader, pendingMessageTable, clauses))[0];
 }
 
+export async function countPendingMessages(reader: Reader): Promise<number> {
+  return (await selectRows(reader, pendingMessageTable)).length;
+}
+
 /** Saving a message again moves it to the end of the queue. */
 export function savePendingMessage(database: Database, message: PendingMessage): Promise<void> {
   return database.write((transaction) => saveRows(transaction, pendingMessageTable, [message]));

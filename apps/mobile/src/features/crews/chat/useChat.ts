@@ -24,7 +24,10 @@ type Chat = {
 };
 
 /** While the chat is on screen, marks its messages as read and suppresses their notifications. */
-function useReadState({ id: crewId, unreadCount, lastSequenceNumber }: Crew, loadedNumber = 0): void {
+function useReadState(
+  { id: crewId, unreadCount, lastSequenceNumber }: Crew,
+  loadedNumber = 0,
+): void {
   const { api, queryClient } = useAccount();
   const { push } = useServices();
   const isFocused = useIsFocused();

@@ -418,8 +418,6 @@ components:
             - "null"
         displayName:
           type: string
-        isPaid:
-          type: boolean
         level:
           description: The all-time level.
           format: int64
@@ -432,7 +430,6 @@ components:
         - displayName
         - avatarUrl
         - level
-        - isPaid
       type: object
     CrewSummary:
       additionalProperties: false
@@ -747,8 +744,6 @@ components:
             - "null"
         displayName:
           type: string
-        isPaid:
-          type: boolean
         level:
           description: The all-time level.
           format: int64
@@ -774,7 +769,6 @@ components:
         - displayName
         - avatarUrl
         - level
-        - isPaid
       type: object
     MarkChange:
       properties:

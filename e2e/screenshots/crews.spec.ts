@@ -165,6 +165,7 @@ test("crews: chat and moderation", async ({ openPhone }) => {
   await captureScreen(page, "crew-chat", "block");
   await page.getByRole("dialog").getByRole("button", { name: "Block", exact: true }).click();
   await page.getByText("Deleted rider", { exact: true }).waitFor();
+  await page.getByText("Kai Lund is blocked.").waitFor();
   await page.getByText("Kai Lund is blocked.").waitFor({ state: "hidden" });
   await sendMessage(page, "On my way");
   await page.getByText("Not sent").waitFor();

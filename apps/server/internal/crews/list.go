@@ -45,7 +45,6 @@ type CrewMember struct {
 	DisplayName string    `json:"displayName"`
 	AvatarURL   *string   `json:"avatarUrl"`
 	Level       int       `json:"level" doc:"The all-time level."`
-	IsPaid      bool      `json:"isPaid"`
 }
 
 // MemberList holds a crew's members, longest-standing first.
@@ -92,7 +91,7 @@ func (s *service) listCrews(ctx context.Context, userID uuid.UUID) (CrewList, er
 
 // memberColumns and memberSource select the members of crew $1, and no row unless $2 is one of them.
 const (
-	memberColumns = "users.id, display_name, avatar_key, points, paid_until"
+	memberColumns = "users.id, display_name, avatar_key, points"
 	memberSource  = `
 		FROM crew_members JOIN users ON users.id = user_id
 		WHERE crew_id = $1 AND EXISTS (SELECT FROM crew_members WHERE crew_id = $1 AND user_id = $2)
@@ -102,10 +101,10 @@ const (
 // scanMember scans memberColumns, and any further columns into otherColumns.
 func (s *service) scanMember(rows *sql.Rows, otherColumns ...any) (CrewMember, error) {
 	var account user.User
-	err := rows.Scan(append([]any{&account.ID, &account.DisplayName, &account.AvatarKey, &account.Points, &account.PaidUntil}, otherColumns...)...)
+	err := rows.Scan(append([]any{&account.ID, &account.DisplayName, &account.AvatarKey, &account.Points}, otherColumns...)...)
 	return CrewMember{
 		UserID: account.ID, DisplayName: account.DisplayName, AvatarURL: s.Users.BuildAvatarURL(account.AvatarKey),
-		Level: bag.ComputeLevel(account.Points), IsPaid: account.IsPaid(s.Clock.Now()),
+		Level: bag.ComputeLevel(account.Points),
 	}, err
 }
 

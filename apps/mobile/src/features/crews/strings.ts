@@ -12,7 +12,7 @@ export const crewsStrings = {
   list: {
     emptyTitle: "Ride with your crew",
     emptyMessage: "Call the wind, claim your tricks and see who’s on top this month. Invite only.",
-    offline: "You’re offline. Messages send when you’re back.",
+    offline: "You’re offline. Messages send later.",
     preview: "{{name}}: {{text}}",
     noMessages: "No messages yet",
     unread: "{{count}} unread",
@@ -83,7 +83,7 @@ export const crewsStrings = {
     openSpot: "Open",
     empty: "The podium is open. Land a trick in a session to take the lead.",
     rules:
-      "Each trick you land in a session counts once: Grom 1, Am 3, Advanced 6, Pro 10. Levels are all-time.",
+      "Each trick you land in a session counts once.\nGrom 1, Am 3, Advanced 6, Pro 10. Levels are all-time.",
   },
   members: {
     title: "Members",

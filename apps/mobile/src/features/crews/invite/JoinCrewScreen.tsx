@@ -8,6 +8,7 @@ import { useAccount } from "../../../account/AccountContext";
 import { callApi } from "../../../api/client";
 import { Button, Hero, Screen, Text, TextField } from "../../../components";
 import type { RootScreenProps } from "../../../navigation/params";
+import { listOutboxEntries } from "../../../sync/outbox";
 import { FIXED_COLORS } from "../../../theme";
 import { CREW_LIST_KEY } from "../crewList";
 import { describeCrewError } from "../crewText";
@@ -22,12 +23,17 @@ export function JoinCrewScreen(props: JoinCrewScreenProps): ReactElement {
 
 function JoinCrewForm({ navigation, route }: JoinCrewScreenProps): ReactElement {
   const { t } = useTranslation("crews");
-  const { api, queryClient } = useAccount();
+  const { api, database, queryClient, sync } = useAccount();
   const linkedCode = route.params?.code;
   const [text, setText] = useState(linkedCode ?? "");
   const [error, setError] = useState<string | null>(null);
   const join = useMutation({
-    mutationFn: (code: string) => callApi(api.POST("/crews/join", { body: { code } })),
+    mutationFn: async (code: string) => {
+      // Straight after onboarding the rider's name is still in the outbox, and the crew must see it.
+      const entries = await listOutboxEntries(database);
+      if (entries.some(({ operation }) => operation.type === "updateProfile")) await sync.syncNow();
+      return callApi(api.POST("/crews/join", { body: { code } }));
+    },
     onSuccess: () => queryClient.invalidateQueries({ queryKey: CREW_LIST_KEY }),
     onError: (cause) => setError(describeCrewError(cause)),
   });

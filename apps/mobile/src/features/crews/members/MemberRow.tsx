@@ -14,18 +14,14 @@ export function MemberRow({ member, ownerId, onRemove }: MemberRowProps): ReactE
   const navigation = useNavigation();
   const { userId } = useAccount();
   const isOwn = member.userId === userId;
-  const details = [
-    isOwn && t("you"),
-    member.userId === ownerId && t("members.owner"),
-    t("level", { level: member.level }),
-  ];
+  const level = t("level", { level: member.level });
   return (
     <Panel padding="rows" className="mb-2">
       <ListRow
         title={member.displayName}
-        subtitle={details.filter(Boolean).join(" · ")}
+        subtitle={isOwn ? `${t("you")} · ${level}` : level}
         leading={<Avatar name={member.displayName} url={member.avatarUrl} />}
-        trailing={member.isPaid && <Badge kind="member" />}
+        trailing={member.userId === ownerId && <Badge kind="neutral" label={t("members.owner")} />}
         onPress={() => navigation.navigate("Profile", { userId: member.userId })}
         actions={
           ownerId === userId &&

@@ -11,7 +11,10 @@ const JPEG_QUALITY = 0.85;
 
 export const mediaService: MediaService = {
   pickVideo: async () => {
-    const { assets } = await launchImageLibraryAsync({ mediaTypes: "videos" });
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: "videos",
+      shouldDownloadFromNetwork: true,
+    });
     const asset = assets?.[0];
     return asset ? { uri: asset.uri, durationMs: asset.duration ?? 0 } : null;
   },

@@ -126,6 +126,16 @@ describe("adding a clip", () => {
     expect(phone.api.listRequests("PUT /clips/{id}/video")).toEqual([]);
   });
 
+  it("frees the slot of a clip that fails on the phone", async () => {
+    const { phone, media } = createClipPhone();
+    media.setState({ compressedSizes: [9e7, 8e7, 7e7] });
+    await openTrick(phone);
+
+    await postClip();
+
+    await waitFor(() => expect(phone.api.listRequests("DELETE /clips/{id}")).toHaveLength(1));
+  });
+
   it("shows the server's reason for a bad file", async () => {
     const { phone, server } = createClipPhone();
     server.result = { status: "failed", failureReason: "unsupported_format" };

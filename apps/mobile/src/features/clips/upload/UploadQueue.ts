@@ -106,14 +106,13 @@ export class UploadQueue {
   }
 
   private async runStep(upload: ClipUpload): Promise<number> {
-    const { api, database } = this.context.account;
     const { id } = upload;
     const controller = new AbortController();
     this.activeStep = { id, controller };
     try {
       if (upload.state === "cancelled") {
-        await callApi(api.DELETE("/clips/{id}", { params: { path: { id } } }));
-        await deleteUpload(database, id);
+        await this.freeSlot(id);
+        await deleteUpload(this.context.account.database, id);
         return Infinity;
       }
       const result = await advanceUpload(this.context, upload, {
@@ -147,7 +146,13 @@ export class UploadQueue {
     await updateUpload(this.context.account.database, id, { state: "failed", failure });
     useUploadProgress.setState({ [id]: undefined });
     this.listener.onFailed(failure);
+    // After a failed request, discarding the upload or the server's sweep frees the slot.
+    await this.freeSlot(id).catch(() => undefined);
     return Infinity;
+  }
+
+  private async freeSlot(id: string): Promise<void> {
+    await callApi(this.context.account.api.DELETE("/clips/{id}", { params: { path: { id } } }));
   }
 
   private countFailure(): number {

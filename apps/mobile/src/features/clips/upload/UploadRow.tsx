@@ -8,7 +8,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useAccount } from "../../../account/AccountContext";
-import { ConfirmDialog, IconButton, Panel, ProgressBar, Text } from "../../../components";
+import { ConfirmDialog, ErrorText, IconButton, Panel, ProgressBar, Text } from "../../../components";
 import { useIsOffline } from "../../../hooks/useIsOffline";
 import { useLocalWrite } from "../../../hooks/useLocalWrite";
 import { useServices } from "../../../services/ServicesContext";
@@ -76,9 +76,7 @@ export function UploadRow({ upload }: { upload: ClipUpload }): ReactElement {
           {findTrick(trickId)?.name ?? t("unknownTrick")}
         </Text>
         {failure ? (
-          <Text variant="caption" tone="danger" role="alert">
-            {t(`upload.failure.${failure}`)}
-          </Text>
+          <ErrorText message={t(`upload.failure.${failure}`)} />
         ) : (
           <PendingStatus id={id} />
         )}

@@ -37,8 +37,10 @@ async function compressToLimit(
       .catch((error: unknown) => {
         throw new UploadError("compression_failed", { cause: error });
       });
-    if (output.sizeBytes <= MAX_SIZE_BYTES) return output.uri;
+    const isAborted = options.signal?.aborted;
+    if (output.sizeBytes <= MAX_SIZE_BYTES && !isAborted) return output.uri;
     await media.deleteTemporaryFile(output.uri);
+    if (isAborted) throw new Error("Compression was aborted.");
   }
   throw new UploadError("too_large");
 }

@@ -3,6 +3,7 @@ import { createFakeServices } from "@spindrift/fakes/src/createFakeServices";
 import { App } from "@spindrift/mobile/src/App";
 import { createId } from "@spindrift/mobile/src/adapters/createId";
 import { sqliteService } from "@spindrift/mobile/src/adapters/sqlite";
+import { videoPlayerService } from "@spindrift/mobile/src/adapters/videoPlayer";
 import { openAccountDatabase } from "@spindrift/mobile/src/db/accountDatabase";
 import { revealCards } from "@spindrift/mobile/src/features/bag";
 import type { RootStackParams } from "@spindrift/mobile/src/navigation/params";
@@ -12,6 +13,7 @@ import { apiUrl } from "../pageOptions";
 import { createBroadcastRadio } from "../watch/broadcastRadio";
 import { browserDateTimePicker } from "./browserDateTimePicker";
 import { browserImageCapture } from "./browserImageCapture";
+import { browserStaging, createBrowserMedia } from "./browserMedia";
 import { browserSocket } from "./browserSocket";
 import { persistControls } from "./persistControls";
 import { pollPushGateway } from "./pollPushGateway";
@@ -26,10 +28,14 @@ const { services: fakeServices, controls } = createFakeServices({
   sqlite: sqliteService,
   storage: localStorage,
 });
+const media = createBrowserMedia(controls.network);
 const services = {
   ...fakeServices,
   dateTimePicker: browserDateTimePicker,
   imageCapture: browserImageCapture,
+  media,
+  staging: browserStaging,
+  videoPlayer: videoPlayerService,
 };
 const navigation = createNavigationContainerRef<RootStackParams>();
 
@@ -40,7 +46,7 @@ async function runSql(userId: string, sql: string): Promise<void> {
 
 persistControls(controls);
 pollPushGateway(controls);
-window.spindrift = { ...controls, navigation, revealCards, runSql };
+window.spindrift = { ...controls, media, navigation, revealCards, runSql };
 
 export function PhoneView(): ReactElement {
   return (

@@ -30,7 +30,7 @@ export const clipsStrings = {
       "That video is {{duration}} long, and a clip can be 1:00 at most. Trim it in your photo library, then choose it again.",
     unreadable: "That video couldn’t be opened. Choose another one.",
     stagingFailed: "The clip couldn’t be saved for upload. Free up some space and choose it again.",
-    queued: "Uploading. Follow it under Clips.",
+    queued: "Your clip is on its way.",
     queuedOffline: "Saved. It will upload when you’re back online.",
     limitTitle: "Your free clips are used up",
     limitMessage:

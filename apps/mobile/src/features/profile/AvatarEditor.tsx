@@ -45,7 +45,7 @@ export function AvatarEditor(): ReactElement {
           <Camera size={16} color={FIXED_COLORS.ink} />
         </View>
       </Pressable>
-      {openDialog === "choose" && (
+      {openDialog && (
         <Dialog
           isOpen
           title={t("photo.title")}
@@ -75,20 +75,18 @@ export function AvatarEditor(): ReactElement {
               {t("photo.notice")}
             </Text>
           </View>
-          {!!problem && <Banner kind="error" message={problem} />}
+          {!!problem && openDialog === "choose" && <Banner kind="error" message={problem} />}
+          <ConfirmDialog
+            isOpen={openDialog === "remove"}
+            title={t("photo.removeTitle")}
+            message={t("photo.removeMessage")}
+            confirmLabel={t("photo.removeConfirm")}
+            onConfirm={() => changeAvatar("remove")}
+            onClose={() => showDialog("choose")}
+            isBusy={change.isPending}
+            error={problem}
+          />
         </Dialog>
-      )}
-      {openDialog === "remove" && (
-        <ConfirmDialog
-          isOpen
-          title={t("photo.removeTitle")}
-          message={t("photo.removeMessage")}
-          confirmLabel={t("photo.removeConfirm")}
-          onConfirm={() => changeAvatar("remove")}
-          onClose={() => setOpenDialog(null)}
-          isBusy={change.isPending}
-          error={problem}
-        />
       )}
     </>
   );

@@ -8,7 +8,7 @@ import { useTranslation } from "react-i18next";
 import { IconButton, Screen } from "../../components";
 import { useBag, useProfile } from "../../hooks/riderData";
 import { useIsPaid } from "../../hooks/useIsPaid";
-import { ClipSection } from "../clips";
+import { ClipSection, UploadList } from "../clips";
 import { AvatarEditor } from "./AvatarEditor";
 import { BestCards } from "./BestCards";
 import { ProfileHero } from "./ProfileHero";
@@ -43,6 +43,7 @@ export function OwnProfile(): ReactElement {
       }
     >
       <ProfileLinks />
+      <UploadList />
       <BestCards cards={cards} isOwn />
       <ClipSection source={{ userId: profile.id }} />
     </Screen>

@@ -8,8 +8,6 @@ import { useAccount } from "../../../account/AccountContext";
 import { SectionHeader, Text } from "../../../components";
 import { useThemeColors } from "../../../theme";
 import { type ClipSource, useClips } from "../queries";
-import { UploadRow } from "../upload/UploadRow";
-import { useUploads } from "../upload/useUploads";
 import { ClipErrorBanner } from "./ClipErrorBanner";
 import { ClipRowSkeleton, ClipTile, COLUMN_COUNT, TILE_GAP } from "./ClipTile";
 
@@ -33,17 +31,13 @@ function NoClips({ subject }: { subject: "trick" | "own" | "other" }): ReactElem
   );
 }
 
-/** The newest clips of a trick or a rider, under the signed-in rider's uploads that will join them. */
+/** The newest clips of a trick or a rider. */
 export function ClipSection({ source }: { source: ClipSource }): ReactElement {
   const { t } = useTranslation("clips");
   const navigation = useNavigation();
   const { userId } = useAccount();
   const { data: clips, error, isFetching, refetch } = useClips(source);
-  const isOwn = "userId" in source && source.userId === userId;
-  const riderSubject = isOwn ? "own" : "other";
-  const uploads = useUploads().filter(({ trickId }) =>
-    "trickId" in source ? trickId === source.trickId : isOwn,
-  );
+  const riderSubject = "userId" in source && source.userId === userId ? "own" : "other";
   const seeAllAction = {
     label: t("list.seeAll"),
     onPress: () => navigation.dispatch(StackActions.push("ClipGallery", source)),
@@ -55,14 +49,9 @@ export function ClipSection({ source }: { source: ClipSource }): ReactElement {
         title={t("list.title")}
         action={clips && clips.length > MAX_TILE_COUNT ? seeAllAction : undefined}
       />
-      {uploads.map((upload) => (
-        <UploadRow key={upload.id} upload={upload} />
-      ))}
       {error && <ClipErrorBanner error={error} isRetrying={isFetching} onRetry={refetch} />}
       {!clips && !error && <ClipRowSkeleton />}
-      {clips?.length === 0 && uploads.length === 0 && (
-        <NoClips subject={"trickId" in source ? "trick" : riderSubject} />
-      )}
+      {clips?.length === 0 && <NoClips subject={"trickId" in source ? "trick" : riderSubject} />}
       <View className="flex-row flex-wrap" style={{ gap: TILE_GAP }}>
         {clips?.slice(0, MAX_TILE_COUNT).map((clip) => (
           <ClipTile key={clip.id} clip={clip} source={source} />

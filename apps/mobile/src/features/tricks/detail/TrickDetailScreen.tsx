@@ -12,7 +12,7 @@ import { useBag } from "../../../hooks/riderData";
 import { useIsPaid } from "../../../hooks/useIsPaid";
 import type { RootScreenProps } from "../../../navigation/params";
 import { SPORT_COLORS, useThemeColors } from "../../../theme";
-import { AddClipButton, ClipSection } from "../../clips";
+import { AddClipButton, ClipSection, UploadList } from "../../clips";
 import { GoalPanel } from "./GoalPanel";
 import { LandedButton } from "./LandedButton";
 import { RelatedTricks } from "./RelatedTricks";
@@ -58,6 +58,7 @@ function TrickDetail({ trick, navigation }: TrickDetailProps): ReactElement {
         </View>
       }
     >
+      <UploadList trickId={trick.id} />
       {isPreview && <Banner kind="info" icon={Sparkles} message={t("detail.earlyAccess")} />}
       <View className="gap-1">
         <Text>{trick.description}</Text>

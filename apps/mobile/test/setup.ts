@@ -4,6 +4,7 @@ import { jest } from "@jest/globals";
 import { notifyManager } from "@tanstack/react-query";
 import { act, configure } from "@testing-library/react-native";
 import fc from "fast-check";
+import { ScrollView } from "react-native";
 import { setUpTests } from "react-native-reanimated";
 
 jest.mock(
@@ -18,6 +19,9 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
 }));
+
+// The mocked ScrollView has no native tag, and Reanimated warns when an animated ref lacks one.
+jest.spyOn(ScrollView.prototype, "getScrollableNode").mockReturnValue(1);
 
 setUpTests();
 // Query results arrive on a timer, outside the `act` of the event that caused them.

@@ -22,7 +22,7 @@ const Tabs = createBottomTabNavigator<TabParams>();
 
 const TAB_BAR_HEIGHT = 58;
 /** The largest scale at which "Sessions" fits a fifth of the narrowest phone. */
-export const MAX_TAB_LABEL_SCALE = 1.15;
+export const MAX_TAB_LABEL_SCALE = 1.1;
 
 const TAB_ICONS: Record<keyof TabParams, IconComponent> = {
   Home: House,

@@ -82,7 +82,7 @@ export const settingsStrings = {
     syncedTitle: "All synced",
     syncedMessage: "Your cards, sessions, spots and plans are saved to your account.",
     idleTitle: "Nothing waiting",
-    idleMessage: "All you’ve done on this phone is saved to your account.",
+    idleMessage: "No card, session, spot or plan is waiting to sync.",
     lastSynced: "Last synced {{time}}",
     offlineMessage: "You’re offline. Sync carries on when you reconnect.",
     failedHeader: "Couldn’t be saved",
@@ -129,7 +129,7 @@ export const settingsStrings = {
   deletion: {
     title: "Delete account",
     headline: "This can’t be undone",
-    intro: "Your profile, your level and all of this go for good.",
+    intro: "You lose your profile, your level and:",
     count: {
       cards: "Cards",
       sessions: "Sessions",
@@ -145,7 +145,7 @@ export const settingsStrings = {
     manage: "Manage",
     next: "What happens",
     devices: "You’re signed out everywhere",
-    devicesDetail: "Your phones and watch are wiped as soon as they connect.",
+    devicesDetail: "Your data leaves each phone and watch as soon as it connects.",
     crews: "Your crews carry on",
     crewsDetail:
       "Your messages stay, from “Deleted rider”. A crew you own passes to its longest-standing member.",

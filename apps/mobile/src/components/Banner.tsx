@@ -36,15 +36,18 @@ export function Banner({ kind, message, icon, action }: BannerProps): ReactEleme
       className={`min-h-11 flex-row items-center gap-2.5 rounded-panel border px-3.5 ${style.className}`}
     >
       <Icon size={18} color={colors[style.iconColor]} />
-      <Text
-        variant="label"
-        role={kind === "error" ? "alert" : undefined}
-        aria-live="polite"
-        className="flex-1 py-2.5"
-      >
-        {message}
-      </Text>
-      {action && <Button {...action} variant="text" className="-mr-1 max-w-[40%]" />}
+      {/* The action moves below the message when the two do not fit side by side. */}
+      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2.5">
+        <Text
+          variant="label"
+          role={kind === "error" ? "alert" : undefined}
+          aria-live="polite"
+          className="min-w-[160px] flex-1 py-2.5"
+        >
+          {message}
+        </Text>
+        {action && <Button {...action} variant="text" className="-mr-1" />}
+      </View>
     </View>
   );
 }

@@ -33,7 +33,7 @@ export class WatchController {
     this.recorder = new Recorder(services, sessions);
     this.navigator = new Navigator(services.input.hasAppKey ? "key" : "rotary");
     this.ride = new RideActions(services, this.data, this.recorder, this.navigator);
-    this.pairing = new PairingActions(services.clock, this.data, this.recorder, this.navigator);
+    this.pairing = new PairingActions(this.data, this.recorder, this.navigator);
     this.link = new PhoneLink(services, this.data, {
       confirmPairing: (riderName, code, signal) => this.pairing.confirm(riderName, code, signal),
       startSession: (sport, firstTrickId) => this.startFromPhone(sport, firstTrickId),
@@ -42,7 +42,6 @@ export class WatchController {
 
     this.data.subscribe(() => this.reconcileScreen());
     this.data.link.subscribe(() => this.reconcileScreen());
-    this.pairing.deleteExpiredSessions();
     this.ride.recover();
   }
 

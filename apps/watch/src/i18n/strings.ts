@@ -101,7 +101,7 @@ export const strings = {
   "sync.done.away": "Your phone is away. You can ride without it.",
 
   "unpair.title": "Unpair phone?",
-  "unpair.body": "Pair again within 30 days to keep unsent sessions.",
+  "unpair.body": "Unsent sessions wait here until you pair again.",
   "unpair.confirm": "Unpair",
   "unpair.cancel": "Stay paired",
 

@@ -1,17 +1,12 @@
 import type { WatchData } from "../library/WatchData";
 import type { Recorder } from "../recording/Recorder";
-import type { WatchServices } from "../services/services";
 import type { Navigator } from "./Navigator";
 import { HOME_SCREEN } from "./screen";
-
-/** An account's deletion must take effect within 30 days, and an unpaired watch is not told of it. */
-const UNPAIRED_RETENTION_MS = 30 * 86_400_000;
 
 export class PairingActions {
   private resolveRequest: ((isAccepted: boolean) => void) | null = null;
 
   constructor(
-    private readonly clock: WatchServices["clock"],
     private readonly data: WatchData,
     private readonly recorder: Recorder,
     private readonly navigator: Navigator,
@@ -42,21 +37,10 @@ export class PairingActions {
   unpair(shouldEraseSessions: boolean): void {
     const { sessions, library } = this.data;
     if (sessions.findRecording()) this.recorder.end();
-    for (const session of this.data.listPendingSessions()) {
-      if (shouldEraseSessions) sessions.delete(session.id);
-      else sessions.save({ ...session, unpairedAt: this.clock.getTime() });
+    if (shouldEraseSessions) {
+      for (const { id } of this.data.listPendingSessions()) sessions.delete(id);
     }
     library.clear();
     this.navigator.show(HOME_SCREEN);
-  }
-
-  /** Deletes the sessions whose account has not paired again within UNPAIRED_RETENTION_MS. */
-  deleteExpiredSessions(): void {
-    const { sessions } = this.data;
-    const now = this.clock.getTime();
-    for (const { id, accountId, unpairedAt = now } of sessions.store.getState()) {
-      const isExpired = now - unpairedAt >= UNPAIRED_RETENTION_MS;
-      if (isExpired && accountId !== this.data.getAccountId()) sessions.delete(id);
-    }
   }
 }

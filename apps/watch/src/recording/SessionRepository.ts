@@ -14,8 +14,6 @@ export type StoredSession = WatchSession & {
   /** The tricks of the menu, in order. */
   shortlistIds: string[];
   selectedTrickId: string | null;
-  /** When its account was last unpaired from the watch. */
-  unpairedAt?: number;
 };
 
 function getChunkKey(sessionId: string, index: number): string {

@@ -110,7 +110,7 @@ export const watchStrings = {
     open: "Unpair watch",
     title: "Unpair watch?",
     message:
-      "Your tricks and plans leave the watch. Sessions it hasn’t sent stay on it for 30 days, and come over if you pair again.",
+      "Your tricks and plans leave the watch. Sessions it hasn’t sent stay on it until you pair again.",
     confirm: "Unpair",
   },
   plan: {

@@ -51,6 +51,11 @@ it("keeps overlapping windows at distant spots", () => {
   expect(listWindows([distant, BUILDING])).toHaveLength(2);
 });
 
+it("prefers the spot where the rider lands most among equal windows", () => {
+  const forecasts = ["reef", "bay"].map((id) => createForecast(id, [21, 21]));
+  expect(listWindows(forecasts)).toMatchObject([{ spotId: "bay" }]);
+});
+
 it("does not narrow a window to a single hour", () => {
   expect(listWindows([createForecast("brief", [17, 21, 17])])).toMatchObject([
     { hours: [0, 3], isBestWind: false },

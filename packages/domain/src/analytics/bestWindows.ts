@@ -9,6 +9,7 @@ import { findNearby } from "../conditions/travel";
 import { isWindSport } from "../conditions/windRange";
 import type { Conditions, Sport, Spot } from "../types";
 import {
+  compareSpots,
   compareWinds,
   isWindInBin,
   type LandingComparison,
@@ -112,6 +113,12 @@ export function findBestWindows({
   sports,
   now,
 }: BestWindowsInput): SpotWindow[] {
+  const { groups } = compareSpots(
+    history,
+    forecasts.map(({ spot }) => spot),
+  );
+  const spotRates = new Map(groups.map(({ key, rate }) => [key.id, rate]));
+  const getSpotRate = ({ spot }: SpotWindow): number => spotRates.get(spot.id) ?? 0;
   const windows = sports
     .filter((sport) => sport !== "wake" || sports.length === 1)
     .flatMap((sport) => {
@@ -124,7 +131,9 @@ export function findBestWindows({
         })),
       );
     })
-    .sort(compareWindows);
+    .sort(
+      (first, second) => compareWindows(first, second) || getSpotRate(second) - getSpotRate(first),
+    );
 
   const bestWindows: SpotWindow[] = [];
   for (const window of windows) {

@@ -52,7 +52,7 @@ it.each([{ lat: null, lon: null }, { lat: 0, lon: 0 }, { accuracyM: 80 }])(
   },
 );
 
-it("selects the eight newest sessions that have a track", () => {
+it("selects the five newest sessions that have a track", () => {
   const sessions = Array.from({ length: 12 }, (_, id) => ({ id, pointCount: id === 10 ? 0 : 60 }));
-  expect(selectHeatmapSessions(sessions).map(({ id }) => id)).toEqual([3, 4, 5, 6, 7, 8, 9, 11]);
+  expect(selectHeatmapSessions(sessions).map(({ id }) => id)).toEqual([6, 7, 8, 9, 11]);
 });

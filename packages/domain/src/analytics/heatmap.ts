@@ -9,7 +9,7 @@ import {
 import type { Position, TrackPoint } from "../types";
 import type { HistoryEntry } from "./history";
 
-export const MAX_HEATMAP_TRACK_COUNT = 8;
+export const MAX_HEATMAP_TRACK_COUNT = 5;
 export const MIN_HEATMAP_SAMPLE_COUNT = 10;
 const MIN_PEAK_SAMPLE_COUNT = 3;
 const MAX_TRACK_SAMPLE_COUNT = 400;

@@ -28,21 +28,23 @@ var (
 // listQuery selects the clips that the viewer $1 can see. A block hides clips in both directions.
 type listQuery string
 
+// The literal limit and the subqueries around $2 and $3 let PostgreSQL reuse one plan. Otherwise it
+// plans every call, which takes longer than running it.
 const (
 	queryStart = `
 		SELECT clips.id, trick_id, duration_s, clips.created_at, publish_order, user_id, display_name, avatar_key
 		FROM clips JOIN users ON users.id = user_id
-		WHERE status = 'ready' AND publish_order < $2
+		WHERE status = 'ready' AND publish_order < (SELECT $2::bigint)
 			AND user_id <> ALL (ARRAY(
 				SELECT blocked_id FROM blocks WHERE user_id = $1 UNION ALL SELECT user_id FROM blocks WHERE blocked_id = $1))
 			AND `
-	// The limit is a literal, because PostgreSQL plans a query with a LIMIT parameter on every call.
-	queryEnd = " = $3 ORDER BY publish_order DESC LIMIT 13"
+	// The row after the page shows that another page exists.
+	queryEnd = " ORDER BY publish_order DESC LIMIT 13"
 	pageSize = 12
 
-	byTrick listQuery = queryStart + "trick_id" + queryEnd
-	byRider listQuery = queryStart + "user_id" + queryEnd
-	byID    listQuery = queryStart + "clips.id" + queryEnd
+	byTrick listQuery = queryStart + "trick_id = (SELECT $3::text)" + queryEnd
+	byRider listQuery = queryStart + "user_id = (SELECT $3::uuid)" + queryEnd
+	byID    listQuery = queryStart + "clips.id = (SELECT $3::uuid)" + queryEnd
 )
 
 // listClips returns the page after cursor, which is 0 for the first page.

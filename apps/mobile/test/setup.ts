@@ -1,7 +1,7 @@
 import "../src/i18n/i18n";
 
 import { jest } from "@jest/globals";
-import { notifyManager } from "@tanstack/react-query";
+import { notifyManager, timeoutManager } from "@tanstack/react-query";
 import { act, configure } from "@testing-library/react-native";
 import fc from "fast-check";
 import { ScrollView } from "react-native";
@@ -26,6 +26,13 @@ jest.spyOn(ScrollView.prototype, "getScrollableNode").mockReturnValue(1);
 setUpTests();
 // Query results arrive on a timer, outside the `act` of the event that caused them.
 notifyManager.setNotifyFunction((notify) => act(notify));
+// The cache's five-minute timers would keep the process alive after the last test.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
 // A first render loads its modules lazily, which takes seconds with a cold transform cache.
 configure({ asyncUtilTimeout: 15_000 });
 fc.configureGlobal({ seed: 20270110 });

@@ -57,7 +57,8 @@ export function createFormerAccounts(services: Services): FormerAccounts {
     checkAccounts: () => {
       lastCheck = lastCheck
         .then(async () => {
-          for (const account of await credentials.loadFormerAccounts()) await checkAccount(account);
+          for (const account of await credentials.loadFormerAccounts())
+            await checkAccount(account).catch(crashReporter.reportError);
         })
         .catch(crashReporter.reportError);
       return lastCheck;

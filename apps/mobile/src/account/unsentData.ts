@@ -1,5 +1,5 @@
 import type { Reader } from "../db/database";
-import { countUnsentClips } from "../features/clips";
+import { listUploads } from "../features/clips";
 import { countPendingMessages } from "../features/crews";
 import { findRecordingSession } from "../repositories/recording";
 import { listOutboxEntries } from "../sync/outbox";
@@ -10,7 +10,7 @@ export type UnsentData = {
   sessionCount: number;
   clipCount: number;
   messageCount: number;
-  /** The other aggregates with an unsent write. */
+  /** The other aggregates with an unsent write, and the clips whose cancellation is unsent. */
   changeCount: number;
 };
 
@@ -18,12 +18,14 @@ export async function countUnsentData(reader: Reader): Promise<UnsentData> {
   const entries = await listOutboxEntries(reader);
   const sessionCount = entries.filter(({ operation }) => operation.type === "createSession").length;
   const aggregateCount = new Set(entries.map(({ aggregateKey }) => aggregateKey)).size;
+  const uploads = await listUploads(reader);
+  const cancellationCount = uploads.filter(({ state }) => state === "cancelled").length;
   return {
     isRecording: (await findRecordingSession(reader)) !== null,
     sessionCount,
-    clipCount: await countUnsentClips(reader),
+    clipCount: uploads.length - cancellationCount,
     messageCount: await countPendingMessages(reader),
-    changeCount: aggregateCount - sessionCount,
+    changeCount: aggregateCount - sessionCount + cancellationCount,
   };
 }
 

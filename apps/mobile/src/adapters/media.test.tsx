@@ -74,7 +74,11 @@ jest.mock("expo-file-system", () => {
       this.delete();
     }
   }
-  return { Directory: Entry, File: Entry, Paths: { document: new Entry("file:///documents") } };
+  return {
+    Directory: Entry,
+    File: Entry,
+    Paths: { cache: new Entry("file:///cache"), document: new Entry("file:///documents") },
+  };
 });
 
 function pickAsset(asset: object | null) {
@@ -88,7 +92,7 @@ beforeEach(() => mockSizes.clear());
 it("returns a picked video's duration in milliseconds", async () => {
   pickAsset({ uri: "file:///cache/ride.mov", duration: 45_000 });
   expect(await mediaService.pickVideo()).toEqual({
-    uri: "file:///cache/ride.mov",
+    uri: "file:///cache/temporary/ride.mov",
     durationMs: 45_000,
   });
 });
@@ -107,6 +111,18 @@ it("crops an avatar to its centre square", async () => {
   await mediaService.pickAvatar(512);
 
   expect(mockCrop).toHaveBeenCalledWith({ originX: 200, originY: 0, width: 800, height: 800 });
+});
+
+it("keeps a picked photo and its avatar in the directory that a sign-out clears", async () => {
+  mockSizes.set("file:///cache/photo.heic", 1).set("file:///cache/avatar.jpg", 1);
+  pickAsset({ uri: "file:///cache/photo.heic", width: 800, height: 800 });
+
+  await mediaService.pickAvatar(512);
+
+  expect([...mockSizes.keys()]).toEqual([
+    "file:///cache/temporary/photo.heic",
+    "file:///cache/temporary/avatar.jpg",
+  ]);
 });
 
 it("compresses at the given bit rate and measures the output", async () => {

@@ -5,6 +5,7 @@ import { getThumbnailAsync } from "expo-video-thumbnails";
 import { Video } from "react-native-compressor";
 
 import type { MediaService } from "../services/media";
+import { moveToTemporaryDirectory } from "./temporaryFiles";
 
 const MAX_VIDEO_SIDE_PIXELS = 1920;
 const JPEG_QUALITY = 0.85;
@@ -16,7 +17,8 @@ export const mediaService: MediaService = {
       shouldDownloadFromNetwork: true,
     });
     const asset = assets?.[0];
-    return asset ? { uri: asset.uri, durationMs: asset.duration ?? 0 } : null;
+    if (!asset) return null;
+    return { uri: await moveToTemporaryDirectory(asset.uri), durationMs: asset.duration ?? 0 };
   },
 
   pickAvatar: async (sidePixels) => {
@@ -29,7 +31,7 @@ export const mediaService: MediaService = {
     if (!asset) return null;
     // The iOS editor returns a rectangle when the photo does not fill its square.
     const side = Math.min(asset.width, asset.height);
-    const image = await ImageManipulator.manipulate(asset.uri)
+    const image = await ImageManipulator.manipulate(await moveToTemporaryDirectory(asset.uri))
       .crop({
         originX: Math.floor((asset.width - side) / 2),
         originY: Math.floor((asset.height - side) / 2),
@@ -38,11 +40,14 @@ export const mediaService: MediaService = {
       })
       .resize({ width: sidePixels, height: sidePixels })
       .renderAsync();
-    return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+    const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    return moveToTemporaryDirectory(uri);
   },
 
-  createThumbnail: async (videoUri, timeMs) =>
-    (await getThumbnailAsync(videoUri, { time: Math.round(timeMs), quality: JPEG_QUALITY })).uri,
+  createThumbnail: async (videoUri, timeMs) => {
+    const options = { time: Math.round(timeMs), quality: JPEG_QUALITY };
+    return moveToTemporaryDirectory((await getThumbnailAsync(videoUri, options)).uri);
+  },
 
   compressVideo: async (uri, bitsPerSecond, { onProgress, signal }) => {
     let cancellationId = "";

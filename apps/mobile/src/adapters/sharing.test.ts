@@ -47,8 +47,8 @@ beforeEach(() => mockFiles.clear());
 it("writes a text file and shares it with its types", async () => {
   await sharingService.shareTextFile(gpxFile);
 
-  expect(mockFiles.get("file:///cache/shared/ride.gpx")).toBe("<gpx/>");
-  expect(shareAsync).toHaveBeenLastCalledWith("file:///cache/shared/ride.gpx", {
+  expect(mockFiles.get("file:///cache/temporary/ride.gpx")).toBe("<gpx/>");
+  expect(shareAsync).toHaveBeenLastCalledWith("file:///cache/temporary/ride.gpx", {
     mimeType: "application/gpx+xml",
     UTI: "com.topografix.gpx",
   });
@@ -63,15 +63,15 @@ it("downloads with the given headers into the directory that is cleared", async 
     mimeType: "application/json",
   });
 
-  expect(JSON.parse(mockFiles.get("file:///cache/shared/a.json")!)).toEqual(request);
+  expect(JSON.parse(mockFiles.get("file:///cache/temporary/a.json")!)).toEqual(request);
 });
 
 it("replaces an earlier image of the same name", async () => {
-  mockFiles.set("file:///cache/shared/ride.jpg", "old").set("file:///tmp/capture.jpg", "new");
+  mockFiles.set("file:///cache/temporary/ride.jpg", "old").set("file:///tmp/capture.jpg", "new");
 
   await sharingService.shareImage("file:///tmp/capture.jpg", "ride.jpg");
 
-  expect([...mockFiles]).toEqual([["file:///cache/shared/ride.jpg", "new"]]);
+  expect([...mockFiles]).toEqual([["file:///cache/temporary/ride.jpg", "new"]]);
 });
 
 it("clears only its own files, also when there are none", async () => {

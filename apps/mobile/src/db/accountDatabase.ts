@@ -12,8 +12,14 @@ function getFileName(userId: string): string {
 
 async function connectDatabase(sqlite: SqliteService, userId: string): Promise<Database> {
   const connection = await sqlite.open(getFileName(userId));
-  await connection.execute("PRAGMA journal_mode = WAL");
-  await migrateDatabase(connection, MIGRATIONS);
+  try {
+    await connection.execute("PRAGMA journal_mode = WAL");
+    await migrateDatabase(connection, MIGRATIONS);
+  } catch (error) {
+    // expo-sqlite refuses to delete a file that has an open connection.
+    await connection.close();
+    throw error;
+  }
   return createDatabase(connection);
 }
 
@@ -31,9 +37,10 @@ export function openAccountDatabase(sqlite: SqliteService, userId: string): Prom
   return database;
 }
 
+/** Opens the file first, because closing it removes its WAL file. A corrupt file is deleted too. */
 export async function deleteAccountDatabase(sqlite: SqliteService, userId: string): Promise<void> {
-  const database = await openAccountDatabase(sqlite, userId);
+  const database = await openAccountDatabase(sqlite, userId).catch(() => null);
   openDatabases.get(sqlite)?.delete(userId);
-  await database.close();
+  await database?.close();
   await sqlite.delete(getFileName(userId));
 }

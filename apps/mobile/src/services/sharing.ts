@@ -18,6 +18,6 @@ export type SharingService = {
   shareDownload: (download: Download) => Promise<void>;
   /** Takes ownership of the JPEG file at `uri`, which `imageCapture.captureView` returned. */
   shareImage: (uri: string, fileName: string) => Promise<void>;
-  /** Deletes the files of earlier shares. They outlive the sheet, as the receiver reads them late. */
+  /** Deletes picked photos and videos, and shared files, which the receiver reads after the sheet closes. */
   clearTemporaryFiles: () => Promise<void>;
 };

@@ -68,7 +68,7 @@ func (s *service) purgeUser(ctx context.Context, id string) error {
 			return fmt.Errorf("purge user %s: %w", userID, err)
 		}
 	}
-	if err := s.DB.WithContext(ctx).Delete(&user.User{ID: userID}).Error; err != nil {
+	if err := s.Users.DeleteUser(ctx, userID); err != nil {
 		return fmt.Errorf("delete rows of user %s: %w", userID, err)
 	}
 	return nil

@@ -64,7 +64,6 @@ func (h *handler) startExport(ctx context.Context, _ *struct{}) (*huma.StreamRes
 
 	return &huma.StreamResponse{Body: func(response huma.Context) {
 		response.SetHeader(fiber.HeaderContentType, fiber.MIMEApplicationJSON)
-		response.SetHeader(fiber.HeaderCacheControl, "no-store")
 		// fasthttp closes reader when the response ends or the client disconnects.
 		humafiber.Unwrap(response).Response().SetBodyStream(reader, -1)
 	}}, nil

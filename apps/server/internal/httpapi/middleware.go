@@ -63,6 +63,12 @@ func limitHandlerDuration(ctx huma.Context, next func(huma.Context)) {
 	next(huma.WithContext(ctx, timeoutCtx))
 }
 
+// forbidCaching keeps responses out of the phone's HTTP disk cache, which outlives account deletion.
+func forbidCaching(ctx huma.Context, next func(huma.Context)) {
+	ctx.SetHeader(fiber.HeaderCacheControl, "no-store")
+	next(ctx)
+}
+
 // Client is embedded in an operation's input to receive the caller's address.
 type Client struct {
 	// Network is the IPv4 address or the IPv6 /64 subnet, for use as a rate limit subject.

@@ -64,7 +64,7 @@ func NewAPI(router *fiber.App) huma.API {
 	config.Formats = map[string]huma.Format{"application/json": format, "json": format}
 
 	api := humafiber.New(router, config)
-	api.UseMiddleware(limitHandlerDuration)
+	api.UseMiddleware(limitHandlerDuration, forbidCaching)
 	return api
 }
 

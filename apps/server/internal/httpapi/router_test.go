@@ -60,6 +60,14 @@ func TestOversizedBodyIsRefused(t *testing.T) {
 	test.NewServer(t).CreateRider().Put("/me", body).RequireError(apierror.PayloadTooLarge)
 }
 
+func TestResponseMustNotBeCached(t *testing.T) {
+	t.Parallel()
+
+	response := test.NewServer(t).CreateRider().Get("/sync")
+
+	assert.Equal(t, "no-store", response.Header.Get("Cache-Control"))
+}
+
 func TestUnknownRouteHasTheErrorFormat(t *testing.T) {
 	t.Parallel()
 	test.NewServer(t).NewClient("").Get("/unknown").RequireError(apierror.NotFound)

@@ -3,4 +3,4 @@ export { ClipSection } from "./list/ClipSection";
 export { invalidateClipLists } from "./queries";
 export { ClipUploadHost } from "./upload/ClipUploadHost";
 export { UploadList } from "./upload/UploadList";
-export { countUnsentClips } from "./upload/uploadRepository";
+export { listUploads } from "./upload/uploadRepository";

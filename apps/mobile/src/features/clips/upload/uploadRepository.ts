@@ -47,10 +47,6 @@ export function listUploads(reader: Reader): Promise<ClipUpload[]> {
   return selectRows(reader, clipUploadTable, "ORDER BY createdAt, id");
 }
 
-export async function countUnsentClips(reader: Reader): Promise<number> {
-  return (await listUploads(reader)).filter(({ state }) => state !== "cancelled").length;
-}
-
 /** Does nothing to a cancelled upload, so a step that ends late cannot revive it. */
 export function updateUpload(
   database: Database,

@@ -22,9 +22,10 @@ const (
 	insertBatchSize = 1000
 )
 
-// Open returns GORM and its connection pool. It connects on first use.
+// Open returns GORM and its connection pool. It connects on first use. url can also be a name from
+// pgx's stdlib.RegisterConnConfig.
 func Open(url string, poolSize int) (*gorm.DB, *sql.DB, error) {
-	db, err := gorm.Open(postgres.Open(url), &gorm.Config{
+	db, err := gorm.Open(postgres.New(postgres.Config{DriverName: "pgx", DSN: url}), &gorm.Config{
 		// GORM's log can contain parameter values. Errors are logged with their request or job.
 		Logger:                 logger.Discard,
 		DisableAutomaticPing:   true,

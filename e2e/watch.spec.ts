@@ -17,7 +17,9 @@ async function findWatchSession(rider: Rider) {
   return sessions.find((session) => session.startedAt > Date.now() - 30 * MINUTE_MS);
 }
 
-test("a session recorded while disconnected reaches the phone and the server", async ({ openPhone }) => {
+test("a session recorded while disconnected reaches the phone and the server", async ({
+  openPhone,
+}) => {
   const rider = await createMemberWithPlan(["kite-back-roll"]);
   const phone = await openPhone(rider);
   const watch = await pairWatch(phone);
@@ -43,7 +45,9 @@ test("a session recorded while disconnected reaches the phone and the server", a
   expect(session.distanceM).toBeGreaterThan(1_500);
   expect(session.avgHr).toBeGreaterThan(120);
 
-  const track = await rider.api.GET("/sessions/{id}/track", { params: { path: { id: session.id } } });
+  const track = await rider.api.GET("/sessions/{id}/track", {
+    params: { path: { id: session.id } },
+  });
   const fixes = track.data!.points.filter(({ lat, hr }) => lat !== null && hr !== null);
   expect(fixes.length).toBeGreaterThanOrEqual(250);
   const attempts = (await listServerChanges(rider)).flatMap((change) =>

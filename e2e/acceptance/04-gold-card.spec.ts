@@ -3,7 +3,9 @@ import { openTab } from "../support/phone";
 import { createRider } from "../support/riders";
 import { chooseTrick, logPastLandings } from "../support/sessions";
 
-test("the tenth landing of a trick across three sessions deals its gold card", async ({ openPhone }) => {
+test("the tenth landing of a trick across three sessions deals its gold card", async ({
+  openPhone,
+}) => {
   const rider = await createRider({ preset: "beginner" });
   const page = await openPhone(rider);
   const trickName = "Back roll";

@@ -17,7 +17,13 @@ const value = Date.parse("2025-08-24T21:00Z");
 /** Returns the options that the library received on this platform. */
 function openPicker(onChange: (value: number) => void) {
   render(
-    <DateTimePicker accessibilityLabel="Date" mode="date" value={value} timeZone="Australia/Brisbane" onChange={onChange} />,
+    <DateTimePicker
+      accessibilityLabel="Date"
+      mode="date"
+      value={value}
+      timeZone="Australia/Brisbane"
+      onChange={onChange}
+    />,
   );
   if (Platform.OS === "ios") return screen.getByLabelText("Date").props;
   fireEvent.press(screen.getByRole("button", { name: "Date, 25 Aug 2025" }));

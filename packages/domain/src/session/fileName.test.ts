@@ -4,7 +4,9 @@ import { expect, it } from "vitest";
 import { createFileName } from "./fileName";
 
 it("removes accents and punctuation", () => {
-  expect(createFileName(["Día de Levante!", "2025-05-16"], "gpx")).toBe("dia-de-levante-2025-05-16.gpx");
+  expect(createFileName(["Día de Levante!", "2025-05-16"], "gpx")).toBe(
+    "dia-de-levante-2025-05-16.gpx",
+  );
 });
 
 it("returns a non-empty base name for any text", () => {

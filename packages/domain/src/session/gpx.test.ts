@@ -14,7 +14,10 @@ it("writes the position, UTC time, heart rate and speed of a point", () => {
 });
 
 it("omits points without a fix", () => {
-  const track = [{ ...point, lat: null, lon: null }, { ...point, lat: 0, lon: 0 }];
+  const track = [
+    { ...point, lat: null, lon: null },
+    { ...point, lat: 0, lon: 0 },
+  ];
   expect(createGpx({ ...session, track })).not.toContain("<trkpt");
 });
 
@@ -29,7 +32,10 @@ it("keeps coordinates inside the schema's decimal range", () => {
 });
 
 it("writes waypoints before the track, as the schema requires", () => {
-  const gpx = createGpx({ ...session, waypoints: [{ lat: 36, lon: -5, at: startedAt, name: "Pop" }] });
+  const gpx = createGpx({
+    ...session,
+    waypoints: [{ lat: 36, lon: -5, at: startedAt, name: "Pop" }],
+  });
   expect(gpx).toMatch(/<wpt .*<name>Pop<\/name><\/wpt>\n<trk>/);
 });
 

@@ -11,10 +11,19 @@ it("averages each interval and leaves one without a fix empty", () => {
 });
 
 it("ignores heart-rate dropouts", () => {
-  const track = [140, 0, 160].map((hr, t) => ({ t, hr, lat: null, lon: null, speed: null, accuracyM: null }));
+  const track = [140, 0, 160].map((hr, t) => ({
+    t,
+    hr,
+    lat: null,
+    lon: null,
+    speed: null,
+    accuracyM: null,
+  }));
   expect(computeSessionSeries(session, track, []).heartRates).toEqual([150, null, null]);
 });
 
 it("has 90 intervals for a session of 48 hours", () => {
-  expect(computeSessionSeries({ startedAt: 0, endedAt: 48 * 3_600_000 }, [], []).times).toHaveLength(90);
+  expect(
+    computeSessionSeries({ startedAt: 0, endedAt: 48 * 3_600_000 }, [], []).times,
+  ).toHaveLength(90);
 });

@@ -20,7 +20,9 @@ export function HeartRateSection({ phone: { heartRate } }: SectionProps): ReactE
         Bluetooth
         <select
           value={bluetoothState}
-          onChange={({ target }) => store.setState({ bluetoothState: target.value as BluetoothState })}
+          onChange={({ target }) =>
+            store.setState({ bluetoothState: target.value as BluetoothState })
+          }
         >
           {Object.entries(STATE_LABELS).map(([state, label]) => (
             <option key={state} value={state}>

@@ -30,7 +30,9 @@ export function WatchLinkSection({ phone: { watchLink } }: SectionProps): ReactE
       <select
         aria-label="Phone's Bluetooth"
         value={bluetoothState}
-        onChange={({ target }) => store.setState({ bluetoothState: target.value as BluetoothState })}
+        onChange={({ target }) =>
+          store.setState({ bluetoothState: target.value as BluetoothState })
+        }
       >
         <option value="ready">Bluetooth on</option>
         <option value="poweredOff">Bluetooth off</option>

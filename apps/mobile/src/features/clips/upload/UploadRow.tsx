@@ -8,7 +8,14 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useAccount } from "../../../account/AccountContext";
-import { ConfirmDialog, ErrorText, IconButton, Panel, ProgressBar, Text } from "../../../components";
+import {
+  ConfirmDialog,
+  ErrorText,
+  IconButton,
+  Panel,
+  ProgressBar,
+  Text,
+} from "../../../components";
 import { useIsOffline } from "../../../hooks/useIsOffline";
 import { useLocalWrite } from "../../../hooks/useLocalWrite";
 import { useServices } from "../../../services/ServicesContext";

@@ -6,6 +6,7 @@ import { navigateTo, openTab, setConnected } from "../support/phone";
 import { createEmptyRider } from "../support/recording";
 import { createRider } from "../support/riders";
 import { captureScreen } from "../support/screenshots";
+import { breakTable } from "../support/sqlite";
 
 const BRIEFING_SECTIONS = { bails: "Recent bails", goal: "Your goal" };
 const ANALYTICS_SECTIONS = {
@@ -94,6 +95,30 @@ test("a member without sessions or spots", async ({ openPhone }) => {
   await navigateTo(page, "Analytics");
   await expect(page.getByText("Your numbers start with a session")).toBeVisible();
   await captureScreen(page, "analytics", "empty");
+});
+
+test("an unreadable history, then a loading forecast", async ({ openPhone }) => {
+  const rider = await createRider({ preset: "beginner", isPaid: true });
+  await fixForecast(await createHomeSpot(rider), { isFailing: true });
+  const page = await openPhone(rider);
+  await expect(page.getByRole("button", { name: "Briefing" })).toBeVisible();
+  const restoreTable = await breakTable(page, rider, "attempts");
+  const readError = page.getByText("Your sessions couldn’t be read").filter({ visible: true });
+  await navigateTo(page, "Briefing");
+  await expect(readError.last()).toBeVisible();
+  await captureScreen(page, "briefing", "error");
+  await navigateTo(page, "Analytics");
+  await expect(readError.last()).toBeVisible();
+  await captureScreen(page, "analytics", "error");
+  await restoreTable();
+
+  await page.route("**/conditions", () => undefined);
+  await page.reload();
+  await openBriefing(page);
+  await captureScreen(page, "briefing", "loading");
+  await navigateTo(page, "Analytics");
+  await scrollToHeading(page, "Ahead");
+  await captureScreen(page, "analytics", "loading");
 });
 
 test("a free rider", async ({ openPhone }) => {

@@ -183,6 +183,15 @@ describe("the calendar", () => {
     expect(computeCalendar(["2026-06-07", "2026-06-08"]).currentStreakWeekCount).toBe(2);
   });
 
+  it("counts a streak that began before the period", () => {
+    const dayKeys = Array.from({ length: 20 }, (_, age) => addDays(TODAY, -7 * age));
+    expect(computeCalendar(dayKeys)).toMatchObject({
+      ridingDayCount: 12,
+      currentStreakWeekCount: 20,
+      longestStreakWeekCount: 20,
+    });
+  });
+
   it("ends the streak after a whole week without a session", () => {
     expect(computeCalendar(["2026-05-25", "2026-06-01"])).toMatchObject({
       currentStreakWeekCount: 0,
@@ -202,6 +211,17 @@ describe("landing comparisons", () => {
       ["reef", 0.5, 3],
     ]);
     expect(leader).toMatchObject({ key: { id: "bay" }, rate: 0.8, otherRate: 0.5 });
+  });
+
+  it("counts an unrated spot in the rate elsewhere", () => {
+    const visit = createTally("2026-06-11", { spotId: "unridden", landedCount: 9 });
+    expect(analyze({ tallies: [...RATED_TALLIES, visit] }).spots.leader.otherRate).toBe(0.6);
+  });
+
+  it("names no leader when the two best spots tie", () => {
+    const visit = createTally("2026-06-11", { spotId: "unridden", landedCount: 0 });
+    const tallies = [...replaceReef({ landedCount: 8 }), visit];
+    expect(analyze({ tallies }).spots.leader).toBeNull();
   });
 
   it("rates each wind strength of a wind sport", () => {

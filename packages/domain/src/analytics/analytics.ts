@@ -82,7 +82,7 @@ export function computeAnalytics(input: AnalyticsInput): Analytics {
       totals: sumSessions(filterByDays(sessions, days)),
     })),
     records: findPersonalRecords(sportHistory),
-    calendar: computeCalendar(sessions, range),
+    calendar: computeCalendar(sportHistory, range),
     spots: compareSpots(sessions, input.spots),
     winds: WIND_SPORTS.filter((windSport) =>
       sessions.some((session) => session.sport === windSport),

@@ -1,6 +1,6 @@
 import { addDays } from "../format/localTime";
 import type { HistoryEntry } from "./history";
-import { countDaysBetween, type DayRange, getWeekStart } from "./periods";
+import { countDaysBetween, type DayRange, filterByDays, getWeekStart } from "./periods";
 
 const MAX_WEEK_COUNT = 53;
 
@@ -11,13 +11,10 @@ export type CalendarWeek = {
   ridingDayCount: number;
 };
 
-export type RidingCalendar = {
-  weeks: CalendarWeek[];
-  ridingDayCount: number;
-  /** Consecutive weeks with a session. The current week does not end a streak. */
-  currentStreakWeekCount: number;
-  longestStreakWeekCount: number;
-};
+/** Consecutive weeks with a session. The current week does not end a streak. */
+type Streaks = { currentStreakWeekCount: number; longestStreakWeekCount: number };
+
+export type RidingCalendar = Streaks & { weeks: CalendarWeek[]; ridingDayCount: number };
 
 function listWeeks(sessions: readonly HistoryEntry[], range: DayRange): CalendarWeek[] {
   const firstMonday = getWeekStart(range.firstDayKey);
@@ -41,23 +38,28 @@ function listWeeks(sessions: readonly HistoryEntry[], range: DayRange): Calendar
   });
 }
 
-/** `sessions` lie inside `range`. The counts cover all of it, and `weeks` its last 53 weeks. */
-export function computeCalendar(
-  sessions: readonly HistoryEntry[],
-  range: DayRange,
-): RidingCalendar {
-  const weeks = listWeeks(sessions, range);
+function computeStreaks(history: readonly HistoryEntry[], todayKey: string): Streaks {
+  const currentMonday = getWeekStart(todayKey);
+  // 0 is the current week and -1 the one before it.
+  const riddenWeekIndexes = new Set(
+    history.map(({ dayKey }) => Math.floor(countDaysBetween(currentMonday, dayKey) / 7)),
+  );
   let streak = 0;
   let longestStreak = 0;
-  weeks.forEach(({ ridingDayCount }, index) => {
-    if (ridingDayCount > 0) streak += 1;
-    else if (index < weeks.length - 1) streak = 0;
+  for (let index = Math.min(0, ...riddenWeekIndexes); index <= 0; index += 1) {
+    if (riddenWeekIndexes.has(index)) streak += 1;
+    else if (index < 0) streak = 0;
     longestStreak = Math.max(longestStreak, streak);
-  });
+  }
+  return { currentStreakWeekCount: streak, longestStreakWeekCount: longestStreak };
+}
+
+/** `ridingDayCount` covers `range`, `weeks` its last 53 weeks, and the streaks all of `history`. */
+export function computeCalendar(history: readonly HistoryEntry[], range: DayRange): RidingCalendar {
+  const weeks = listWeeks(filterByDays(history, range), range);
   return {
     weeks: weeks.slice(-MAX_WEEK_COUNT),
     ridingDayCount: weeks.reduce((sum, week) => sum + week.ridingDayCount, 0),
-    currentStreakWeekCount: streak,
-    longestStreakWeekCount: longestStreak,
+    ...computeStreaks(history, range.lastDayKey),
   };
 }

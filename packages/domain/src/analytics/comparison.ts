@@ -18,7 +18,10 @@ export type RatedGroup<Key> = LandingGroup<Key> & { rate: number };
 export type LandingComparison<Key> = {
   groups: LandingGroup<Key>[];
   ratedGroupCount: number;
-  /** Null with fewer than two rated groups, or when none leads the others by 5 percentage points. */
+  /**
+   * Null with fewer than two rated groups, on a tie, or when the best is under 5 percentage points
+   * above `otherRate`, which pools every other group, rated or not.
+   */
   leader: (RatedGroup<Key> & { otherRate: number }) | null;
 };
 
@@ -52,15 +55,16 @@ function compareGroups<Key>(groups: LandingGroup<Key>[]): LandingComparison<Key>
     .filter((group): group is RatedGroup<Key> => group.rate !== null)
     .sort((first, second) => second.rate - first.rate);
   const comparison = { groups, ratedGroupCount: ratedGroups.length, leader: null };
-  const [best, ...others] = ratedGroups;
-  if (!best || others.length === 0) return comparison;
+  const [best, runnerUp] = ratedGroups;
+  if (!best || !runnerUp) return comparison;
 
+  const others = groups.filter((group) => group !== best);
   const otherRate =
     others.reduce((sum, { totals }) => sum + totals.landedCount, 0) /
     others.reduce((sum, { totals }) => sum + totals.attemptCount, 0);
   // Whole percentages are compared, because they are what the rider reads.
   const lead = Math.round(best.rate * 100) - Math.round(otherRate * 100);
-  if (lead < MIN_LEAD_PERCENTAGE_POINTS) return comparison;
+  if (lead < MIN_LEAD_PERCENTAGE_POINTS || best.rate === runnerUp.rate) return comparison;
   return { ...comparison, leader: { ...best, otherRate } };
 }
 

@@ -45,6 +45,14 @@ describe("conditions", () => {
     expect(brief().windGroup).toMatchObject({ rate: 0.8, totals: { attemptCount: 30 } });
   });
 
+  it("gives the record of the window's wind when the current wind differs", () => {
+    const hours = [...repeatHour(3, { windKt: 15 }), ...repeatHour(3, { windKt: 21 })];
+    expect(brief({ outlook: createOutlook(hours) })).toMatchObject({
+      conditions: { windKt: 15 },
+      windGroup: { key: { minKt: 20 }, rate: 0.8 },
+    });
+  });
+
   it("withholds the record in a wind that the rider has not ridden", () => {
     expect(brief({ outlook: createOutlook(repeatHour(6)) }).windGroup).toBeNull();
   });

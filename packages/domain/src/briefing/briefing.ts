@@ -35,7 +35,7 @@ export type Briefing = {
   window: RatedWindow | null;
   /** What the tricks are chosen for; null when that is unknown. */
   conditions: Conditions | null;
-  /** The rider's record in the wind of `conditions`; null for surf, wake and a thin sample. */
+  /** The rider's record in the wind of `window`, or else of `conditions`; null for surf, wake and a thin sample. */
   windGroup: RatedGroup<WindBin> | null;
   firstTrick: FirstTrick | null;
   planTricks: Trick[];
@@ -87,7 +87,7 @@ export function createBriefing(input: BriefingInput): Briefing {
   return {
     window,
     conditions,
-    windGroup: conditions && findWindGroup(winds, conditions.windKt),
+    windGroup: window ? window.windGroup : conditions && findWindGroup(winds, conditions.windKt),
     firstTrick: suggestFirstTrick({
       bag,
       conditions,

@@ -32,7 +32,7 @@ CREATE TABLE attempts (
   edited INTEGER NOT NULL
 );
 CREATE INDEX attempts_by_session ON attempts (sessionId, result);
-CREATE INDEX attempts_by_trick ON attempts (trickId, result, sessionId, at);
+CREATE INDEX attempts_by_trick ON attempts (trickId, result, at, sessionId);
 
 CREATE TABLE recording_points (
   sessionId TEXT NOT NULL,

@@ -99,7 +99,7 @@ export function AnalyticsReport({ source }: { source: AnalyticsSource }): ReactE
           {analytics.winds.map((wind) => (
             <WindPanel key={`${filterKey} ${wind.sport}`} {...wind} />
           ))}
-          <SpotsPanel comparison={analytics.spots} />
+          <SpotsPanel analytics={analytics} />
           <HeatmapPanel analytics={analytics} source={source} />
         </>
       )}

@@ -79,6 +79,12 @@ export function getMetricValue(metric: Metric, totals: RidingTotals): number | n
   }
 }
 
+/** A landing rate of 0% is a result, whereas a sum of zero means that nothing was recorded. */
+export function hasMetricValue(metric: Metric, totals: RidingTotals): boolean {
+  const value = getMetricValue(metric, totals);
+  return value !== null && (value > 0 || metric === "landingRate");
+}
+
 export function formatMetric(metric: Metric, value: number | null, units: Units): Measurement {
   if (value === null) return { value: NO_VALUE, unit: "" };
   switch (metric) {

@@ -26,25 +26,31 @@ function listSessionTallies(reader: Reader): Promise<SessionTally[]> {
   );
 }
 
-/** The session that dealt each card and each gold card. A card that a mark dealt has none. */
-function listSessionAwards(reader: Reader): Promise<SessionAward[]> {
-  // With min(), SQLite takes the other columns from the row that holds the minimum.
+/** The landings of the outer query's `entry`, in the order of the `attempts_by_trick` index. */
+const ENTRY_LANDINGS = "attempts WHERE trickId = entry.trickId AND result = 'landed' ORDER BY at";
+
+/** The session that dealt each card. A card that a mark dealt has none. */
+function listCardAwards(reader: Reader): Promise<SessionAward[]> {
   return reader.query<SessionAward>(
-    `WITH landings AS (
-       SELECT trickId, sessionId, count(*) AS landCount, min(at) AS firstLandedAt
-       FROM attempts WHERE result = 'landed' GROUP BY trickId, sessionId
-     ), progress AS (
-       SELECT trickId, sessionId,
-         sum(landCount) OVER chronology AS landCount, count(*) OVER chronology AS sessionCount
-       FROM landings
-       WINDOW chronology AS (PARTITION BY trickId ORDER BY firstLandedAt ROWS UNBOUNDED PRECEDING)
+    `SELECT entry.trickId, sessions.id AS sessionId, 'card' AS kind
+     FROM bag_entries AS entry
+     JOIN sessions ON sessions.id = (SELECT sessionId FROM ${ENTRY_LANDINGS} LIMIT 1)
+     WHERE entry.source = 'session'`,
+  );
+}
+
+/** Gold is dealt by the later of the sessions that reached the landing count and the session count. */
+function listGoldAwards(reader: Reader): Promise<SessionAward[]> {
+  // With max(), SQLite takes the other columns from the row that holds the maximum.
+  return reader.query<SessionAward>(
+    `SELECT entry.trickId, sessions.id AS sessionId, 'gold' AS kind, max(sessions.startedAt)
+     FROM bag_entries AS entry
+     JOIN sessions ON sessions.id IN (
+       (SELECT sessionId FROM ${ENTRY_LANDINGS} LIMIT 1 OFFSET ?),
+       (SELECT DISTINCT sessionId FROM ${ENTRY_LANDINGS} LIMIT 1 OFFSET ?)
      )
-     SELECT trickId, sessionId, 'gold' AS kind, min(sessionCount)
-     FROM progress WHERE landCount >= ? AND sessionCount >= ? GROUP BY trickId
-     UNION ALL
-     SELECT trickId, sessionId, 'card', min(firstLandedAt) FROM landings
-     WHERE trickId IN (SELECT trickId FROM bag_entries WHERE source = 'session') GROUP BY trickId`,
-    [MASTERY_LAND_COUNT, MASTERY_SESSION_COUNT],
+     WHERE entry.state = 'mastered' GROUP BY entry.trickId`,
+    [MASTERY_LAND_COUNT - 1, MASTERY_SESSION_COUNT - 1],
   );
 }
 
@@ -52,8 +58,10 @@ function listSessionAwards(reader: Reader): Promise<SessionAward[]> {
 export const historyQuery: LocalQuery<HistoryEntry[]> = {
   key: ["analytics", "history"],
   tableNames: ["sessions", "attempts", "bag_entries"],
-  read: async (reader) =>
-    createHistory(await listSessionTallies(reader), await listSessionAwards(reader), getTrickBand),
+  read: async (reader) => {
+    const awards = [...(await listCardAwards(reader)), ...(await listGoldAwards(reader))];
+    return createHistory(await listSessionTallies(reader), awards, getTrickBand);
+  },
 };
 
 export function listAttemptPositions(

@@ -88,7 +88,7 @@ export const analyticsStrings = {
     weekdays: "M T W T F S S",
     days: "Days ridden",
     streak: "Week streak",
-    longest: "Longest",
+    longest: "Best ever",
     weeks_one: "week",
     weeks_other: "weeks",
     week: "Week of {{day}} · {{detail}}",
@@ -99,8 +99,9 @@ export const analyticsStrings = {
   tooFew: "too few to rate",
   spots: {
     title: "Landings by spot",
-    leader:
-      "You land {{rate}} at {{name}}, against {{otherRate}} elsewhere. Take new tricks there.",
+    leader: "You land {{rate}} at {{name}}, against {{otherRate}} elsewhere.",
+    advice: "Take new tricks there.",
+    mixedSports: "That mixes your sports, so pick one at the top before you choose a spot.",
     even: "No spot stands out for landings, so choose by the forecast.",
     withheld:
       "To compare spots, log {{attemptCount}} attempts over {{sessionCount}} sessions at each of two. You have {{ratedGroupCount}} of 2 so far.",
@@ -110,8 +111,8 @@ export const analyticsStrings = {
   wind: {
     title: "{{sport}} landings by wind",
     label: "{{sport}} landing rate by wind strength",
-    leader:
-      "You land {{rate}} in {{name}}, against {{otherRate}} in other wind. Save your hardest tricks for those days.",
+    leader: "You land {{rate}} in {{name}}, against {{otherRate}} in other wind.",
+    advice: "Save your hardest tricks for those days.",
     even: "No wind strength stands out for landings yet.",
     withheld:
       "To find your best wind, log {{attemptCount}} attempts over {{sessionCount}} sessions in each of two wind strengths. You have {{ratedGroupCount}} of 2 so far.",

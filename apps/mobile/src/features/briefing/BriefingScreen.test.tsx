@@ -1,4 +1,4 @@
-import { expect, it } from "@jest/globals";
+import { expect, it, jest } from "@jest/globals";
 import { getTrick } from "@spindrift/catalog";
 import { DAY_MS } from "@spindrift/domain";
 import { fireEvent, screen } from "@testing-library/react-native";
@@ -6,6 +6,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { buildAttempt, buildPaidProfile, buildPlan, buildSession } from "../../../test/builders";
 import { createForecastPhone } from "../../../test/forecast";
 import { renderApp } from "../../../test/renderApp";
+import { historyQuery } from "../analytics";
 
 const NOW = Date.parse("2026-06-15T10:10Z");
 const session = buildSession({ startedAt: NOW - 2 * DAY_MS });
@@ -32,12 +33,35 @@ const HISTORY = {
   ],
 };
 
-async function openBriefing(data = {}) {
+async function navigateToBriefing(data = {}) {
   const app = await renderApp(createForecastPhone({ profile: buildPaidProfile(), ...data }));
   await app.navigate("Briefing");
-  await screen.findByRole("heading", { name: "Recent bails" });
   return app;
 }
+
+async function openBriefing(data = {}) {
+  const app = await navigateToBriefing(data);
+  await screen.findByText("Recent bails");
+  return app;
+}
+
+it("shows a skeleton while the history loads", async () => {
+  jest.spyOn(historyQuery, "read").mockReturnValueOnce(new Promise(() => undefined));
+
+  await navigateToBriefing();
+
+  expect(screen.getByLabelText("Loading")).toBeOnTheScreen();
+});
+
+it("reads the history again after a failure", async () => {
+  jest.spyOn(historyQuery, "read").mockRejectedValueOnce(new Error("disk I/O error"));
+  await navigateToBriefing();
+  await screen.findByText("Your sessions couldn’t be read from this phone.");
+
+  fireEvent.press(screen.getByText("Try again"));
+
+  expect(await screen.findByText("Recent bails")).toBeOnTheScreen();
+});
 
 it("lists a bail of the last 30 days with its coaching cue", async () => {
   await openBriefing(HISTORY);

@@ -29,7 +29,7 @@ export const briefingStrings = {
     suggested: "Suggested plan",
     edit: "Edit",
     save: "Make a plan",
-    unsuitable: "Outside their wind or swell range today: {{tricks}}.",
+    unsuitable: "Outside their wind or swell range for this forecast: {{tricks}}.",
   },
   bails: {
     title: "Recent bails",

@@ -40,7 +40,7 @@ export function useBriefing(): BriefingState {
   const history = useLocalQuery(historyQuery);
   const tallies = useLocalQuery({
     key: ["briefing", "recentAttempts", getLocalDayKey(now, getDeviceTimeZone())],
-    tableNames: ["attempts"],
+    tableNames: ["sessions", "attempts"],
     read: (reader) => listRecentAttempts(reader, now),
   });
 

@@ -13,6 +13,8 @@ type ComparisonNoteProps<Key> = {
   subject: "spots" | "wind";
   comparison: LandingComparison<Key>;
   getName: (key: Key) => string;
+  /** Follows the sentence that names the leader. */
+  advice: string;
 };
 
 /** Names the leader, says that none leads, or says what a comparison needs. */
@@ -20,11 +22,13 @@ export function ComparisonNote<Key>({
   subject,
   comparison: { leader, ratedGroupCount },
   getName,
+  advice,
 }: ComparisonNoteProps<Key>): ReactElement {
   const { t } = useTranslation("analytics");
   if (leader) {
     const rates = { rate: formatPercent(leader.rate), otherRate: formatPercent(leader.otherRate) };
-    return <Takeaway text={t(`${subject}.leader`, { ...rates, name: getName(leader.key) })} />;
+    const finding = t(`${subject}.leader`, { ...rates, name: getName(leader.key) });
+    return <Takeaway text={`${finding} ${advice}`} />;
   }
   if (ratedGroupCount > 1) return <Takeaway text={t(`${subject}.even`)} />;
   return (

@@ -1,4 +1,4 @@
-import { joinMeasurement, type LandingComparison, type Spot } from "@spindrift/domain";
+import { type Analytics, joinMeasurement } from "@spindrift/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -14,8 +14,13 @@ import {
 import { InsightPanel, WithheldNote } from "../InsightPanel";
 import { ComparisonNote, sumGroups } from "./ComparisonNote";
 
-export function SpotsPanel({ comparison }: { comparison: LandingComparison<Spot> }): ReactElement {
+export function SpotsPanel({ analytics }: { analytics: Analytics }): ReactElement {
   const { t } = useTranslation("analytics");
+  const { spots: comparison, sessions } = analytics;
+  const comparedSessions = sessions.filter(
+    ({ spotId, attemptCount }) => spotId && attemptCount > 0,
+  );
+  const hasMixedSports = new Set(comparedSessions.map(({ sport }) => sport)).size > 1;
   return (
     <InsightPanel
       title={t("spots.title")}
@@ -40,7 +45,12 @@ export function SpotsPanel({ comparison }: { comparison: LandingComparison<Spot>
       {comparison.groups.length === 0 ? (
         <WithheldNote text={t("spots.none")} />
       ) : (
-        <ComparisonNote subject="spots" comparison={comparison} getName={({ name }) => name} />
+        <ComparisonNote
+          subject="spots"
+          comparison={comparison}
+          getName={({ name }) => name}
+          advice={t(hasMixedSports ? "spots.mixedSports" : "spots.advice")}
+        />
       )}
     </InsightPanel>
   );

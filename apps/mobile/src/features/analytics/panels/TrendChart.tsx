@@ -19,6 +19,7 @@ import {
   describeSample,
   describeSessionCount,
   getMetricValue,
+  hasMetricValue,
   type Metric,
 } from "../formatFigures";
 import { ChartReadout } from "./ChartReadout";
@@ -44,7 +45,8 @@ export function TrendChart({ analytics, metric }: TrendChartProps): ReactElement
   const { buckets, bucketUnit } = analytics;
   const values = buckets.map(({ totals }) => getMetricValue(metric, totals));
   const [touchedIndex, setTouchedIndex] = useState<number | null>(null);
-  const selectedIndex = touchedIndex ?? values.map(Boolean).lastIndexOf(true);
+  const selectedIndex =
+    touchedIndex ?? buckets.map(({ totals }) => hasMetricValue(metric, totals)).lastIndexOf(true);
   const { firstDayKey, totals } = buckets[selectedIndex] ?? { ...analytics.range, ...analytics };
 
   const isLine = metric === "topSpeed" || metric === "landingRate";

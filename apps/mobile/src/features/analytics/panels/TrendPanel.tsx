@@ -9,6 +9,7 @@ import {
   describeSample,
   describeSessionCount,
   getMetricValue,
+  hasMetricValue,
   METRICS,
   type Metric,
 } from "../formatFigures";
@@ -20,7 +21,7 @@ export function TrendPanel({ analytics }: { analytics: Analytics }): ReactElemen
   const { units } = useProfile();
   const [metric, setMetric] = useState<Metric>("duration");
   const { totals, previousTotals, buckets, bucketUnit, range } = analytics;
-  const hasData = buckets.some((bucket) => (getMetricValue(metric, bucket.totals) ?? 0) > 0);
+  const hasData = buckets.some((bucket) => hasMetricValue(metric, bucket.totals));
 
   function describeChange(): string {
     const value = getMetricValue(metric, totals) ?? 0;

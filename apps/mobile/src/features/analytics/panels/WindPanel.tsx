@@ -100,7 +100,12 @@ export function WindPanel({ sport, comparison }: WindPanelProps): ReactElement {
       sample={describeAttemptCount(sumGroups(comparison).attemptCount)}
     >
       {comparison.ratedGroupCount > 0 && <WindChart sport={sport} comparison={comparison} />}
-      <ComparisonNote subject="wind" comparison={comparison} getName={formatWindBin} />
+      <ComparisonNote
+        subject="wind"
+        comparison={comparison}
+        getName={formatWindBin}
+        advice={t("wind.advice")}
+      />
     </InsightPanel>
   );
 }

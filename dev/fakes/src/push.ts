@@ -31,7 +31,10 @@ function addListener<Listener>(listeners: Set<Listener>, listener: Listener): ()
   return () => void listeners.delete(listener);
 }
 
-/** Logs notifications in `store`. The permission survives a relaunch. */
+/**
+ * Logs notifications in `store`. The permission survives a relaunch. A notification that is tapped
+ * before the app has subscribed stands for the one that launched it.
+ */
 export function createFakePush(storage: KeyValueStorage, createId: () => string): FakePush {
   const store = createStore<PushState>(() => ({
     permission: (storage.getItem(PERMISSION_KEY) as PushPermission | null) ?? "undetermined",
@@ -42,6 +45,7 @@ export function createFakePush(storage: KeyValueStorage, createId: () => string)
   store.subscribe(({ permission }) => storage.setItem(PERMISSION_KEY, permission));
   const receiveListeners = new Set<(notification: PushNotification) => boolean>();
   const openListeners = new Set<(notification: PushNotification) => void>();
+  let launchNotification: PushNotification | null = null;
 
   return {
     store,
@@ -64,13 +68,18 @@ export function createFakePush(storage: KeyValueStorage, createId: () => string)
           listener({ platform: "ios", token });
       }),
     onReceive: (listener) => addListener(receiveListeners, listener),
-    onOpen: (listener) => addListener(openListeners, listener),
+    onOpen: (listener) => {
+      if (launchNotification) listener(launchNotification);
+      launchNotification = null;
+      return addListener(openListeners, listener);
+    },
     deliverNotification: (notification) => {
       const answers = [...receiveListeners].map((listener) => listener(notification));
       const entry = { ...notification, isShown: !answers.includes(false) };
       store.setState(({ notifications }) => ({ notifications: [...notifications, entry] }));
     },
     tapNotification: (notification) => {
+      if (openListeners.size === 0) launchNotification = notification;
       for (const listener of openListeners) listener(notification);
     },
   };

@@ -13,6 +13,8 @@ type ChipProps = {
   role?: "button" | "tab" | "checkbox" | "radio";
   /** Replaces `label` for screen readers. */
   accessibilityLabel?: string;
+  /** Minimal padding, for a chip that its row stretches. */
+  isDense?: boolean;
   className?: string;
 };
 
@@ -23,10 +25,12 @@ export function Chip({
   icon: Icon,
   role = "button",
   accessibilityLabel = label,
+  isDense = false,
   className = "",
 }: ChipProps): ReactElement {
   const colors = useThemeColors();
   const isCheckable = role === "checkbox" || role === "radio";
+  const paddingClass = role === "tab" ? "px-2.5" : "px-4";
   return (
     <Pressable
       role={role}
@@ -34,7 +38,7 @@ export function Chip({
       aria-selected={isCheckable ? undefined : isSelected}
       aria-checked={isCheckable ? isSelected : undefined}
       onPress={() => onPress()}
-      className={`min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border active:opacity-70 ${role === "tab" ? "px-2.5" : "px-4"} ${isSelected ? "border-primary bg-primary" : "border-border bg-surface"} ${className}`}
+      className={`min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border active:opacity-70 ${isDense ? "px-1" : paddingClass} ${isSelected ? "border-primary bg-primary" : "border-border bg-surface"} ${className}`}
     >
       {Icon && <Icon size={16} color={isSelected ? colors.onPrimary : colors.text} />}
       <Text

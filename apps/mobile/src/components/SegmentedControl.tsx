@@ -9,6 +9,8 @@ type SegmentedControlProps<Value extends string> = {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
+  /** For a full-width control whose labels would otherwise be truncated on a small phone. */
+  isDense?: boolean;
   className?: string;
 };
 
@@ -16,6 +18,7 @@ export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
+  isDense,
   className = "",
 }: SegmentedControlProps<Value>): ReactElement {
   return (
@@ -24,6 +27,7 @@ export function SegmentedControl<Value extends string>({
         <Chip
           key={option.value}
           role="tab"
+          isDense={isDense}
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}

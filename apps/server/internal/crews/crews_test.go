@@ -8,6 +8,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"spindrift/server/internal/apierror"
 	"spindrift/server/internal/catalog"
@@ -217,4 +218,35 @@ func TestTiesShareARank(t *testing.T) {
 	entries := f.listEntries("")
 
 	assert.Equal(t, []int{1, 1, 3}, []int{entries[0].Rank, entries[1].Rank, entries[2].Rank})
+}
+
+func TestConcurrentAccountDeletionsDoNotDeadlock(t *testing.T) {
+	t.Parallel()
+	server := test.NewServer(t)
+	// Each deletion deletes a crew that holds a message of the other rider.
+	riders := []*test.Client{server.CreateRider(), server.CreateRider()}
+	for index, owner := range riders {
+		formerMember := riders[1-index]
+		crew := owner.CreateCrew(formerMember)
+		formerMember.SendMessage(crew, "Goodbye")
+		formerMember.RemoveMember(crew, formerMember).RequireSuccess()
+	}
+	server.WaitForPushes()
+	// The barrier makes both transactions reach the messages at the same time.
+	barrier := server.DB.Begin()
+	defer barrier.Rollback()
+	require.NoError(t, barrier.Exec("SELECT FROM messages FOR UPDATE").Error)
+
+	responses := make(chan test.Response, len(riders))
+	for _, rider := range riders {
+		go func() { responses <- rider.Delete("/me") }()
+	}
+	require.Eventually(t, func() bool {
+		var waitingCount int
+		const query = "SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
+		return server.DB.Raw(query).Scan(&waitingCount).Error == nil && waitingCount == len(riders)
+	}, test.EventTimeout, 10*time.Millisecond)
+	barrier.Rollback()
+
+	assert.Equal(t, map[int]int{http.StatusNoContent: 2}, test.CountStatuses([]test.Response{<-responses, <-responses}))
 }

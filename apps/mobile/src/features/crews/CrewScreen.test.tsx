@@ -1,9 +1,11 @@
 import { expect, it } from "@jest/globals";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { DeviceEventEmitter } from "react-native";
 
 import { buildMessage, CREW_ID, createCrewPhone } from "../../../test/crews";
 import { createErrorResponse } from "../../../test/fakeApi";
 import { type RenderedApp, renderApp } from "../../../test/renderApp";
+import { countPendingMessages, savePendingMessage } from "./chat/pendingMessages";
 
 async function openChat(phone = createCrewPhone([buildMessage(1)])): Promise<RenderedApp> {
   const app = await renderApp(phone);
@@ -99,6 +101,16 @@ it("names a message without a sender Deleted rider", async () => {
   expect(screen.getByText("Deleted rider")).toBeOnTheScreen();
 });
 
+it("omits a blocked rider's messages that the phone already holds", async () => {
+  const phone = createCrewPhone([buildMessage(1, { senderId: "teo" }), buildMessage(2)]);
+  const riders = [{ userId: "noor", displayName: "Noor", avatarUrl: null }];
+  phone.api.handle("GET /blocks", () => ({ riders }));
+
+  await openChat(phone);
+
+  await waitFor(() => expect(screen.queryByText("Text 2")).toBeNull());
+});
+
 it("marks the open chat as read", async () => {
   const app = await openChat(createCrewPhone([buildMessage(1)], 1));
 
@@ -135,6 +147,53 @@ it("suppresses only the notifications of the open chat", async () => {
     act(() => push.deliverNotification({ id: crewId, crewId, title: "", body: "" }));
 
   expect(push.store.getState().notifications.map(({ isShown }) => isShown)).toEqual([false, true]);
+});
+
+it("opens the chat of the notification that launched the app", async () => {
+  const phone = createCrewPhone([buildMessage(1)]);
+  phone.controls.push.tapNotification({ crewId: CREW_ID });
+
+  await renderApp(phone);
+
+  expect(await screen.findByText("Text 1")).toBeOnTheScreen();
+});
+
+it("returns to a chat lower in the stack when its notification is tapped", async () => {
+  const app = await openChat();
+  await app.navigate("BlockedRiders");
+
+  act(() => app.controls.push.tapNotification({ crewId: CREW_ID }));
+
+  expect(app.navigation.getRootState().routes.map(({ name }) => name)).toEqual(["Tabs", "Crew"]);
+});
+
+it("opens the invite link that launched the app", async () => {
+  const phone = createCrewPhone();
+  phone.controls.links.openUrl("spindrift://join/DAWN24");
+
+  await renderApp(phone);
+
+  expect(await screen.findByDisplayValue("DAWN24")).toBeOnTheScreen();
+});
+
+it("hides the tabs while the keyboard is open", async () => {
+  await openChat();
+  const endCoordinates = { screenX: 0, screenY: 308, width: 320, height: 260 };
+
+  act(() => DeviceEventEmitter.emit("keyboardDidShow", { endCoordinates }));
+
+  expect(screen.queryByRole("tab", { name: "Members" })).toBeNull();
+});
+
+it("drops a failed message when the rider is removed from its crew", async () => {
+  const app = await openChat();
+  const message = { id: "failed", crewId: CREW_ID, text: "Hi", hasFailed: true };
+  await act(() => savePendingMessage(app.database, message));
+  app.api.handle("GET /crews", () => ({ crews: [] }));
+
+  act(() => app.socketServer.sendEvent({ type: "crew:changed", crewId: CREW_ID }));
+
+  await waitFor(async () => expect(await countPendingMessages(app.database)).toBe(0));
 });
 
 it("invalidates the push token when the sign-in is revoked", async () => {

@@ -13,6 +13,7 @@ import {
 import type { RootScreenProps } from "../../navigation/params";
 import { ChatTab } from "./chat/ChatTab";
 import { Composer } from "./chat/Composer";
+import { useIsKeyboardOpen } from "./chat/useIsKeyboardOpen";
 import { useCrews } from "./crewList";
 import { useShareInvite } from "./invite/useShareInvite";
 import { LeaderboardTab } from "./leaderboard/LeaderboardTab";
@@ -25,6 +26,8 @@ export function CrewScreen({ navigation, route }: RootScreenProps<"Crew">): Reac
   const { crewId, tab = "chat" } = route.params;
   const crews = useCrews();
   const shareInvite = useShareInvite();
+  // Above a small phone's keyboard, the tabs and a banner would leave no room for messages.
+  const isTyping = useIsKeyboardOpen() && tab === "chat";
   const crew = crews.data?.find(({ id }) => id === crewId);
   const showCrews = (): void => navigation.popTo("Tabs", { screen: "Crews" });
 
@@ -63,12 +66,15 @@ export function CrewScreen({ navigation, route }: RootScreenProps<"Crew">): Reac
       }
       footer={tab === "chat" && <Composer crewId={crewId} />}
     >
-      <SegmentedControl
-        options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
-        value={tab}
-        onChange={(value) => navigation.setParams({ tab: value })}
-      />
-      {tab === "chat" && <ChatTab crew={crew} />}
+      {!isTyping && (
+        <SegmentedControl
+          isDense
+          options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
+          value={tab}
+          onChange={(value) => navigation.setParams({ tab: value })}
+        />
+      )}
+      {tab === "chat" && <ChatTab crew={crew} isTyping={isTyping} />}
       {tab === "leaderboard" && <LeaderboardTab crewId={crewId} />}
       {tab === "members" && <MembersTab crew={crew} onExit={showCrews} />}
     </Screen>

@@ -5,6 +5,7 @@ import { useAccount } from "../../account/AccountContext";
 import { useProfile } from "../../hooks/riderData";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useServices } from "../../services/ServicesContext";
+import { deleteMessagesOutsideCrews } from "./chat/pendingMessages";
 import { startChat } from "./chat/startChat";
 import { useCrews } from "./crewList";
 import { usePendingInvite } from "./invite/pendingInvite";
@@ -28,6 +29,13 @@ function useChatConnection(): void {
   }, [account, services]);
 
   useEffect(() => {
+    if (joinedCrewIds === undefined) return;
+    deleteMessagesOutsideCrews(account.database, joinedCrewIds.split(",")).catch(
+      services.crashReporter.reportError,
+    );
+  }, [account, services, joinedCrewIds]);
+
+  useEffect(() => {
     if (joinedCrewIds && !isOffline) return startChat(account, services, joinedCrewIds.split(","));
   }, [account, services, joinedCrewIds, isOffline]);
 }
@@ -45,7 +53,10 @@ function useExternalNavigation(): void {
 
   useEffect(() => {
     if (!isOnboarded) return;
-    return push.onOpen(({ crewId }) => navigation.navigate("Crew", { crewId, tab: "chat" }));
+    // Without `pop`, a crew lower in the stack would move to its top, which the native stack cannot do.
+    return push.onOpen(({ crewId }) =>
+      navigation.navigate("Crew", { crewId, tab: "chat" }, { pop: true }),
+    );
   }, [push, navigation, isOnboarded]);
 }
 

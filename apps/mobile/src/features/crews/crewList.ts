@@ -49,6 +49,16 @@ export function getMessageChanges(
   };
 }
 
+/** True if the cached list lacks an earlier message, or a response in flight may lack this one. */
+export function isListBehind(
+  queryClient: QueryClient,
+  { crewId, sequenceNumber }: Schemas["Message"],
+): boolean {
+  const list = queryClient.getQueryState<Crew[]>(CREW_LIST_KEY);
+  const lastNumber = list?.data?.find(({ id }) => id === crewId)?.lastSequenceNumber ?? 0;
+  return list?.fetchStatus === "fetching" || sequenceNumber > lastNumber + 1;
+}
+
 export function getActivityTime(crew: Crew): number {
   return crew.lastMessage?.sentAt ?? crew.joinedAt;
 }

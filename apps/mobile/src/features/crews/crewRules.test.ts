@@ -1,9 +1,11 @@
 import { describe, expect, it } from "@jest/globals";
+import { QueryClient } from "@tanstack/react-query";
 import fc from "fast-check";
 
-import { buildMessage } from "../../../test/crews";
+import { buildMessage, CREW_ID } from "../../../test/crews";
 import { buildChatRows } from "./chat/chatRows";
-import { mergeMessages } from "./chat/history";
+import { appendMessage, getHistoryKey, mergeMessages } from "./chat/history";
+import { CREW_LIST_KEY, isListBehind } from "./crewList";
 import { findLinkedCode, parseInviteCode } from "./invite/inviteCode";
 
 describe("mergeMessages", () => {
@@ -37,6 +39,48 @@ describe("mergeMessages", () => {
     const expected = [buildMessage(1, { status: "hidden", text: "" })];
 
     expect(mergeMessages(expected, [buildMessage(1)])).toEqual(expected);
+  });
+});
+
+function createQueryClient(key: readonly string[], data: unknown): QueryClient {
+  const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
+  queryClient.setQueryData(key, data);
+  return queryClient;
+}
+
+describe("appendMessage to a closed chat", () => {
+  it.each([
+    ["adds the next message", [1], 2, [1, 2]],
+    ["ignores a message after a gap", [1], 3, [1]],
+    ["ignores a message after a gap in an empty chat", [], 3, []],
+  ])("%s", async (_, loadedNumbers: number[], sequenceNumber, expected: number[]) => {
+    const key = getHistoryKey(CREW_ID);
+    const history = loadedNumbers.map((number) => buildMessage(number));
+    const queryClient = createQueryClient(key, history);
+
+    await appendMessage({ api: null as never, queryClient }, buildMessage(sequenceNumber));
+
+    expect(queryClient.getQueryData(key)).toEqual(expected.map((number) => buildMessage(number)));
+  });
+});
+
+describe("isListBehind", () => {
+  const crews = [{ id: CREW_ID, lastSequenceNumber: 1 }];
+
+  it.each([
+    [2, false],
+    [3, true],
+  ])("for message %i after message 1 is %s", (sequenceNumber, expected) => {
+    const queryClient = createQueryClient(CREW_LIST_KEY, crews);
+
+    expect(isListBehind(queryClient, buildMessage(sequenceNumber))).toBe(expected);
+  });
+
+  it("is true while the list is being fetched", () => {
+    const queryClient = createQueryClient(CREW_LIST_KEY, crews);
+    void queryClient.prefetchQuery({ queryKey: CREW_LIST_KEY, queryFn: async () => crews });
+
+    expect(isListBehind(queryClient, buildMessage(2))).toBe(true);
   });
 });
 

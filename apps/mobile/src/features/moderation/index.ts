@@ -1,3 +1,4 @@
 export { ModerationButton } from "./ModerationButton";
 export { ReportDialog } from "./ReportDialog";
+export { useBlockedRiders } from "./useBlockedRiders";
 export { useBlockRider } from "./useBlockRider";

@@ -11,7 +11,7 @@ import { PushBanner } from "../push/PushBanner";
 import { MessageList } from "./MessageList";
 import { useChat } from "./useChat";
 
-export function ChatTab({ crew }: { crew: Crew }): ReactElement {
+export function ChatTab({ crew, isTyping }: { crew: Crew; isTyping: boolean }): ReactElement {
   const { t } = useTranslation("crews");
   const { history, rows, earlier } = useChat(crew);
   const { toggleBlock, blockDialog } = useBlockRider();
@@ -20,7 +20,7 @@ export function ChatTab({ crew }: { crew: Crew }): ReactElement {
 
   return (
     <>
-      {(history.data || hasContent) && (
+      {!isTyping && (history.data || hasContent) && (
         <ConnectionBanner query={history}>{!crew.isMuted && <PushBanner />}</ConnectionBanner>
       )}
       {hasContent ? (

@@ -1,4 +1,5 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { getDeviceTimeZone } from "@spindrift/domain";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import { type ReactElement, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -27,6 +28,7 @@ function isNearEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScro
 export function MessageList({ rows, earlier, ...handlers }: MessageListProps): ReactElement {
   const { t } = useTranslation("crews");
   const now = useNow();
+  const [timeZone] = useState(getDeviceTimeZone);
   const list = useRef<FlashListRef<ChatRow>>(null);
   const [isAtEnd, setIsAtEnd] = useState(true);
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -38,8 +40,12 @@ export function MessageList({ rows, earlier, ...handlers }: MessageListProps): R
   }, [lastPendingId]);
 
   // The keyboard, a banner or a taller composer shrinks the list, and a row's actions extend it.
+  // FlashList's own `scrollToEnd` throws from a timer if the screen closes with the keyboard.
   function followEnd(): void {
-    if (isAtEnd) list.current?.scrollToEnd({ animated: false });
+    if (!isAtEnd) return;
+    requestAnimationFrame(() =>
+      list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false }),
+    );
   }
 
   return (
@@ -76,6 +82,7 @@ export function MessageList({ rows, earlier, ...handlers }: MessageListProps): R
               {...handlers}
               row={row}
               now={now}
+              timeZone={timeZone}
               isSelected={row.id === selectedId}
               onToggle={() => setSelectedId(row.id === selectedId ? null : row.id)}
             />

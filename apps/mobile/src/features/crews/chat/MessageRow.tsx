@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { formatLocalTime, getDeviceTimeZone } from "@spindrift/domain";
+import { formatLocalTime } from "@spindrift/domain";
 import ShieldOff from "lucide-react-native/icons/shield-off";
 import UserX from "lucide-react-native/icons/user-x";
 import type { ReactElement } from "react";
@@ -19,6 +19,7 @@ export const BUBBLE_CLASSES = "min-h-11 max-w-[78%] justify-center rounded-[20px
 type MessageRowProps = MessageActionHandlers & {
   row: MessageRowData;
   now: number;
+  timeZone: string;
   isSelected: boolean;
   onToggle: () => void;
 };
@@ -65,6 +66,7 @@ function HiddenBubble(): ReactElement {
 export function MessageRow({
   row: { message, newDayKey, isGroupStart, isGroupEnd },
   now,
+  timeZone,
   isSelected,
   onToggle,
   ...handlers
@@ -73,7 +75,7 @@ export function MessageRow({
   const isOwn = message.senderId === useAccount().userId;
   const isVisible = message.status === "visible";
   const senderName = isOwn ? t("you") : getSenderName(message);
-  const time = formatLocalTime(message.sentAt, getDeviceTimeZone());
+  const time = formatLocalTime(message.sentAt, timeZone);
   const tailClass = isOwn ? "rounded-br-md" : "rounded-bl-md";
   return (
     <View className={isGroupStart ? "pt-3" : "pt-1"}>

@@ -45,6 +45,16 @@ it("joins again on a new socket when heartbeats stop", () => {
   expect(server.receivedEvents.map(({ type }) => type)).toEqual(["join", "join"]);
 });
 
+it("joins again on a new socket when the server fails a join", () => {
+  const { server } = startTestConnection();
+  const error = { code: "internal", message: "" } as const;
+
+  server.sendEvent({ type: "error", crewId: "crew-1", status: 500, error });
+  jest.advanceTimersByTime(2_000);
+
+  expect(server.receivedEvents.map(({ type }) => type)).toEqual(["join", "join"]);
+});
+
 it("fails a message that is not acknowledged in time", async () => {
   startTestConnection();
   const result = connection.sendMessage({

@@ -71,6 +71,11 @@ export function startConnection(options: ConnectionOptions): Connection {
   }
 
   function handleEvent(event: ServerEvent): void {
+    // After a join that the server failed, the socket would stay open without that crew's messages.
+    if (event.type === "error" && !event.messageId && event.status >= 500) {
+      scheduleReconnect();
+      return;
+    }
     if (event.type === "heartbeat" || event.type === "joined") failureCount = 0;
     if (event.type === "message:new" && event.message.id === acknowledgement?.messageId) {
       acknowledgement.resolve(event.message);

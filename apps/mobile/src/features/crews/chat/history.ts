@@ -88,13 +88,18 @@ export async function loadEarlierMessages(
   addMessages(access, crewId, messages);
 }
 
-/** Adds a live message to a chat that has been opened, after fetching any that it skips. */
+/**
+ * Adds a live message to a chat that has been opened. An open chat first fetches any messages that
+ * it skips, and a closed one leaves that to its next refetch.
+ */
 export async function appendMessage(access: HistoryAccess, message: Message): Promise<void> {
   const { crewId } = message;
-  if (!access.queryClient.getQueryState(getHistoryKey(crewId))) return;
+  const query = access.queryClient.getQueryCache().find({ queryKey: getHistoryKey(crewId) });
+  if (!query) return;
   const history = await access.queryClient.ensureQueryData(getHistoryQuery(access, crewId));
   const lastNumber = history.at(-1)?.sequenceNumber ?? 0;
   const hasGap = message.sequenceNumber > lastNumber + 1;
+  if (hasGap && !query.isActive()) return;
   const received = hasGap ? await fetchMessagesAfter(access, crewId, lastNumber) : [message];
   addMessages(access, crewId, received);
 }

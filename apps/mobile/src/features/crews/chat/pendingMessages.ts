@@ -47,3 +47,13 @@ export function savePendingMessage(database: Database, message: PendingMessage):
 export function deletePendingMessage(database: Database, id: string): Promise<void> {
   return database.write((transaction) => deleteRows(transaction, pendingMessageTable, [id]));
 }
+
+/** No screen can show, retry or delete a message for a crew that the rider is no longer in. */
+export async function deleteMessagesOutsideCrews(
+  database: Database,
+  crewIds: string[],
+): Promise<void> {
+  for (const { id, crewId } of await selectRows(database, pendingMessageTable)) {
+    if (!crewIds.includes(crewId)) await deletePendingMessage(database, id);
+  }
+}

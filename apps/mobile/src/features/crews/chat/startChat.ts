@@ -8,6 +8,7 @@ import {
   CREWS_KEY,
   getCrewKey,
   getMessageChanges,
+  isListBehind,
   updateCachedCrew,
 } from "../crewList";
 import { type ServerEvent, startConnection } from "./connection";
@@ -27,9 +28,11 @@ export function startChat(account: Account, services: Services, crewIds: string[
   }
 
   async function receiveMessage(message: Message): Promise<void> {
+    const needsListReload = isListBehind(queryClient, message);
     updateCachedCrew(queryClient, message.crewId, (crew) =>
       getMessageChanges(crew, message, account.userId),
     );
+    if (needsListReload) reloadQueries(CREW_LIST_KEY);
     // If the catch-up fails, the reload retries it and the chat shows the error.
     await appendMessage(account, message).catch(() => reloadQueries(getHistoryKey(message.crewId)));
   }
@@ -46,6 +49,8 @@ export function startChat(account: Account, services: Services, crewIds: string[
       case "message:hidden":
         hideMessage(account, event.crewId, event.messageId);
         reloadQueries(CREW_LIST_KEY);
+        // A fetch in flight may still return the message's text.
+        reloadQueries(getHistoryKey(event.crewId));
         break;
       case "crew:changed":
       case "error":

@@ -9,6 +9,7 @@ import { describeError } from "../../../api/describeError";
 import { showToast } from "../../../components";
 import { useLocalQuery } from "../../../hooks/useLocalQuery";
 import { useServices } from "../../../services/ServicesContext";
+import { useBlockedRiders } from "../../moderation";
 import { type Crew, updateCachedCrew } from "../crewList";
 import { buildChatRows, type ChatRow } from "./chatRows";
 import { getHistoryQuery, loadEarlierMessages, type Message } from "./history";
@@ -54,16 +55,19 @@ export function useChat(crew: Crew): Chat {
   const account = useAccount();
   const history = useQuery(getHistoryQuery(account, crew.id));
   const pendingMessages = useLocalQuery(getPendingMessagesQuery(crew.id)).data;
+  const blockedRiders = useBlockedRiders().data;
   const earlier = useMutation({
     mutationFn: (first: Message) => loadEarlierMessages(account, first),
     onError: (error) => showToast(describeError(error), { kind: "error" }),
   });
   useReadState(crew, history.data?.at(-1)?.sequenceNumber);
 
-  const rows = useMemo(
-    () => buildChatRows(history.data ?? [], pendingMessages ?? [], getDeviceTimeZone()),
-    [history.data, pendingMessages],
-  );
+  const rows = useMemo(() => {
+    // A chat that was closed during a block holds the rider's messages until its refetch.
+    const blockedIds = new Set<string | null>(blockedRiders?.map(({ userId }) => userId));
+    const messages = history.data?.filter(({ senderId }) => !blockedIds.has(senderId));
+    return buildChatRows(messages ?? [], pendingMessages ?? [], getDeviceTimeZone());
+  }, [history.data, pendingMessages, blockedRiders]);
   const first = history.data?.[0];
   if (!first || first.sequenceNumber === 1) return { history, rows, earlier: null };
   const load = (): void => {

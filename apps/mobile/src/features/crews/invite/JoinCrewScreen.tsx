@@ -1,8 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
 import Ticket from "lucide-react-native/icons/ticket";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Keyboard, type ScrollView, View } from "react-native";
 
 import { useAccount } from "../../../account/AccountContext";
 import { callApi } from "../../../api/client";
@@ -27,6 +27,7 @@ function JoinCrewForm({ navigation, route }: JoinCrewScreenProps): ReactElement 
   const linkedCode = route.params?.code;
   const [text, setText] = useState(linkedCode ?? "");
   const [error, setError] = useState<string | null>(null);
+  const scrollRef = useRef<ScrollView>(null);
   const join = useMutation({
     mutationFn: async (code: string) => {
       // Straight after onboarding the rider's name is still in the outbox, and the crew must see it.
@@ -37,6 +38,14 @@ function JoinCrewForm({ navigation, route }: JoinCrewScreenProps): ReactElement 
     onSuccess: () => queryClient.invalidateQueries({ queryKey: CREW_LIST_KEY }),
     onError: (cause) => setError(describeCrewError(cause)),
   });
+
+  // On a small phone the keyboard would cover the field, which is below the panel.
+  useEffect(() => {
+    const subscription = Keyboard.addListener("keyboardDidShow", () =>
+      scrollRef.current?.scrollToEnd(),
+    );
+    return () => subscription.remove();
+  }, []);
 
   function submitCode(): void {
     const code = parseInviteCode(text);
@@ -49,6 +58,7 @@ function JoinCrewForm({ navigation, route }: JoinCrewScreenProps): ReactElement 
     <Screen
       title={t("join.title")}
       onBack={navigation.goBack}
+      scrollRef={scrollRef}
       footer={<Button label={t("join.confirm")} onPress={submitCode} isBusy={join.isPending} />}
     >
       <Hero shape="panel" className="flex-row items-center gap-4">

@@ -33,6 +33,7 @@ export function LeaderboardTab({ crewId }: { crewId: string }): ReactElement {
   });
   const sportFilter = (
     <SegmentedControl
+      isDense
       options={[
         { value: "all", label: t("leaderboard.allSports") },
         ...SPORTS.map((sport) => ({ value: sport, label: t(`shared:sport.${sport}`) })),

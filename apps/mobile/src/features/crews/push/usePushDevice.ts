@@ -5,12 +5,11 @@ import { useAccount, useAccountStore } from "../../../account/AccountContext";
 import { callApi } from "../../../api/client";
 import type { PushDevice } from "../../../services/push";
 import { useServices } from "../../../services/ServicesContext";
-import { CREW_LIST_KEY } from "../crewList";
 import { usePushPermission } from "./usePushPermission";
 
 /** Keeps this phone's push token on the server while the rider is signed in. */
 export function usePushDevice(): void {
-  const { api, queryClient } = useAccount();
+  const { api } = useAccount();
   const { push, crashReporter } = useServices();
   const accountState = useAccountStore().state;
   const { permission } = usePushPermission();
@@ -29,15 +28,6 @@ export function usePushDevice(): void {
   });
 
   useEffect(() => push.onTokenChange(setChangedDevice), [push]);
-
-  useEffect(
-    () =>
-      push.onReceive(() => {
-        void queryClient.invalidateQueries({ queryKey: CREW_LIST_KEY });
-        return true;
-      }),
-    [push, queryClient],
-  );
 
   useEffect(() => {
     if (permission !== "granted") return;

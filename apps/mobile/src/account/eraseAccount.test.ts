@@ -5,6 +5,9 @@ import { Image } from "expo-image";
 import { buildMark } from "../../test/builders";
 import { createErrorResponse } from "../../test/fakeApi";
 import { createTestPhone, type TestPhone } from "../../test/phone";
+import { saveRows } from "../db/table";
+import { type ClipUpload, clipUploadTable } from "../features/clips/upload/uploadRepository";
+import { savePendingMessage } from "../features/crews/chat/pendingMessages";
 import { getRecorder } from "../features/recording";
 import { getPairingStore } from "../features/watch/link/pairings";
 import { markTricksLanded } from "../repositories/bag";
@@ -43,6 +46,20 @@ async function signOutWithUnsentMark() {
   await store.signOut();
   await store.checkFormerAccounts();
   phone.controls.network.setConnected(true);
+}
+
+function saveUpload(state: ClipUpload["state"]) {
+  const upload: ClipUpload = {
+    id: "clip",
+    trickId: "kite-pop",
+    durationMs: 5_000,
+    videoFileName: "clip.mp4",
+    isCompressed: true,
+    state,
+    failure: null,
+    createdAt: 0,
+  };
+  return account.database.write((transaction) => saveRows(transaction, clipUploadTable, [upload]));
 }
 
 function deleteOnServer() {
@@ -159,6 +176,26 @@ describe("signing out", () => {
     expect(phone.sqlite.listFileNames()).toEqual(["rider-owner.db"]);
   });
 
+  it("keeps a database with an unsent crew message", async () => {
+    const message = { id: "message", crewId: "crew", text: "Wind is on", hasFailed: false };
+    await savePendingMessage(account.database, message);
+
+    await store.signOut();
+
+    expect(phone.sqlite.listFileNames()).toEqual(["rider-owner.db"]);
+  });
+
+  it.each(["pending", "failed", "cancelled"] as const)(
+    "keeps a database with a %s clip upload",
+    async (state) => {
+      await saveUpload(state);
+
+      await store.signOut();
+
+      expect(phone.sqlite.listFileNames()).toEqual(["rider-owner.db"]);
+    },
+  );
+
   it("keeps an unsent write until its rider returns", async () => {
     await signOutWithUnsentMark();
 
@@ -189,6 +226,32 @@ describe("a signed-out account that is deleted elsewhere", () => {
     await store.checkFormerAccounts();
 
     expect(phone.sqlite.listFileNames()).toEqual([]);
+  });
+
+  it("is erased although its database is corrupt", async () => {
+    await signOutWithUnsentMark();
+    const { services, sqlite } = phone.restart();
+    const connection = await sqlite.open("rider-owner.db");
+    jest.spyOn(connection, "execute").mockRejectedValue(new Error("file is not a database"));
+    jest.spyOn(sqlite, "open").mockResolvedValue(connection);
+    deleteOnServer();
+
+    await createAccountStore(services).checkFormerAccounts();
+
+    expect(sqlite.listFileNames()).toEqual([]);
+  });
+
+  it("does not delay another token's revocation when its erasure fails", async () => {
+    await phone.services.credentials.saveFormerAccounts([
+      { userId: "deleted", token: "first", hasDatabase: true },
+      { userId: "other", token: "second", hasDatabase: false },
+    ]);
+    jest.spyOn(phone.sqlite, "delete").mockRejectedValueOnce(new Error("The file is busy."));
+    deleteOnServer();
+
+    await store.checkFormerAccounts();
+
+    expect(phone.api.listRequests("POST /auth/sign-out").at(-1)?.token).toBe("second");
   });
 
   it("has its watch wiped", async () => {

@@ -2,7 +2,7 @@ import { formatNumber } from "@spindrift/domain";
 import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { useAccount } from "../../../account/AccountContext";
 import { callApi } from "../../../api/client";
@@ -11,10 +11,15 @@ import { useIsOffline } from "../../../hooks/useIsOffline";
 
 const KINDS = ["cards", "sessions", "clips", "spots", "plans", "crews"] as const;
 
+/** In a narrower window, relative to the text size, three columns would truncate a label. */
+const MIN_THREE_COLUMN_WIDTH = 340;
+
 export function DataCounts(): ReactElement {
   const { t } = useTranslation(["settings", "shared"]);
   const { api } = useAccount();
   const isOffline = useIsOffline();
+  const { width, fontScale } = useWindowDimensions();
+  const columnClass = width / fontScale < MIN_THREE_COLUMN_WIDTH ? "w-1/2" : "w-1/3";
   const query = useQuery({
     queryKey: ["dataCounts"],
     queryFn: () => callApi(api.GET("/me/data-counts")),
@@ -32,7 +37,7 @@ export function DataCounts(): ReactElement {
           {KINDS.map((kind) => {
             const count = query.data?.counts.find((entry) => entry.kind === kind)?.count;
             return (
-              <View key={kind} className="w-1/3 pr-3 pt-3">
+              <View key={kind} className={`${columnClass} pr-3 pt-3`}>
                 {query.isPending ? (
                   <Skeleton height={48} radius={10} />
                 ) : (

@@ -9,6 +9,7 @@ import {
   previewPort,
   previewUrl,
   redisUrl,
+  timeZone,
 } from "./e2e/support/environment";
 
 // Covers a Go build and a Metro bundle with empty caches.
@@ -24,7 +25,7 @@ export default defineConfig({
     baseURL: previewUrl,
     viewport: isSmallScreen ? { width: 320, height: 568 } : { width: 390, height: 844 },
     locale: "en-GB",
-    timezoneId: "Europe/Madrid",
+    timezoneId: timeZone,
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
     launchOptions: { executablePath: findChromium() },

@@ -1,7 +1,8 @@
 import { expect, test } from "./support/fixtures";
 import { createHomeSpot, fixForecast } from "./support/forecast";
-import { navigateTo, openTab, setConnected } from "./support/phone";
+import { navigateTo, openTab, setClock, setConnected } from "./support/phone";
 import { createRider } from "./support/riders";
+import { uploadRide } from "./support/sessions";
 
 test("a member starts a session from the briefing while offline", async ({ openPhone }) => {
   const rider = await createRider({ preset: "beginner", isPaid: true });
@@ -20,11 +21,15 @@ test("a member starts a session from the briefing while offline", async ({ openP
 });
 
 test("a touch on the trend chart selects a bucket", async ({ openPhone }) => {
-  const page = await openPhone(await createRider({ preset: "beginner", isPaid: true }));
+  const rider = await createRider({ preset: "new", isPaid: true });
+  await rider.api.PUT("/me", { body: { sports: ["kite"], isOnboarded: true } });
+  await uploadRide(rider, { startedAt: Date.parse("2026-06-17T10:00Z") });
+  const page = await openPhone(rider);
   await openTab(page, "Sessions");
+  await setClock(page, Date.parse("2026-06-17T12:00Z"));
   await page.getByRole("button", { name: "Analytics" }).click();
   const chart = page.getByRole("slider", { name: "Time on the water by week" });
-  await expect(chart).toHaveAttribute("aria-valuetext", /, [1-3] sessions?$/);
+  await expect(chart).toHaveAttribute("aria-valuetext", /^Week of 15 Jun: .*, 1 session$/);
 
   await chart.click({ position: { x: 10, y: 100 } });
 

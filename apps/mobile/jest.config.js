@@ -1,3 +1,6 @@
+// The device's time zone in every test. Workers inherit it.
+process.env.TZ = "UTC";
+
 const TRANSFORMED_PACKAGES = [
   "(jest-)?react-native.*",
   "@react-native.*",

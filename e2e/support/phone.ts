@@ -35,3 +35,7 @@ export function setConnected(page: Page, isConnected: boolean): Promise<void> {
 export function advanceClock(page: Page, durationMs: number): Promise<void> {
   return page.evaluate((value) => window.spindrift.clock.advance(value), durationMs);
 }
+
+export function setClock(page: Page, time: number): Promise<void> {
+  return page.evaluate((value) => window.spindrift.clock.setTime(value), time);
+}

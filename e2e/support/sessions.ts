@@ -27,7 +27,7 @@ export async function uploadRide(
   overrides: Partial<Schemas["SessionUpload"]> = {},
 ): Promise<string> {
   const id = randomUUID();
-  const startedAt = Date.now() - 3_600_000;
+  const startedAt = overrides.startedAt ?? Date.now() - 3_600_000;
   const track = createRideTrack({
     launch: DEFAULT_POSITION,
     startedAt,

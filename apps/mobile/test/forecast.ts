@@ -2,12 +2,9 @@ import { type Conditions, HOUR_MS } from "@spindrift/domain";
 
 import { createSnapshot, repeatHour } from "../../../packages/domain/test/snapshots";
 import { buildProfile, buildSpot } from "./builders";
-import { createTestPhone, type RiderData, type TestPhone } from "./phone";
+import { createTestPhone, type RiderData, START_TIME, type TestPhone } from "./phone";
 
 export const HOME_SPOT = buildSpot();
-
-/** 12:10 at HOME_SPOT, on Monday 15 June. */
-const START_TIME = Date.parse("2026-06-15T10:10:00Z");
 
 /** Makes the API answer every position with 48 equal hours; the default is 18 kt gusting 22. */
 export function serveForecast(

@@ -12,6 +12,9 @@ import { createFakeApi, type FakeApi } from "./fakeApi";
 import { createFakeSocketServer, type FakeSocketServer } from "./fakeSocketServer";
 import { createNodeSqlite, type NodeSqlite } from "./nodeSqlite";
 
+/** For a test that depends on the day: 12:10 in Spain, on Monday 15 June. */
+export const START_TIME = Date.parse("2026-06-15T10:10:00Z");
+
 /** What the server holds for the rider. */
 export type RiderData = {
   profile?: Profile;
@@ -32,7 +35,7 @@ export type TestPhone = {
   userId: string;
   /** The radio for a watch that is near this phone. */
   watchRadio: Radio;
-  /** The same storage and server after the process was terminated. */
+  /** The same storage, clock and server after the process was terminated. */
   restart: () => TestPhone;
 };
 
@@ -61,7 +64,7 @@ export function createTestPhone(data: RiderData = {}): TestPhone {
   const radios = createRadioPair();
   publishRiderData(api, profile, data);
 
-  function startPhone(sqlite: NodeSqlite): TestPhone {
+  function startPhone(sqlite: NodeSqlite, clockOffsetMs = 0): TestPhone {
     const fakes = createFakeServices({
       apiUrl: "http://api.test",
       createId: randomUUID,
@@ -71,6 +74,8 @@ export function createTestPhone(data: RiderData = {}): TestPhone {
       sqlite,
       storage,
     });
+    const { clock } = fakes.controls;
+    clock.advance(clockOffsetMs);
     return {
       ...fakes,
       api,
@@ -78,7 +83,7 @@ export function createTestPhone(data: RiderData = {}): TestPhone {
       sqlite,
       userId: profile.id,
       watchRadio: radios.watch,
-      restart: () => startPhone(sqlite.restart()),
+      restart: () => startPhone(sqlite.restart(), clock.getOffsetMs()),
     };
   }
   return startPhone(createNodeSqlite());

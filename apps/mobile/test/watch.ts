@@ -8,7 +8,7 @@ import { FAKE_WATCH } from "../../../dev/fakes/src/watch/watchLink";
 import { WatchController } from "../../watch/src/WatchController";
 import { getPairingStore } from "../src/features/watch/link/pairings";
 import { buildPaidProfile } from "./builders";
-import { createTestPhone, type RiderData, type TestPhone } from "./phone";
+import { createTestPhone, type RiderData, START_TIME, type TestPhone } from "./phone";
 import { renderApp } from "./renderApp";
 
 /** The real watch app, without its screens, within range of `phone`. */
@@ -42,6 +42,7 @@ export function launchWatch(phone: TestPhone) {
 export async function renderAppWithWatch(data: RiderData = {}) {
   const phone = createTestPhone({ profile: buildPaidProfile(), ...data });
   const watch = launchWatch(phone);
+  for (const clock of [phone.controls.clock, watch.clock]) clock.setTime(START_TIME);
   const pairing = { accountId: phone.userId, pairingKey: "key" };
   watch.library.pairing.save(pairing);
   await getPairingStore(phone.services.preferences).update(() => [

@@ -5,6 +5,7 @@ import { RefreshControl } from "react-native";
 import { buildPlan, buildProfile } from "../../../test/builders";
 import { createErrorResponse } from "../../../test/fakeApi";
 import { createForecastPhone, HOME_SPOT, serveForecast } from "../../../test/forecast";
+import { START_TIME } from "../../../test/phone";
 import { renderApp } from "../../../test/renderApp";
 
 const findVerdict = (name) => screen.findByRole("heading", { name });
@@ -115,7 +116,7 @@ describe("HomeScreen", () => {
   });
 
   it("shows the tricks of today's plan instead of Up next", async () => {
-    await renderApp({ plans: [buildPlan({ plannedAt: Date.now() })] });
+    await renderApp(createForecastPhone({ plans: [buildPlan({ plannedAt: START_TIME })] }));
 
     expect(await screen.findByText("Today’s plan")).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: /Back roll/ })).toBeOnTheScreen();

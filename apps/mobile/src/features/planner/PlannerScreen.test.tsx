@@ -139,7 +139,7 @@ describe("a saved plan", () => {
   });
 
   it("becomes today's plan", async () => {
-    const app = await renderApp({ plans: [plan] });
+    const app = await renderApp(createForecastPhone({ plans: [plan] }));
     await app.navigate("SavedPlans");
 
     await pressButton("Ride it today: Rolls");

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildMark, buildPlan, buildProfile } from "../../../test/builders";
 import { createErrorResponse } from "../../../test/fakeApi";
-import { createTestPhone, type RiderData, type TestPhone } from "../../../test/phone";
+import { createTestPhone, type RiderData, START_TIME, type TestPhone } from "../../../test/phone";
 import { renderApp } from "../../../test/renderApp";
 import { getBag } from "../../repositories/bag";
 import { findRecordingSession } from "../../repositories/recording";
@@ -31,7 +31,9 @@ async function openLiveSession(
   data: RiderData = {},
   access: "always" | "whileUsing" | "denied" = "always",
 ) {
-  const app = await openApp({ plans: [buildPlan({ plannedAt: Date.now() })], ...data });
+  const phone = createTestPhone({ plans: [buildPlan({ plannedAt: START_TIME })], ...data });
+  phone.controls.clock.setTime(START_TIME);
+  const app = await openApp(phone);
   app.controls.location.setAccess(access);
   await app.navigate("StartSession");
   await pressButton("Start kite session");

@@ -9,6 +9,7 @@ import {
   buildSpot,
 } from "../../../../test/builders";
 import { createErrorResponse } from "../../../../test/fakeApi";
+import { START_TIME } from "../../../../test/phone";
 import { launchApp } from "../../../../test/renderApp";
 import { renderAppWithWatch } from "../../../../test/watch";
 import { getBag } from "../../../repositories/bag";
@@ -40,7 +41,7 @@ describe("to the watch", () => {
   it("puts today's plan before a plan that the rider sends", async () => {
     const plans = [
       buildPlan({ name: "Sent" }),
-      buildPlan({ name: "Today", plannedAt: Date.now() }),
+      buildPlan({ name: "Today", plannedAt: START_TIME }),
     ];
     const { app, watch } = await renderAppWithWatch({ plans: [...plans, buildPlan()] });
 
@@ -65,7 +66,7 @@ describe("to the watch", () => {
   });
 
   it("sends an edited plan again", async () => {
-    const plan = buildPlan({ plannedAt: Date.now() });
+    const plan = buildPlan({ plannedAt: START_TIME });
     const { app, watch } = await renderAppWithWatch({ plans: [plan] });
 
     await act(() => updatePlan(app.database, plan.id, { trickIds: ["kite-pop"] }));

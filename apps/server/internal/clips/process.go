@@ -87,6 +87,9 @@ func convertVideo(ctx context.Context, sourcePath, videoPath, posterPath string)
 	if err != nil {
 		return 0, err
 	}
+	if err := video.CheckPackets(ctx, sourcePath); err != nil {
+		return 0, err
+	}
 	if err := video.RemuxFile(ctx, sourcePath, source, videoPath); err != nil {
 		return 0, err
 	}

@@ -74,6 +74,19 @@ func TestAPortraitClipStaysUpright(t *testing.T) {
 	assert.Equal(t, []int{64, 96}, []int{poster.Width, poster.Height})
 }
 
+func TestTwoFramesWithOneTimestampAreAccepted(t *testing.T) {
+	t.Parallel()
+	rider := test.NewServer(t).CreateRider()
+	// The delay gives one frame its own entry, the second, in the table of frame durations.
+	source := test.BuildVideo(t, 10, "-bsf:v", `setts=ts=TS+gte(N\,10)*100`)
+	const secondDurationOffset = 24
+	copy(source[bytes.LastIndex(source, []byte("stts"))+secondDurationOffset:], []byte{0, 0, 0, 0})
+
+	_, actual := rider.UploadClip(source)
+
+	assert.Equal(t, "ready", actual.Status)
+}
+
 func TestLocationMetadataIsRemoved(t *testing.T) {
 	t.Parallel()
 	rider := test.NewServer(t).CreateRider()

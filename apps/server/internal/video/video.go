@@ -76,10 +76,17 @@ func ProbeFile(ctx context.Context, path string) (Info, error) {
 	return info, nil
 }
 
+// CheckPackets returns ErrUnsupported when a packet of the index is missing from the file.
+// It is a separate pass, because -xerror makes the MP4 muxer refuse two frames with one timestamp.
+func CheckPackets(ctx context.Context, path string) error {
+	_, err := runCommand(ctx, "ffmpeg", nil, path, "-xerror", "-map", "0:v:0", "-map", "0:a:0?", "-c", "copy", "-f", "null", "-")
+	return err
+}
+
 // RemuxFile writes an MP4 with its index first, and with only the first video and audio streams.
 // It keeps the rotation, and drops all tags and data streams, which can hold a location.
 func RemuxFile(ctx context.Context, sourcePath string, source Info, outputPath string) error {
-	arguments := []string{"-xerror", "-map", "0:v:0", "-map", "0:a:0?", "-map_metadata", "-1", "-map_chapters", "-1", "-c", "copy"}
+	arguments := []string{"-map", "0:v:0", "-map", "0:a:0?", "-map_metadata", "-1", "-map_chapters", "-1", "-c", "copy"}
 	if source.VideoCodec == "hevc" {
 		arguments = append(arguments, "-tag:v", "hvc1") // iOS does not play the default tag, hev1.
 	}

@@ -56,6 +56,7 @@ export function serveClips(
       server.clips.unshift(buildClip({ id: getId(path), userId, displayName: "Me" }));
   });
   api.handle("DELETE /clips/{id}", ({ path }) => {
+    results.delete(getId(path));
     server.clips = server.clips.filter(({ id }) => id !== getId(path));
   });
   return server;

@@ -138,17 +138,20 @@ it("compresses at the given bit rate and measures the output", async () => {
   });
 });
 
-it("cancels the native compression on abort", () => {
+it("cancels the native compression on abort, and rejects although the compressor does not", async () => {
   const controller = new AbortController();
   jest.mocked(Video.compress).mockImplementation((_uri, options) => {
     options?.getCancellationId?.("job");
     return new Promise(() => {});
   });
-  void mediaService.compressVideo("file:///ride.mov", 1, { signal: controller.signal });
+  const compression = mediaService.compressVideo("file:///ride.mov", 1, {
+    signal: controller.signal,
+  });
 
   controller.abort();
 
   expect(Video.cancelCompression).toHaveBeenCalledWith("job");
+  await expect(compression).rejects.toThrow("aborted");
 });
 
 it("uploads with PUT, reports a fraction, and resolves with an error status", async () => {
@@ -156,14 +159,14 @@ it("uploads with PUT, reports a fraction, and resolves with an error status", as
 
   const result = await mediaService.uploadFile(
     "file:///a.mp4",
-    { url: "https://api.test/a", headers: {} },
+    { url: "https://api.test/a", headers: {}, sessionType: "foreground" },
     { onProgress },
   );
   mockUpload.mock.lastCall?.[1].onProgress({ bytesSent: 1, totalBytes: 4 });
 
   expect(mockUpload).toHaveBeenCalledWith(
     "https://api.test/a",
-    expect.objectContaining({ httpMethod: "PUT" }),
+    expect.objectContaining({ httpMethod: "PUT", sessionType: "foreground" }),
   );
   expect(result.status).toBe(413);
   expect(onProgress).toHaveBeenCalledWith(0.25);

@@ -4,11 +4,42 @@ import { launchImageLibraryAsync } from "expo-image-picker";
 import { getThumbnailAsync } from "expo-video-thumbnails";
 import { Video } from "react-native-compressor";
 
-import type { MediaService } from "../services/media";
+import type { MediaService, TransferOptions } from "../services/media";
 import { moveToTemporaryDirectory } from "./temporaryFiles";
 
 const MAX_VIDEO_SIDE_PIXELS = 1920;
 const JPEG_QUALITY = 0.85;
+
+/** Aborting rejects here: on Android, a cancellation after the last frame never settles `compress`. */
+function runCompressor(
+  uri: string,
+  bitsPerSecond: number,
+  { onProgress, signal }: TransferOptions,
+): Promise<string> {
+  return new Promise((resolve, reject) => {
+    let cancellationId = "";
+    function cancelCompression(): void {
+      Video.cancelCompression(cancellationId);
+      reject(new Error("Compression was aborted."));
+    }
+    signal?.addEventListener("abort", cancelCompression);
+    Video.compress(
+      uri,
+      {
+        compressionMethod: "manual",
+        bitrate: bitsPerSecond,
+        maxSize: MAX_VIDEO_SIDE_PIXELS,
+        progressDivider: 2,
+        getCancellationId: (id) => {
+          cancellationId = id;
+        },
+      },
+      onProgress,
+    )
+      .finally(() => signal?.removeEventListener("abort", cancelCompression))
+      .then(resolve, reject);
+  });
+}
 
 export const mediaService: MediaService = {
   pickVideo: async () => {
@@ -49,34 +80,16 @@ export const mediaService: MediaService = {
     return moveToTemporaryDirectory((await getThumbnailAsync(videoUri, options)).uri);
   },
 
-  compressVideo: async (uri, bitsPerSecond, { onProgress, signal }) => {
-    let cancellationId = "";
-    const cancelCompression = (): void => Video.cancelCompression(cancellationId);
-    signal?.addEventListener("abort", cancelCompression);
-    try {
-      const outputUri = await Video.compress(
-        uri,
-        {
-          compressionMethod: "manual",
-          bitrate: bitsPerSecond,
-          maxSize: MAX_VIDEO_SIDE_PIXELS,
-          progressDivider: 2,
-          getCancellationId: (id) => {
-            cancellationId = id;
-          },
-        },
-        onProgress,
-      );
-      return { uri: outputUri, sizeBytes: new File(outputUri).size };
-    } finally {
-      signal?.removeEventListener("abort", cancelCompression);
-    }
+  compressVideo: async (uri, bitsPerSecond, options) => {
+    const outputUri = await runCompressor(uri, bitsPerSecond, options);
+    return { uri: outputUri, sizeBytes: new File(outputUri).size };
   },
 
-  uploadFile: (uri, { url, headers }, { onProgress, signal } = {}) =>
+  uploadFile: (uri, { url, headers, sessionType }, { onProgress, signal } = {}) =>
     new File(uri).upload(url, {
       httpMethod: "PUT",
       headers,
+      sessionType,
       signal,
       onProgress: ({ bytesSent, totalBytes }) => onProgress?.(bytesSent / Math.max(totalBytes, 1)),
     }),

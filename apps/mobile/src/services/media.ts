@@ -9,6 +9,12 @@ export type TransferOptions = {
   signal?: AbortSignal;
 };
 
+/**
+ * On iOS, a `background` transfer continues while the app is suspended, and waits for a connection
+ * instead of failing.
+ */
+export type UploadSessionType = "foreground" | "background";
+
 export type VideoPlayerProps = {
   accessibilityLabel: string;
   uri: string;
@@ -33,7 +39,7 @@ export type MediaService = {
   /** Sends the file as the body of a PUT. It resolves for any response status. */
   uploadFile: (
     uri: string,
-    request: { url: string; headers: Record<string, string> },
+    request: { url: string; headers: Record<string, string>; sessionType: UploadSessionType },
     options?: TransferOptions,
   ) => Promise<{ status: number; body: string }>;
   deleteTemporaryFile: (uri: string) => Promise<void>;

@@ -1,4 +1,5 @@
-import { describe, expect, it } from "@jest/globals";
+import { describe, expect, it, jest } from "@jest/globals";
+import { focusManager } from "@tanstack/react-query";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildMark } from "../../../test/builders";
@@ -71,6 +72,29 @@ describe("adding a clip", () => {
     expect(screen.queryByRole("button", { name: "Post clip" })).toBeNull();
   });
 
+  it("deletes the picked copy of a video that is too long", async () => {
+    const { phone, media } = createClipPhone();
+    const deleteTemporaryFile = jest.spyOn(phone.services.media, "deleteTemporaryFile");
+    media.setState({ video: { uri: "file:///long.mov", durationMs: 61_000 } });
+    await openTrick(phone);
+
+    await chooseVideo();
+
+    await waitFor(() => expect(deleteTemporaryFile).toHaveBeenCalledWith("file:///long.mov"));
+  });
+
+  it("deletes the picked copy when the rider leaves without posting", async () => {
+    const { phone } = createClipPhone();
+    const deleteTemporaryFile = jest.spyOn(phone.services.media, "deleteTemporaryFile");
+    const { navigation } = await openTrick(phone);
+    await chooseVideo();
+    await screen.findByLabelText("Post clip");
+
+    act(() => navigation.goBack());
+
+    expect(deleteTemporaryFile).toHaveBeenCalledWith("file:///cache/picked.mov");
+  });
+
   it("offers the membership at the free limit", async () => {
     const clips = Array.from({ length: 10 }, (_, index) => buildClip({ id: `clip-${index}` }));
     await openTrick(createClipPhone(clips).phone);
@@ -135,6 +159,50 @@ describe("adding a clip", () => {
     await postClip();
 
     await waitFor(() => expect(phone.api.listRequests("DELETE /clips/{id}")).toHaveLength(1));
+  });
+
+  it("says that a compression failed in the foreground", async () => {
+    const { phone } = createClipPhone();
+    jest.spyOn(phone.services.media, "compressVideo").mockRejectedValue(new Error("Disk is full."));
+    jest.spyOn(phone.services.crashReporter, "reportError").mockImplementation(() => undefined);
+    await openTrick(phone);
+
+    await postClip();
+
+    await screen.findByText(/couldn’t compress this video/);
+  });
+
+  it("repeats a compression that failed in the background", async () => {
+    const { phone } = createClipPhone();
+    jest.spyOn(phone.services.media, "compressVideo").mockImplementationOnce(async () => {
+      focusManager.setFocused(false);
+      focusManager.setFocused(true);
+      throw new Error("The encoder was interrupted.");
+    });
+    await openTrick(phone);
+
+    await postClip();
+
+    await screen.findByLabelText(OWN_TILE_LABEL);
+  });
+
+  it("does not post again a clip that is deleted before the queue has seen it finish", async () => {
+    const { phone, server } = createClipPhone();
+    server.result = { status: "processing" };
+    const app = await openTrick(phone);
+    await postClip();
+    await screen.findByText("Almost ready");
+    const [{ id }] = phone.api.listRequests("POST /clips").map(({ body }) => body) as [
+      { id: string },
+    ];
+    server.clips = [buildClip({ id, userId: phone.userId })];
+    await app.navigate("ClipPlayer", { clipId: id });
+
+    await pressButton("Delete clip");
+    await pressButton("Delete");
+
+    await waitUntilNothingIsStaged(phone);
+    expect(phone.api.listRequests("PUT /clips/{id}/video")).toHaveLength(1);
   });
 
   it("shows the server's reason for a bad file", async () => {

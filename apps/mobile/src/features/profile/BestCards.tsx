@@ -10,6 +10,8 @@ import type { ProfileCard } from "./ProfileHero";
 
 const CARD_COUNT = 4;
 const CARD_GAP = 8;
+/** In a narrower row, cards with the full gap would be too small for their names. */
+const MIN_FULL_GAP_ROW_WIDTH = 300;
 const SCREEN_PADDING = 16;
 
 type RankedCard = ProfileCard & { trick: Trick };
@@ -37,7 +39,8 @@ export function BestCards({ cards, isOwn }: BestCardsProps): ReactElement {
   const navigation = useNavigation();
   const bestCards = useMemo(() => selectBestCards(cards), [cards]);
   const rowWidth = useWindowDimensions().width - 2 * SCREEN_PADDING;
-  const cardWidth = (rowWidth - (CARD_COUNT - 1) * CARD_GAP) / CARD_COUNT;
+  const gap = rowWidth < MIN_FULL_GAP_ROW_WIDTH ? CARD_GAP / 2 : CARD_GAP;
+  const cardWidth = (rowWidth - (CARD_COUNT - 1) * gap) / CARD_COUNT;
   const openBagAction = {
     label: t("bestCards.openBag"),
     onPress: () => navigation.navigate("Tabs", { screen: "Bag" }, { pop: true }),
@@ -48,7 +51,7 @@ export function BestCards({ cards, isOwn }: BestCardsProps): ReactElement {
       {bestCards.length === 0 && (
         <Text tone="muted">{t(isOwn ? "bestCards.emptyOwn" : "bestCards.emptyOther")}</Text>
       )}
-      <View testID="best-cards" className="flex-row" style={{ gap: CARD_GAP }}>
+      <View testID="best-cards" className="flex-row" style={{ gap }}>
         {bestCards.map(({ trickId, trick, state }) => (
           <TrickCard
             key={trickId}

@@ -27,7 +27,7 @@ export function ProfileLinks(): ReactElement {
           padding="none"
           accessibilityLabel={t(`links.${name}`)}
           onPress={() => navigation.navigate(routeName)}
-          className="flex-1 items-center gap-1 py-3"
+          className="grow items-center gap-1 px-2 py-3"
         >
           <Icon size={22} color={colors.link} />
           <Text variant="captionStrong" numberOfLines={1}>

@@ -1,4 +1,4 @@
-import { expect, it } from "@jest/globals";
+import { expect, it, jest } from "@jest/globals";
 import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 
 import { buildMark, buildPaidProfile, buildProfile } from "../../../test/builders";
@@ -74,6 +74,16 @@ it("uploads a photo and pulls the changed profile", async () => {
   await waitFor(() => expect(screen.queryByText("Profile photo")).toBeNull());
   await pressButton("Change profile photo");
   await screen.findByRole("button", { name: "Remove photo" });
+});
+
+it("uploads a photo in a foreground session, which fails without a connection", async () => {
+  const { services } = await openOwnProfile();
+  const uploadFile = jest.spyOn(services.media, "uploadFile");
+
+  await pressButton("Change profile photo");
+  await pressButton("Choose a photo");
+
+  await waitFor(() => expect(uploadFile.mock.lastCall?.[1].sessionType).toBe("foreground"));
 });
 
 it("says why a photo was not saved", async () => {

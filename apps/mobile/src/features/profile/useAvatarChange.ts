@@ -24,6 +24,7 @@ export function useAvatarChange(): UseMutationResult<boolean, Error, "choose" | 
           path: "/me/avatar",
           contentType: "image/jpeg",
           token: getToken(),
+          sessionType: "foreground",
         });
       }
       await Promise.all([sync.syncNow(), invalidateClipLists(queryClient)]);

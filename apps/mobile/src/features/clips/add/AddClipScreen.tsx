@@ -69,7 +69,11 @@ export function AddClipScreen({ route, navigation }: RootScreenProps<"AddClip">)
       />
       {!!problem && <Banner kind="error" message={problem} />}
       {isOffline && <Banner kind="offline" message={t("add.offline")} />}
-      {draft ? <DraftPreview draft={draft} /> : <DraftPlaceholder onPress={pickVideo} />}
+      {draft ? (
+        <DraftPreview draft={draft} />
+      ) : (
+        <DraftPlaceholder isDisabled={isPicking} onPress={pickVideo} />
+      )}
       <Banner kind="info" icon={Globe} message={t("add.publicNotice")} />
     </Screen>
   );

@@ -33,10 +33,17 @@ export function DraftPreview({ draft }: { draft: ClipDraft }): ReactElement {
   );
 }
 
-export function DraftPlaceholder({ onPress }: { onPress: () => void }): ReactElement {
+type DraftPlaceholderProps = { isDisabled: boolean; onPress: () => void };
+
+export function DraftPlaceholder({ isDisabled, onPress }: DraftPlaceholderProps): ReactElement {
   const { t } = useTranslation("clips");
   return (
-    <Pressable role="button" onPress={() => onPress()} className="min-h-52 grow active:opacity-80">
+    <Pressable
+      role="button"
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      className="min-h-52 grow active:opacity-80"
+    >
       <Hero shape="panel" className="grow items-center justify-center gap-2">
         <View className="mb-2 h-20 w-20 items-center justify-center rounded-full bg-accent">
           <Video size={34} color={FIXED_COLORS.ink} />

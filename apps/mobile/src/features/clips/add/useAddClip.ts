@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { formatDuration } from "@spindrift/domain";
 import { useMutation } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAccount } from "../../../account/AccountContext";
@@ -10,6 +10,7 @@ import { showToast } from "../../../components";
 import { useIsOffline } from "../../../hooks/useIsOffline";
 import { useIsPaid } from "../../../hooks/useIsPaid";
 import { useServices } from "../../../services/ServicesContext";
+import type { Services } from "../../../services/services";
 import { showUpgradePrompt } from "../../subscription";
 import { isTooLong } from "../limits";
 import { useClipUsage } from "../queries";
@@ -28,6 +29,11 @@ type AddClip = {
   postClip: () => void;
 };
 
+/** The picker copies the video into the cache, and a copy can take hundreds of megabytes. */
+function deleteTemporaryFiles({ media, crashReporter }: Services, uris: readonly string[]): void {
+  for (const uri of uris) media.deleteTemporaryFile(uri).catch(crashReporter.reportError);
+}
+
 export function useAddClip(trickId: string): AddClip {
   const { t } = useTranslation("clips");
   const navigation = useNavigation();
@@ -38,6 +44,7 @@ export function useAddClip(trickId: string): AddClip {
   const usage = useClipUsage().data;
   const [draft, setDraft] = useState<ClipDraft | null>(null);
   const [problem, setProblem] = useState<string | null>(null);
+  const postedDraft = useRef<ClipDraft | null>(null);
   const freeUsage = isPaid ? undefined : usage;
   const isAtLimit = !!freeUsage && freeUsage.clipCount >= freeUsage.freeLimit;
 
@@ -45,11 +52,20 @@ export function useAddClip(trickId: string): AddClip {
     if (isAtLimit) showUpgradePrompt("clips");
   }, [isAtLimit]);
 
+  useEffect(
+    () => () => {
+      if (draft && draft !== postedDraft.current)
+        deleteTemporaryFiles(services, [draft.uri, draft.thumbnailUri]);
+    },
+    [draft, services],
+  );
+
   const picking = useMutation({
     mutationFn: async () => {
       const video = await services.media.pickVideo();
       if (!video) return;
       if (isTooLong(video.durationMs)) {
+        deleteTemporaryFiles(services, [video.uri]);
         setProblem(
           t("add.tooLong", {
             duration: formatDuration(Math.round(video.durationMs / 1000) * 1000),
@@ -65,7 +81,10 @@ export function useAddClip(trickId: string): AddClip {
   });
 
   const posting = useMutation({
-    mutationFn: (clip: ClipDraft) => queueUpload({ account, services }, trickId, clip),
+    mutationFn: (clip: ClipDraft) => {
+      postedDraft.current = clip;
+      return queueUpload({ account, services }, trickId, clip);
+    },
     onSuccess: () => {
       showToast(t(isOffline ? "add.queuedOffline" : "add.queued"));
       navigation.goBack();
@@ -73,6 +92,7 @@ export function useAddClip(trickId: string): AddClip {
     onError: (error) => {
       services.crashReporter.reportError(error);
       // Staging may have moved the picked file.
+      postedDraft.current = null;
       setDraft(null);
       setProblem(t("add.stagingFailed"));
     },

@@ -16,7 +16,7 @@ export function ClipCaption({ clip }: { clip: Clip }): ReactElement {
   const { userId, displayName, trickId } = clip;
   const trick = findTrick(trickId);
   return (
-    <View className="px-4 pt-1">
+    <View className="px-4 py-1">
       <ListRow
         leading={<Avatar name={displayName} url={clip.avatarUrl} size={LEADING_WIDTH} />}
         title={displayName}

@@ -9,15 +9,18 @@ import { callApi } from "../../../api/client";
 import { describeError } from "../../../api/describeError";
 import { ConfirmDialog, IconButton, showToast } from "../../../components";
 import { invalidateClipLists } from "../queries";
+import { updateUpload } from "../upload/uploadRepository";
 
 export function DeleteClipButton({ id }: { id: string }): ReactElement {
   const { t } = useTranslation(["clips", "shared"]);
   const navigation = useNavigation();
-  const { api, queryClient } = useAccount();
+  const { api, database, queryClient } = useAccount();
   const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useMutation({
     mutationFn: async () => {
       await callApi(api.DELETE("/clips/{id}", { params: { path: { id } } }));
+      // A clip can be public before the queue has seen it finish, and the queue would post it again.
+      await updateUpload(database, id, { state: "cancelled" });
       await invalidateClipLists(queryClient);
     },
     onSuccess: () => {

@@ -3,7 +3,12 @@ import { create } from "zustand";
 import { ApiError, isRetryableError } from "../../../api/apiError";
 import { callApi } from "../../../api/client";
 import { getBackoffDelayMs } from "../../../sync/backoff";
-import { advanceUpload, UploadError, type UploadPhase } from "./advanceUpload";
+import {
+  advanceUpload,
+  CompressionInterruptedError,
+  UploadError,
+  type UploadPhase,
+} from "./advanceUpload";
 import { deleteUnusedFiles, type UploadContext } from "./staging";
 import {
   type ClipUpload,
@@ -28,6 +33,7 @@ type UploadListener = {
 /** Null when repeating the step can succeed. */
 function getFailure(error: unknown): UploadFailure | null {
   if (error instanceof UploadError) return error.failure;
+  if (error instanceof CompressionInterruptedError) return null;
   if (!(error instanceof ApiError)) return "refused";
   // 404: the reservation was swept, and the next step makes it again. 401: the account is closing.
   if (isRetryableError(error) || error.status === 404 || error.status === 401) return null;

@@ -1,3 +1,5 @@
+import { focusManager } from "@tanstack/react-query";
+
 import { callApi } from "../../../api/client";
 import { uploadFile } from "../../../api/uploadFile";
 import type { MediaService, TransferOptions } from "../../../services/media";
@@ -26,17 +28,41 @@ export class UploadError extends Error {
   }
 }
 
+/** The system takes the hardware encoder from an app in the background. Repeating the step can succeed. */
+export class CompressionInterruptedError extends Error {
+  constructor(options: ErrorOptions) {
+    super("Compression failed while the app was in the background.", options);
+    this.name = "CompressionInterruptedError";
+  }
+}
+
+async function compressOnce(
+  media: MediaService,
+  uri: string,
+  bitsPerSecond: number,
+  options: TransferOptions,
+): ReturnType<MediaService["compressVideo"]> {
+  let wasInBackground = !focusManager.isFocused();
+  const unsubscribe = focusManager.subscribe((isFocused) => {
+    wasInBackground ||= !isFocused;
+  });
+  try {
+    return await media.compressVideo(uri, bitsPerSecond, options);
+  } catch (cause) {
+    if (wasInBackground) throw new CompressionInterruptedError({ cause });
+    throw new UploadError("compression_failed", { cause });
+  } finally {
+    unsubscribe();
+  }
+}
+
 async function compressToLimit(
   media: MediaService,
   uri: string,
   options: TransferOptions,
 ): Promise<string> {
   for (const bitsPerSecond of BIT_RATES) {
-    const output = await media
-      .compressVideo(uri, bitsPerSecond, options)
-      .catch((error: unknown) => {
-        throw new UploadError("compression_failed", { cause: error });
-      });
+    const output = await compressOnce(media, uri, bitsPerSecond, options);
     const isAborted = options.signal?.aborted;
     if (output.sizeBytes <= MAX_SIZE_BYTES && !isAborted) return output.uri;
     await media.deleteTemporaryFile(output.uri);
@@ -76,7 +102,7 @@ export async function advanceUpload(
     const token = account.getToken();
     await uploadFile(
       services,
-      { uri, path: target.uploadUrl, contentType: "video/mp4", token },
+      { uri, path: target.uploadUrl, contentType: "video/mp4", token, sessionType: "background" },
       options,
     );
   } else {

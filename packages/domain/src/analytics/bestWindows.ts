@@ -62,7 +62,7 @@ function compareWindows(first: RatedWindow, second: RatedWindow): number {
 }
 
 /** The Go windows of `outlook` in time order, each narrowed to two or more hours of the best wind. */
-export function rateWindows(
+function rateWindows(
   outlook: SportOutlook,
   winds: LandingComparison<WindBin> | null,
 ): RatedWindow[] {
@@ -84,6 +84,21 @@ export function rateWindows(
       isBestWind,
     };
   });
+}
+
+/** The best Go window of the first day that has one; null without a Go window. */
+export function findBestDayWindow(
+  outlook: SportOutlook,
+  winds: LandingComparison<WindBin> | null,
+): RatedWindow | null {
+  const windows = rateWindows(outlook, winds);
+  const [firstWindow] = windows;
+  if (!firstWindow) return null;
+  const dusk = outlook.hours.find(
+    ({ time, isDaylight }) => time >= firstWindow.endsAt && !isDaylight,
+  );
+  const dayWindows = windows.filter(({ startsAt }) => !dusk || startsAt < dusk.time);
+  return dayWindows.sort(compareWindows)[0] ?? firstWindow;
 }
 
 /** Spots within 10 km of each other share their weather. */

@@ -57,6 +57,24 @@ describe("conditions", () => {
     expect(brief({ outlook: createOutlook(repeatHour(6)) }).windGroup).toBeNull();
   });
 
+  it("prefers the day's best window to its first", () => {
+    const hours = [
+      ...repeatHour(2, { windKt: 17 }),
+      ...repeatHour(2, { windKt: 2 }),
+      ...repeatHour(2, { windKt: 21 }),
+    ];
+    expect(brief({ outlook: createOutlook(hours) }).window.startsAt).toBe(NOON + 4 * HOUR_MS);
+  });
+
+  it("prefers today's window to a better one tomorrow", () => {
+    const hours = [
+      ...repeatHour(3, { windKt: 17 }),
+      ...repeatHour(21, { windKt: 2 }),
+      ...repeatHour(3, { windKt: 21 }),
+    ];
+    expect(brief({ outlook: createOutlook(hours) }).window.startsAt).toBe(NOON);
+  });
+
   it("chooses tricks for the next window while it is calm", () => {
     const hours = [...repeatHour(4, { windKt: 2 }), ...repeatHour(3, { windKt: 21 })];
     expect(brief({ outlook: createOutlook(hours) })).toMatchObject({

@@ -1,4 +1,4 @@
-import { findWindGroup, type RatedWindow, rateWindows } from "../analytics/bestWindows";
+import { findBestDayWindow, findWindGroup, type RatedWindow } from "../analytics/bestWindows";
 import { compareWinds, type RatedGroup, type WindBin } from "../analytics/comparison";
 import type { HistoryEntry } from "../analytics/history";
 import type { SportOutlook } from "../conditions/outlook";
@@ -31,7 +31,7 @@ export type BriefingInput = {
 };
 
 export type Briefing = {
-  /** The next Go window, narrowed to the rider's best wind when it holds that wind. */
+  /** The best Go window of the first day that has one, narrowed to the rider's best wind. */
   window: RatedWindow | null;
   /** What the tricks are chosen for; null when that is unknown. */
   conditions: Conditions | null;
@@ -47,7 +47,7 @@ export type Briefing = {
   goalStep: GoalStep | null;
 };
 
-/** The next three hours while they can be ridden, and otherwise the next window. */
+/** The next three hours while they can be ridden, and otherwise `window`. */
 function getRidingConditions(
   outlook: SportOutlook | null,
   window: RatedWindow | null,
@@ -65,7 +65,7 @@ export function createBriefing(input: BriefingInput): Briefing {
   });
 
   const winds = isWindSport(sport) ? compareWinds(input.history, sport) : null;
-  const [window = null] = outlook ? rateWindows(outlook, winds) : [];
+  const window = outlook && findBestDayWindow(outlook, winds);
   const conditions = getRidingConditions(outlook, window);
 
   const recentlyBailedIds = new Set(

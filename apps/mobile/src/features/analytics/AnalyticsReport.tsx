@@ -57,6 +57,7 @@ export function AnalyticsReport({ source }: { source: AnalyticsSource }): ReactE
     <>
       <SegmentedControl
         options={PERIODS.map((value) => ({ value, label: t(`period.${value}`) }))}
+        className="flex-wrap"
         value={filter.period}
         onChange={(period) => setFilter({ ...filter, period })}
       />

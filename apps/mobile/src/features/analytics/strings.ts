@@ -14,7 +14,7 @@ export const analyticsStrings = {
   },
   offline: "You’re offline. These figures come from the sessions on this phone.",
   example: {
-    badge: "Example",
+    label: "Example only, not your riding",
     notice: {
       analytics: "This is a sample rider’s season. Members see their own.",
       briefing: "This is a sample rider’s day. Members get their own before every ride.",

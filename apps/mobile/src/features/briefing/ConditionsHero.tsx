@@ -67,9 +67,9 @@ export function ConditionsHero({ view }: { view: BriefingView }): ReactElement {
   const windowText = window && formatWindow(window, clock);
   return (
     <Hero shape="panel" className="gap-2.5">
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <Badge kind={outlook.verdict} />
-        <Text variant="captionStrong" numberOfLines={1} className="flex-1">
+        <Text variant="captionStrong" className="shrink grow">
           {spotName}
         </Text>
         <Text variant="caption" tone="muted">

@@ -2,8 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
-import { Badge, Banner, Button, Screen } from "../../../components";
+import { Banner, Button, Screen, Text } from "../../../components";
 import { showUpgradePrompt } from "../../subscription";
 
 type ExampleScreenProps = { feature: "analytics" | "briefing"; title: string; children: ReactNode };
@@ -16,13 +17,17 @@ export function ExampleScreen({ feature, title, children }: ExampleScreenProps):
     <Screen
       title={title}
       onBack={navigation.goBack}
-      actions={<Badge kind="marginal" label={t("example.badge")} />}
       footer={
-        <Button
-          icon={Sparkles}
-          label={t(`example.unlock.${feature}`)}
-          onPress={() => showUpgradePrompt(feature)}
-        />
+        <View className="gap-1.5">
+          <Text variant="captionStrong" tone="warning" className="text-center">
+            {t("example.label")}
+          </Text>
+          <Button
+            icon={Sparkles}
+            label={t(`example.unlock.${feature}`)}
+            onPress={() => showUpgradePrompt(feature)}
+          />
+        </View>
       }
     >
       <Banner kind="info" message={t(`example.notice.${feature}`)} />

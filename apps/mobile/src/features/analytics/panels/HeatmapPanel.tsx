@@ -57,6 +57,7 @@ function SpotHeatmapPanel({
       </ChipRow>
       <SegmentedControl
         options={LAYERS.map((value) => ({ value, label: t(`heatmap.layer.${value}`) }))}
+        className="flex-wrap"
         value={layer}
         onChange={setLayer}
       />

@@ -2,11 +2,9 @@ package chat
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"spindrift/server/internal/crews"
 	"spindrift/server/internal/moderation"
@@ -14,10 +12,19 @@ import (
 	"spindrift/server/internal/user"
 )
 
-// FindContent implements moderation.Target.
-func (s *service) FindContent(ctx context.Context, viewer *user.User, id uuid.UUID) (moderation.ReportedContent, error) {
-	row, err := s.findMessage(ctx, viewer, id)
-	return moderation.ReportedContent{AuthorID: row.UserID, Text: row.Text}, err
+// ListContent implements moderation.Target.
+func (s *service) ListContent(ctx context.Context, viewer *user.User, ids []uuid.UUID) (moderation.ContentByID, error) {
+	var rows []messageRow
+	err := s.DB.WithContext(ctx).Select("id", "user_id", "text").
+		Find(&rows, "id IN ? AND (? OR crew_id IN (SELECT crew_id FROM crew_members WHERE user_id = ?))", ids, viewer.IsModerator, viewer.ID).Error
+	if err != nil {
+		return nil, fmt.Errorf("list reported messages: %w", err)
+	}
+	contentByID := moderation.ContentByID{}
+	for _, row := range rows {
+		contentByID[row.ID] = moderation.ReportedContent{AuthorID: row.UserID, Text: row.Text}
+	}
+	return contentByID, nil
 }
 
 // HideContent implements moderation.Target.
@@ -37,17 +44,4 @@ func (s *service) HideContent(ctx context.Context, id uuid.UUID) error {
 		Event: MessageHiddenEvent{Type: "message:hidden", CrewID: row.CrewID, MessageID: id},
 	})
 	return nil
-}
-
-func (s *service) findMessage(ctx context.Context, viewer *user.User, id uuid.UUID) (messageRow, error) {
-	var row messageRow
-	err := s.DB.WithContext(ctx).
-		Take(&row, "id = ? AND (? OR crew_id IN (SELECT crew_id FROM crew_members WHERE user_id = ?))", id, viewer.IsModerator, viewer.ID).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return row, moderation.ErrTargetNotFound
-	}
-	if err != nil {
-		return row, fmt.Errorf("read reported message: %w", err)
-	}
-	return row, nil
 }

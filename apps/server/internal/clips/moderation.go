@@ -2,7 +2,7 @@ package clips
 
 import (
 	"context"
-	"errors"
+	"fmt"
 
 	"github.com/google/uuid"
 
@@ -10,17 +10,23 @@ import (
 	"spindrift/server/internal/user"
 )
 
-// FindContent implements moderation.Target. A rider can still report the clip of a blocked rider.
-func (s *service) FindContent(ctx context.Context, viewer *user.User, id uuid.UUID) (moderation.ReportedContent, error) {
-	row, err := findClip(s.DB.WithContext(ctx), id)
-	if errors.Is(err, errClipNotFound) || (err == nil && row.Status != statusReady && !viewer.IsModerator) {
-		return moderation.ReportedContent{}, moderation.ErrTargetNotFound
+// ListContent implements moderation.Target. A rider can still report the clip of a blocked rider.
+func (s *service) ListContent(ctx context.Context, viewer *user.User, ids []uuid.UUID) (moderation.ContentByID, error) {
+	var rows []clipRow
+	err := s.DB.WithContext(ctx).Select("id", "user_id", "trick_id", "status").
+		Find(&rows, "id IN ? AND (? OR status = ?)", ids, viewer.IsModerator, statusReady).Error
+	if err != nil {
+		return nil, fmt.Errorf("list reported clips: %w", err)
 	}
-	content := moderation.ReportedContent{AuthorID: &row.UserID, Text: row.TrickID}
-	if row.Status == statusReady {
-		content.MediaURL = new(s.files.SignURL(videoRoute, id.String()))
+	contentByID := moderation.ContentByID{}
+	for _, row := range rows {
+		content := moderation.ReportedContent{AuthorID: new(row.UserID), Text: row.TrickID}
+		if row.Status == statusReady {
+			content.MediaURL = new(s.files.SignURL(videoRoute, row.ID.String()))
+		}
+		contentByID[row.ID] = content
 	}
-	return content, err
+	return contentByID, nil
 }
 
 // HideContent implements moderation.Target.

@@ -2,11 +2,13 @@ package moderation
 
 import (
 	"context"
+	"database/sql"
 	"fmt"
 
 	"github.com/google/uuid"
 
 	"spindrift/server/internal/apierror"
+	"spindrift/server/internal/database"
 	"spindrift/server/internal/user"
 )
 
@@ -28,7 +30,7 @@ func (s *service) blockRider(ctx context.Context, blocker *user.User, blockedID 
 	if blockedID == blocker.ID {
 		return apierror.New(apierror.InvalidRequest, "userId must not be the caller's id")
 	}
-	if _, err := s.targets[UserTarget].FindContent(ctx, blocker, blockedID); err != nil {
+	if _, err := s.targets.findContent(ctx, blocker, UserTarget, blockedID); err != nil {
 		return err
 	}
 	return s.Users.RunWrite(ctx, blocker.ID, func(tx *user.Tx) error {
@@ -49,18 +51,14 @@ func (s *service) unblockRider(ctx context.Context, blockerID, blockedID uuid.UU
 }
 
 func (s *service) listBlocks(ctx context.Context, blockerID uuid.UUID) (BlockList, error) {
-	var accounts []user.User
-	err := s.DB.WithContext(ctx).Raw(`
+	const query = `
 		SELECT id, display_name, avatar_key FROM blocks JOIN users ON id = blocked_id
-		WHERE user_id = ? AND deleted_at IS NULL ORDER BY blocks.created_at DESC, id`, blockerID).Find(&accounts).Error
-	if err != nil {
-		return BlockList{}, fmt.Errorf("list blocks: %w", err)
-	}
-	list := BlockList{Riders: make([]BlockedRider, len(accounts))}
-	for index, account := range accounts {
-		list.Riders[index] = BlockedRider{
-			UserID: account.ID, DisplayName: account.DisplayName, AvatarURL: s.Users.BuildAvatarURL(account.AvatarKey),
-		}
-	}
-	return list, nil
+		WHERE user_id = $1 AND deleted_at IS NULL ORDER BY blocks.created_at DESC, id`
+	riders, err := database.QueryRows(ctx, s.Pool, func(rows *sql.Rows) (rider BlockedRider, err error) {
+		var avatarKey *string
+		err = rows.Scan(&rider.UserID, &rider.DisplayName, &avatarKey)
+		rider.AvatarURL = s.Users.BuildAvatarURL(avatarKey)
+		return rider, err
+	}, query, blockerID.String())
+	return BlockList{Riders: riders}, err
 }

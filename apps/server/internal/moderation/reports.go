@@ -75,11 +75,7 @@ func (s *service) createReport(ctx context.Context, reporter *user.User, fields 
 	if err := s.Limiter.CountRequest(ctx, reportRule, reporter.ID.String()); err != nil {
 		return err
 	}
-	target, isRegistered := s.targets[fields.TargetType]
-	if !isRegistered {
-		return ErrTargetNotFound
-	}
-	content, err := target.FindContent(ctx, reporter, fields.TargetID)
+	content, err := s.targets.findContent(ctx, reporter, fields.TargetType, fields.TargetID)
 	if err != nil {
 		return err
 	}
@@ -103,17 +99,36 @@ func (s *service) listReports(ctx context.Context, moderator *user.User, status 
 		return ReportPage{}, fmt.Errorf("list reports: %w", err)
 	}
 	page := ReportPage{Reports: []Report{}, HasMore: len(rows) > reportPageSize}
-	for _, row := range rows[:min(len(rows), reportPageSize)] {
+	rows = rows[:min(len(rows), reportPageSize)]
+	contentByType, err := s.listReportedContent(ctx, moderator, rows)
+	if err != nil {
+		return ReportPage{}, err
+	}
+	for _, row := range rows {
 		entry := Report{ID: row.ID, ReporterID: row.UserID, ReportFields: row.ReportFields, CreatedAt: row.CreatedAt.UnixMilli()}
-		content, err := s.targets[row.TargetType].FindContent(ctx, moderator, row.TargetID)
-		if err == nil {
+		if content, isFound := contentByType[row.TargetType][row.TargetID]; isFound {
 			entry.Content = &content
-		} else if !apierror.HasCode(err, apierror.NotFound) {
-			return ReportPage{}, err
 		}
 		page.Reports = append(page.Reports, entry)
 	}
 	return page, nil
+}
+
+// listReportedContent runs one query for each target type in rows.
+func (s *service) listReportedContent(ctx context.Context, moderator *user.User, rows []report) (map[TargetType]ContentByID, error) {
+	idsByType := map[TargetType][]uuid.UUID{}
+	for _, row := range rows {
+		idsByType[row.TargetType] = append(idsByType[row.TargetType], row.TargetID)
+	}
+	contentByType := map[TargetType]ContentByID{}
+	for targetType, ids := range idsByType {
+		contentByID, err := s.targets[targetType].ListContent(ctx, moderator, ids)
+		if err != nil {
+			return nil, err
+		}
+		contentByType[targetType] = contentByID
+	}
+	return contentByType, nil
 }
 
 // resolveReport gives status to the report and to every other open report of its target.

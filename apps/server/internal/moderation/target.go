@@ -3,7 +3,6 @@ package moderation
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -23,8 +22,7 @@ const (
 	UserTarget    TargetType = "user"
 )
 
-// ErrTargetNotFound is returned for a target that does not exist or that the viewer cannot see.
-var ErrTargetNotFound = apierror.New(apierror.NotFound, "report target does not exist")
+var errTargetNotFound = apierror.New(apierror.NotFound, "report target does not exist")
 
 // ReportedContent is what a moderator needs to judge a report.
 type ReportedContent struct {
@@ -34,10 +32,13 @@ type ReportedContent struct {
 	MediaURL *string    `json:"mediaUrl"`
 }
 
+// ContentByID maps a target's id to its content.
+type ContentByID map[uuid.UUID]ReportedContent
+
 // Target is implemented by each feature whose content can be reported.
 type Target interface {
-	// FindContent returns ErrTargetNotFound unless viewer can see the content. A moderator sees all of it.
-	FindContent(ctx context.Context, viewer *user.User, id uuid.UUID) (ReportedContent, error)
+	// ListContent omits the ids whose content viewer cannot see. A moderator sees all of it.
+	ListContent(ctx context.Context, viewer *user.User, ids []uuid.UUID) (ContentByID, error)
 	// HideContent removes the content from every rider's view. It is idempotent.
 	HideContent(ctx context.Context, id uuid.UUID) error
 }
@@ -45,21 +46,34 @@ type Target interface {
 // Targets maps each type but UserTarget, which is built in, to its feature.
 type Targets map[TargetType]Target
 
+// findContent returns not_found for a target that does not exist or that viewer cannot see.
+func (t Targets) findContent(ctx context.Context, viewer *user.User, targetType TargetType, id uuid.UUID) (ReportedContent, error) {
+	contentByID, err := t[targetType].ListContent(ctx, viewer, []uuid.UUID{id})
+	content, isFound := contentByID[id]
+	if err == nil && !isFound {
+		err = errTargetNotFound
+	}
+	return content, err
+}
+
 type userTarget struct {
 	db    *gorm.DB
 	users *user.Store
 }
 
-func (t userTarget) FindContent(ctx context.Context, _ *user.User, id uuid.UUID) (ReportedContent, error) {
-	var account user.User
-	err := t.db.WithContext(ctx).Take(&account, "id = ? AND deleted_at IS NULL", id).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return ReportedContent{}, ErrTargetNotFound
-	}
+func (t userTarget) ListContent(ctx context.Context, _ *user.User, ids []uuid.UUID) (ContentByID, error) {
+	var accounts []user.User
+	err := t.db.WithContext(ctx).Select("id", "display_name", "avatar_key").Find(&accounts, "id IN ? AND deleted_at IS NULL", ids).Error
 	if err != nil {
-		return ReportedContent{}, fmt.Errorf("read reported user: %w", err)
+		return nil, fmt.Errorf("list reported users: %w", err)
 	}
-	return ReportedContent{AuthorID: &id, Text: account.DisplayName, MediaURL: t.users.BuildAvatarURL(account.AvatarKey)}, nil
+	contentByID := ContentByID{}
+	for _, account := range accounts {
+		contentByID[account.ID] = ReportedContent{
+			AuthorID: new(account.ID), Text: account.DisplayName, MediaURL: t.users.BuildAvatarURL(account.AvatarKey),
+		}
+	}
+	return contentByID, nil
 }
 
 func (userTarget) HideContent(context.Context, uuid.UUID) error {

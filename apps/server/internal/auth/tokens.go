@@ -4,17 +4,19 @@ package auth
 import (
 	"context"
 	"database/sql"
-	"encoding/json"
 	"errors"
 	"fmt"
 	"time"
 
 	"github.com/golang-jwt/jwt/v5"
 	"github.com/google/uuid"
+	lru "github.com/hashicorp/golang-lru/v2"
+	"github.com/jackc/pgx/v5"
 	"gorm.io/gorm"
 
 	"spindrift/server/internal/apierror"
 	"spindrift/server/internal/clock"
+	"spindrift/server/internal/database"
 	"spindrift/server/internal/user"
 )
 
@@ -23,6 +25,8 @@ const (
 	TokenLifetime = 365 * 24 * time.Hour
 	// RenewalAge is the age from which a token in use is renewed.
 	RenewalAge = 7 * 24 * time.Hour
+
+	claimsCacheSize = 10_000
 )
 
 var errInvalidToken = apierror.New(apierror.Unauthorized, "bearer token is missing, invalid, expired or revoked")
@@ -54,17 +58,21 @@ type Tokens struct {
 	OnRevoke func(ctx context.Context, authSessionID uuid.UUID)
 
 	db     *gorm.DB
+	pool   *sql.DB
 	users  *user.Store
 	clock  clock.Clock
 	key    []byte
 	parser *jwt.Parser
+	// claimsByToken holds the tokens whose signature has been verified. It says nothing about revocation.
+	claimsByToken *lru.Cache[string, authSession]
 }
 
 // NewTokens returns Tokens that signs with key.
-func NewTokens(db *gorm.DB, users *user.Store, clock clock.Clock, key []byte) *Tokens {
+func NewTokens(db *gorm.DB, pool *sql.DB, users *user.Store, clock clock.Clock, key []byte) *Tokens {
 	// Authenticate checks the expiry itself, so that an expired token still reports account_deleted.
 	parser := jwt.NewParser(jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}), jwt.WithoutClaimsValidation())
-	return &Tokens{db: db, users: users, clock: clock, key: key, parser: parser}
+	claimsByToken, _ := lru.New[string, authSession](claimsCacheSize) // It fails only for a size below 1.
+	return &Tokens{db: db, pool: pool, users: users, clock: clock, key: key, parser: parser, claimsByToken: claimsByToken}
 }
 
 // IssueToken signs the user in on a new device.
@@ -84,35 +92,33 @@ func (t *Tokens) IssueToken(ctx context.Context, userID uuid.UUID) (SignInResult
 
 // Authenticate verifies token and loads its user in one query, so revocation is immediate.
 func (t *Tokens) Authenticate(ctx context.Context, token string) (*Principal, error) {
-	principal, err := t.parseToken(token)
+	claims, err := t.parseToken(token)
 	if err != nil {
 		return nil, errInvalidToken
 	}
+	principal := &Principal{User: user.User{ID: claims.UserID}, AuthSessionID: claims.ID, expiresAt: claims.ExpiresAt}
 
-	// Every request runs this query, so it scans without GORM's reflection, and passes the ids as
-	// strings: pgx encodes a uuid.UUID only after a failed binary attempt.
 	const query = `
 		SELECT email, display_name, avatar_key, sports, home_spot_id, travel_mode, units, is_onboarded,
 			notify_crew_messages, show_message_previews, is_moderator, paid_until, points, change_version,
 			created_at, EXISTS (SELECT FROM auth_sessions WHERE id = $2)
 		FROM users WHERE id = $1 AND deleted_at IS NULL`
-	var sports []byte
-	var hasAuthSession bool
+	var isFound, hasAuthSession bool
 	u := &principal.User
-	err = t.db.ConnPool.QueryRowContext(ctx, query, u.ID.String(), principal.AuthSessionID.String()).Scan(
-		&u.Email, &u.DisplayName, &u.AvatarKey, &sports, &u.HomeSpotID, &u.TravelMode, &u.Units, &u.IsOnboarded,
-		&u.NotifyCrewMessages, &u.ShowMessagePreviews, &u.IsModerator, &u.PaidUntil, &u.Points, &u.ChangeVersion,
-		&u.CreatedAt, &hasAuthSession)
+	err = database.ForEachRow(ctx, t.pool, func(row pgx.Row) error {
+		isFound = true
+		return row.Scan(
+			&u.Email, &u.DisplayName, &u.AvatarKey, &u.Sports, &u.HomeSpotID, &u.TravelMode, &u.Units, &u.IsOnboarded,
+			&u.NotifyCrewMessages, &u.ShowMessagePreviews, &u.IsModerator, &u.PaidUntil, &u.Points, &u.ChangeVersion,
+			&u.CreatedAt, &hasAuthSession)
+	}, query, u.ID.String(), principal.AuthSessionID.String())
 	switch {
-	case errors.Is(err, sql.ErrNoRows):
-		return nil, user.ErrDeleted
 	case err != nil:
 		return nil, fmt.Errorf("load token user: %w", err)
+	case !isFound:
+		return nil, user.ErrDeleted
 	case !hasAuthSession || !t.clock.Now().Before(principal.expiresAt):
 		return nil, errInvalidToken
-	}
-	if err := json.Unmarshal(sports, &u.Sports); err != nil {
-		return nil, fmt.Errorf("decode users.sports: %w", err)
 	}
 	return principal, nil
 }
@@ -152,17 +158,24 @@ func (t *Tokens) signToken(session authSession) (string, error) {
 	}).SignedString(t.key)
 }
 
-// parseToken verifies the signature and returns a Principal that holds only the token's claims.
-func (t *Tokens) parseToken(token string) (*Principal, error) {
+// parseToken verifies the signature and returns the claims.
+func (t *Tokens) parseToken(token string) (authSession, error) {
+	if session, isCached := t.claimsByToken.Get(token); isCached {
+		return session, nil
+	}
 	var claims jwt.RegisteredClaims
 	if _, err := t.parser.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return t.key, nil }); err != nil {
-		return nil, err
+		return authSession{}, err
 	}
 	if claims.ExpiresAt == nil {
-		return nil, jwt.ErrTokenRequiredClaimMissing
+		return authSession{}, jwt.ErrTokenRequiredClaimMissing
 	}
 	userID, userIDErr := uuid.Parse(claims.Subject)
 	sessionID, sessionIDErr := uuid.Parse(claims.ID)
-	principal := &Principal{User: user.User{ID: userID}, AuthSessionID: sessionID, expiresAt: claims.ExpiresAt.Time}
-	return principal, errors.Join(userIDErr, sessionIDErr)
+	if err := errors.Join(userIDErr, sessionIDErr); err != nil {
+		return authSession{}, err
+	}
+	session := authSession{ID: sessionID, UserID: userID, ExpiresAt: claims.ExpiresAt.Time}
+	t.claimsByToken.Add(token, session)
+	return session, nil
 }

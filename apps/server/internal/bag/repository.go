@@ -1,26 +1,30 @@
 package bag
 
 import (
+	"context"
+	"database/sql"
 	"fmt"
 	"maps"
 	"slices"
-	"strings"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
+	"github.com/jackc/pgx/v5"
 
 	"spindrift/server/internal/catalog"
+	"spindrift/server/internal/database"
 	"spindrift/server/internal/user"
 )
 
-// ListEntries returns the user's bag, sorted by trick id.
-func ListEntries(db *gorm.DB, userID uuid.UUID) ([]BagEntry, error) {
-	var entries []BagEntry
-	if err := db.Find(&entries, "user_id = ?", userID).Error; err != nil {
-		return nil, fmt.Errorf("list bag entries: %w", err)
-	}
-	slices.SortFunc(entries, func(a, b BagEntry) int { return strings.Compare(a.TrickID, b.TrickID) })
-	return entries, nil
+// listEntries returns the user's bag, sorted by trick id.
+func listEntries(ctx context.Context, pool *sql.DB, userID uuid.UUID) ([]BagEntry, error) {
+	const query = `
+		SELECT trick_id, state, first_landed_at, land_count, session_count, source
+		FROM bag_entries WHERE user_id = $1 ORDER BY trick_id COLLATE "C"`
+	return database.QueryRows(ctx, pool, func(row pgx.Row) (BagEntry, error) {
+		entry := BagEntry{UserID: userID}
+		err := row.Scan(&entry.TrickID, &entry.State, &entry.FirstLandedAt, &entry.LandCount, &entry.SessionCount, &entry.Source)
+		return entry, err
+	}, query, userID.String())
 }
 
 // RecomputeEntries derives the entries of trickIDs again and updates the user's points.

@@ -2,14 +2,16 @@ package changefeed
 
 import (
 	"context"
-	"database/sql"
 	"encoding/json"
 	"fmt"
 	"net/http"
 
 	"github.com/danielgtaylor/huma/v2"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
 
 	"spindrift/server/internal/auth"
+	"spindrift/server/internal/database"
 	"spindrift/server/internal/platform"
 	"spindrift/server/internal/user"
 )
@@ -54,34 +56,30 @@ func encodePage(ctx context.Context, p *platform.Platform, account *user.User, c
 	const query = `
 		SELECT kind, entity_id, version, data FROM changes
 		WHERE user_id = $1 AND version > $2 AND version <= $3 ORDER BY version LIMIT $4`
-	rows, err := p.Pool.QueryContext(ctx, query, account.ID.String(), cursor, account.ChangeVersion, limit)
-	if err != nil {
-		return nil, fmt.Errorf("query changes: %w", err)
-	}
-	defer rows.Close()
-
 	page := append(make([]byte, 0, initialPageCapacity), `{"changes":[`...)
-	var kind, id, data sql.RawBytes
+	var kind, id, data pgtype.DriverBytes
 	rowCount := 0
-	for ; rows.Next(); rowCount++ {
-		if err := rows.Scan(&kind, &id, &cursor, &data); err != nil {
-			return nil, fmt.Errorf("scan change: %w", err)
+	err := database.ForEachRow(ctx, p.Pool, func(row pgx.Row) (err error) {
+		if err := row.Scan(&kind, &id, &cursor, &data); err != nil {
+			return err
 		}
 		entity := []byte(data)
 		if entity == nil {
 			entity = []byte("null")
 		} else if Kind(kind) == profileKind {
 			if entity, err = json.Marshal(p.Users.BuildProfile(account)); err != nil {
-				return nil, fmt.Errorf("encode profile: %w", err)
+				return fmt.Errorf("encode profile: %w", err)
 			}
 		}
 		if rowCount > 0 {
 			page = append(page, ',')
 		}
+		rowCount++
 		// Kinds and ids need no escaping: they are constants, UUIDs and kebab-case catalogue ids.
 		page = fmt.Appendf(page, `{"kind":"%s","id":"%s","version":%d,"data":%s}`, []byte(kind), []byte(id), cursor, entity)
-	}
-	if err := rows.Err(); err != nil {
+		return nil
+	}, query, account.ID.String(), cursor, account.ChangeVersion, limit)
+	if err != nil {
 		return nil, fmt.Errorf("read changes: %w", err)
 	}
 	if rowCount < limit {

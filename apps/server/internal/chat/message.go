@@ -3,12 +3,12 @@ package chat
 
 import (
 	"context"
-	"database/sql"
 	"math"
 	"slices"
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"spindrift/server/internal/crews"
 	"spindrift/server/internal/database"
@@ -104,12 +104,12 @@ func (s *service) listMessages(ctx context.Context, userID, crewID uuid.UUID, pa
 	if pageRange.Before == 0 {
 		pageRange.Before = math.MaxInt64
 	}
-	messages, err := database.QueryRows(ctx, s.Pool, func(rows *sql.Rows) (Message, error) {
+	messages, err := database.QueryRows(ctx, s.Pool, func(result pgx.Row) (Message, error) {
 		row := messageRow{CrewID: crewID}
 		var senderName string
 		var avatarKey *string
 		var isBlocked bool
-		err := rows.Scan(&row.ID, &row.SequenceNumber, &row.UserID, &row.Text, &row.SentAt, &row.IsHidden, &senderName, &avatarKey, &isBlocked)
+		err := result.Scan(&row.ID, &row.SequenceNumber, &row.UserID, &row.Text, &row.SentAt, &row.IsHidden, &senderName, &avatarKey, &isBlocked)
 		return s.buildMessage(row, senderName, avatarKey, isBlocked), err
 	}, query, crewID.String(), userID.String(), pageRange.After, pageRange.Before, pageRange.Limit+1)
 	if err == nil && len(messages) == 0 {

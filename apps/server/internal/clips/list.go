@@ -2,12 +2,13 @@ package clips
 
 import (
 	"context"
-	"fmt"
 	"math"
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
+	"spindrift/server/internal/database"
 	"spindrift/server/internal/media"
 	"spindrift/server/internal/user"
 )
@@ -52,31 +53,23 @@ func (s *service) listClips(ctx context.Context, viewerID uuid.UUID, query listQ
 	if cursor == 0 {
 		cursor = math.MaxInt64
 	}
-	rows, err := s.Pool.QueryContext(ctx, string(query), viewerID.String(), cursor, key)
-	if err != nil {
-		return ClipPage{}, fmt.Errorf("list clips: %w", err)
-	}
-	defer rows.Close()
-
 	page := ClipPage{Clips: make([]Clip, 0, pageSize)}
 	var publishOrder int64
-	for rows.Next() {
+	err := database.ForEachRow(ctx, s.Pool, func(row pgx.Row) error {
 		if len(page.Clips) == pageSize {
 			page.NextCursor = &publishOrder
-			break
+			return nil
 		}
 		var clip Clip
 		var createdAt time.Time
 		var avatarKey *string
-		err := rows.Scan(&clip.ID, &clip.TrickID, &clip.DurationS, &createdAt, &publishOrder, &clip.UserID, &clip.DisplayName, &avatarKey)
-		if err != nil {
-			return ClipPage{}, fmt.Errorf("scan clip: %w", err)
-		}
+		err := row.Scan(&clip.ID, &clip.TrickID, &clip.DurationS, &createdAt, &publishOrder, &clip.UserID, &clip.DisplayName, &avatarKey)
 		clip.CreatedAt = createdAt.UnixMilli()
 		clip.PosterURL, clip.AvatarURL = s.files.SignURL(posterRoute, clip.ID), s.Users.BuildAvatarURL(avatarKey)
 		page.Clips = append(page.Clips, clip)
-	}
-	return page, rows.Err()
+		return err
+	}, string(query), viewerID.String(), cursor, key)
+	return page, err
 }
 
 func (s *service) getPlayableClip(ctx context.Context, viewerID, id uuid.UUID) (PlayableClip, error) {

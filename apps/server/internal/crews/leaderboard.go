@@ -3,12 +3,12 @@ package crews
 import (
 	"cmp"
 	"context"
-	"database/sql"
 	"slices"
 	"strings"
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"spindrift/server/internal/catalog"
 	"spindrift/server/internal/database"
@@ -41,9 +41,9 @@ const leaderboardQuery = "SELECT " + memberColumns + `, (
 // getLeaderboard scores each distinct trick landed in a session once. An empty sport means all sports.
 func (s *service) getLeaderboard(ctx context.Context, userID, crewID uuid.UUID, sport catalog.Sport) (Leaderboard, error) {
 	now := s.Clock.Now()
-	entries, err := database.QueryRows(ctx, s.Pool, func(rows *sql.Rows) (entry LeaderboardEntry, err error) {
+	entries, err := database.QueryRows(ctx, s.Pool, func(row pgx.Row) (entry LeaderboardEntry, err error) {
 		var trickIDs string
-		entry.CrewMember, err = s.scanMember(rows, &trickIDs)
+		entry.CrewMember, err = s.scanMember(row, &trickIDs)
 		for trickID := range strings.FieldsSeq(trickIDs) {
 			if trick, err := catalog.FindTrick(trickID); err == nil && (sport == "" || trick.Sport == sport) {
 				entry.Points += trick.Band.Weight()

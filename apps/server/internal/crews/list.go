@@ -2,10 +2,10 @@ package crews
 
 import (
 	"context"
-	"database/sql"
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"spindrift/server/internal/bag"
 	"spindrift/server/internal/database"
@@ -73,11 +73,11 @@ const listCrewsQuery = `
 	ORDER BY join_order`
 
 func (s *service) listCrews(ctx context.Context, userID uuid.UUID) (CrewList, error) {
-	summaries, err := database.QueryRows(ctx, s.Pool, func(rows *sql.Rows) (crew CrewSummary, err error) {
+	summaries, err := database.QueryRows(ctx, s.Pool, func(row pgx.Row) (crew CrewSummary, err error) {
 		var preview MessagePreview
 		var joinedAt time.Time
 		var sentAt *time.Time
-		err = rows.Scan(&crew.ID, &crew.Name, &crew.OwnerID, &crew.InviteCode, &crew.MemberCount, &crew.IsMuted, &joinedAt,
+		err = row.Scan(&crew.ID, &crew.Name, &crew.OwnerID, &crew.InviteCode, &crew.MemberCount, &crew.IsMuted, &joinedAt,
 			&crew.LastSequenceNumber, &crew.UnreadCount, &preview.SenderID, &preview.SenderName, &preview.Text, &sentAt)
 		crew.JoinedAt = joinedAt.UnixMilli()
 		if sentAt != nil {
@@ -99,9 +99,9 @@ const (
 )
 
 // scanMember scans memberColumns, and any further columns into otherColumns.
-func (s *service) scanMember(rows *sql.Rows, otherColumns ...any) (CrewMember, error) {
+func (s *service) scanMember(row pgx.Row, otherColumns ...any) (CrewMember, error) {
 	var account user.User
-	err := rows.Scan(append([]any{&account.ID, &account.DisplayName, &account.AvatarKey, &account.Points}, otherColumns...)...)
+	err := row.Scan(append([]any{&account.ID, &account.DisplayName, &account.AvatarKey, &account.Points}, otherColumns...)...)
 	return CrewMember{
 		UserID: account.ID, DisplayName: account.DisplayName, AvatarURL: s.Users.BuildAvatarURL(account.AvatarKey),
 		Level: bag.ComputeLevel(account.Points),
@@ -109,7 +109,7 @@ func (s *service) scanMember(rows *sql.Rows, otherColumns ...any) (CrewMember, e
 }
 
 func (s *service) listMembers(ctx context.Context, userID, crewID uuid.UUID) (MemberList, error) {
-	scanRow := func(rows *sql.Rows) (CrewMember, error) { return s.scanMember(rows) }
+	scanRow := func(row pgx.Row) (CrewMember, error) { return s.scanMember(row) }
 	members, err := database.QueryRows(ctx, s.Pool, scanRow, "SELECT "+memberColumns+memberSource, crewID.String(), userID.String())
 	if err == nil && len(members) == 0 {
 		err = errCrewNotFound

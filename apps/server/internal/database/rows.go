@@ -4,25 +4,45 @@ import (
 	"context"
 	"database/sql"
 	"fmt"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/stdlib"
 )
 
-// QueryRows returns the result of scanRow for each row of query, and never a nil slice. It is for
-// frequent list routes, where GORM's reflection costs more than the query.
-func QueryRows[T any](
-	ctx context.Context, pool *sql.DB, scanRow func(rows *sql.Rows) (T, error), query string, arguments ...any,
-) ([]T, error) {
-	rows, err := pool.QueryContext(ctx, query, arguments...)
+// ForEachRow calls scanRow for each row of query. It is for frequent reads, and uses the pgx
+// connection under pool: GORM's reflection costs more than such a query, and database/sql starts a
+// goroutine for each query with a deadline and converts each value twice. Pass a UUID as a string,
+// because pgx encodes a uuid.UUID only after a failed binary attempt.
+func ForEachRow(ctx context.Context, pool *sql.DB, scanRow func(row pgx.Row) error, query string, arguments ...any) error {
+	conn, err := pool.Conn(ctx)
 	if err != nil {
-		return nil, fmt.Errorf("run query: %w", err)
+		return fmt.Errorf("acquire connection: %w", err)
 	}
-	defer rows.Close()
-	items := []T{}
-	for rows.Next() {
-		item, err := scanRow(rows)
+	defer conn.Close()
+	return conn.Raw(func(driverConn any) error {
+		rows, err := driverConn.(*stdlib.Conn).Conn().Query(ctx, query, arguments...)
 		if err != nil {
-			return nil, fmt.Errorf("scan row: %w", err)
+			return fmt.Errorf("run query: %w", err)
 		}
+		defer rows.Close()
+		for rows.Next() {
+			if err := scanRow(rows); err != nil {
+				return fmt.Errorf("scan row: %w", err)
+			}
+		}
+		return rows.Err()
+	})
+}
+
+// QueryRows is ForEachRow that collects the results of scanRow. It never returns a nil slice.
+func QueryRows[T any](
+	ctx context.Context, pool *sql.DB, scanRow func(row pgx.Row) (T, error), query string, arguments ...any,
+) ([]T, error) {
+	items := []T{}
+	err := ForEachRow(ctx, pool, func(row pgx.Row) error {
+		item, err := scanRow(row)
 		items = append(items, item)
-	}
-	return items, rows.Err()
+		return err
+	}, query, arguments...)
+	return items, err
 }

@@ -2,10 +2,10 @@ package moderation
 
 import (
 	"context"
-	"database/sql"
 	"fmt"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"spindrift/server/internal/apierror"
 	"spindrift/server/internal/database"
@@ -54,9 +54,9 @@ func (s *service) listBlocks(ctx context.Context, blockerID uuid.UUID) (BlockLis
 	const query = `
 		SELECT id, display_name, avatar_key FROM blocks JOIN users ON id = blocked_id
 		WHERE user_id = $1 AND deleted_at IS NULL ORDER BY blocks.created_at DESC, id`
-	riders, err := database.QueryRows(ctx, s.Pool, func(rows *sql.Rows) (rider BlockedRider, err error) {
+	riders, err := database.QueryRows(ctx, s.Pool, func(row pgx.Row) (rider BlockedRider, err error) {
 		var avatarKey *string
-		err = rows.Scan(&rider.UserID, &rider.DisplayName, &avatarKey)
+		err = row.Scan(&rider.UserID, &rider.DisplayName, &avatarKey)
 		rider.AvatarURL = s.Users.BuildAvatarURL(avatarKey)
 		return rider, err
 	}, query, blockerID.String())

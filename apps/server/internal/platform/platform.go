@@ -74,7 +74,7 @@ func New(settings config.Config, clock clock.Clock, logger *slog.Logger) (*Platf
 	}
 	p.Limiter = ratelimit.New(p.Redis, settings.RedisNamespace, clock, logger)
 	p.Users = user.NewStore(p.DB, clock)
-	p.Tokens = auth.NewTokens(p.DB, p.Users, clock, settings.DeriveKey("bearer-token"))
+	p.Tokens = auth.NewTokens(p.DB, p.Pool, p.Users, clock, settings.DeriveKey("bearer-token"))
 	p.Auth = &auth.Middleware{
 		Tokens:    p.Tokens,
 		Limiter:   p.Limiter,

@@ -4,6 +4,7 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"spindrift/server/internal/apierror"
 	"spindrift/server/internal/crews"
@@ -49,7 +50,7 @@ func init() {
 	registerIsolation("registerPushDevice", func(t *testing.T, r riders) {
 		expected := []string{r.owner.RegisterPushDevice(), r.intruder.RegisterPushDevice()}
 		var actual []string
-		assert.NoError(t, r.server.DB.Table("push_devices").Pluck("token", &actual).Error)
+		require.NoError(t, r.server.DB.Table("push_devices").Pluck("token", &actual).Error)
 		assert.ElementsMatch(t, expected, actual)
 	})
 }

@@ -97,13 +97,13 @@ func appendFrame(pixels []byte, palette scenePalette, progress float64) []byte {
 	for row := range frameHeight {
 		for column := range frameWidth {
 			x, y := float64(column), float64(row)
-			color := blend(blend(palette.skyTop, palette.skyBottom, clamp(y/340)), rgb{255, 246, 214}, 0.85*sun.computeCoverage(x, y))
+			color := blendColors(blendColors(palette.skyTop, palette.skyBottom, clamp(y/340)), rgb{255, 246, 214}, 0.85*sun.computeCoverage(x, y))
 			for index, top := range waveTops[column] {
-				color = blend(color, blend(palette.farWater, palette.nearWater, float64(index)/(waveCount-1)), clamp(y-top))
+				color = blendColors(color, blendColors(palette.farWater, palette.nearWater, float64(index)/(waveCount-1)), clamp(y-top))
 			}
 			for _, part := range kiter {
 				if math.Abs(2*y-part.y1-part.y2) < math.Abs(part.y2-part.y1)+2*part.radius+2 {
-					color = blend(color, rgb{7, 22, 34}, part.computeCoverage(x, y))
+					color = blendColors(color, rgb{7, 22, 34}, part.computeCoverage(x, y))
 				}
 			}
 			pixels = append(pixels, byte(color[0]), byte(color[1]), byte(color[2]))
@@ -114,6 +114,6 @@ func appendFrame(pixels []byte, palette scenePalette, progress float64) []byte {
 
 func clamp(value float64) float64 { return min(1, max(0, value)) }
 
-func blend(from, to rgb, fraction float64) rgb {
+func blendColors(from, to rgb, fraction float64) rgb {
 	return rgb{from[0] + (to[0]-from[0])*fraction, from[1] + (to[1]-from[1])*fraction, from[2] + (to[2]-from[2])*fraction}
 }

@@ -1,4 +1,10 @@
-import { formatDistance, formatDuration, formatSpeed, type GpsQuality } from "@spindrift/domain";
+import {
+  formatDistance,
+  formatDuration,
+  formatSpeed,
+  type GpsQuality,
+  HOUR_MS,
+} from "@spindrift/domain";
 import Check from "lucide-react-native/icons/check";
 import Heart from "lucide-react-native/icons/heart";
 import Satellite from "lucide-react-native/icons/satellite";
@@ -13,7 +19,6 @@ import { COLORS } from "../theme/theme";
 import { useNavigationState, useWatchData } from "../WatchContext";
 import { useLiveValues } from "./useLiveValues";
 
-const HOUR_MS = 3_600_000;
 const LONG_NAME_LENGTH = 22;
 
 const GPS_COLORS: Record<GpsQuality, string> = {

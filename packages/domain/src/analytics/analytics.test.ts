@@ -30,7 +30,7 @@ const AWARDS = [
   { sessionId: "2026-06-09", trickId: "kite-from-a-later-release", kind: "card" },
 ];
 
-function analyze({ tallies = TALLIES, awards = AWARDS, ...overrides } = {}) {
+function computeTestAnalytics({ tallies = TALLIES, awards = AWARDS, ...overrides } = {}) {
   return computeAnalytics({
     history: createHistory(tallies, awards, getTrickBand),
     bag: new Map(),
@@ -51,7 +51,7 @@ const listRiddenBuckets = ({ buckets }) =>
 
 describe("totals", () => {
   it("sums the sessions of the period", () => {
-    expect(analyze().totals).toEqual({
+    expect(computeTestAnalytics().totals).toEqual({
       sessionCount: 7,
       durationMs: 8 * HOUR_MS,
       distanceM: 85_000,
@@ -63,15 +63,21 @@ describe("totals", () => {
   });
 
   it("keeps only the chosen sport", () => {
-    expect(analyze({ sport: "wake" }).totals).toMatchObject({ sessionCount: 1, distanceM: 25_000 });
+    expect(computeTestAnalytics({ sport: "wake" }).totals).toMatchObject({
+      sessionCount: 1,
+      distanceM: 25_000,
+    });
   });
 
   it("sums the equally long range before the period", () => {
-    expect(analyze().previousTotals).toMatchObject({ sessionCount: 1, maxSpeedKmh: 50 });
+    expect(computeTestAnalytics().previousTotals).toMatchObject({
+      sessionCount: 1,
+      maxSpeedKmh: 50,
+    });
   });
 
   it("has no previous totals without an earlier session", () => {
-    expect(analyze({ period: "quarter" }).previousTotals).toBeNull();
+    expect(computeTestAnalytics({ period: "quarter" }).previousTotals).toBeNull();
   });
 
   it("withholds a landing rate below 10 attempts", () => {
@@ -87,7 +93,7 @@ describe("periods", () => {
     ["year", "2025-07-01", "month", 12],
     ["all", "2025-07-01", "month", 12],
   ])("%s starts on %s with %s buckets", (period, firstDayKey, unit, bucketCount) => {
-    const { range, bucketUnit, buckets } = analyze({ period });
+    const { range, bucketUnit, buckets } = computeTestAnalytics({ period });
     expect([range, bucketUnit, buckets.length]).toEqual([
       { firstDayKey, lastDayKey: TODAY },
       unit,
@@ -96,7 +102,10 @@ describe("periods", () => {
   });
 
   it("uses years for a history of more than 24 months", () => {
-    const analytics = analyze({ period: "all", tallies: [...TALLIES, createTally("2024-06-30")] });
+    const analytics = computeTestAnalytics({
+      period: "all",
+      tallies: [...TALLIES, createTally("2024-06-30")],
+    });
     expect(listRiddenBuckets(analytics)).toEqual([
       ["2024-01-01", 1],
       ["2026-01-01", 8],
@@ -107,7 +116,7 @@ describe("periods", () => {
     fc.assert(
       fc.property(fc.array(fc.nat(1500)), fc.constantFrom(...PERIODS), (ages, period) => {
         const tallies = ages.map((age) => createTally(addDays(TODAY, -age)));
-        const { buckets, totals } = analyze({ tallies, period });
+        const { buckets, totals } = computeTestAnalytics({ tallies, period });
         const bucketedCount = buckets.reduce((sum, bucket) => sum + bucket.totals.sessionCount, 0);
         expect(bucketedCount).toBe(period === "all" ? ages.length : totals.sessionCount);
       }),
@@ -122,7 +131,7 @@ describe("local days", () => {
 
   it("puts a Brisbane session at 2025-08-24T21:00Z in the week of Monday 25 August", () => {
     const tallies = [createTallyAt("2025-08-24T21:00Z", "Australia/Brisbane")];
-    const analytics = analyze({ tallies, period: "quarter", todayKey: "2025-08-27" });
+    const analytics = computeTestAnalytics({ tallies, period: "quarter", todayKey: "2025-08-27" });
     expect(listRiddenBuckets(analytics)).toEqual([["2025-08-25", 1]]);
     expect(analytics.calendar.weeks.at(-1).durationsMs).toEqual([
       HOUR_MS,
@@ -137,25 +146,31 @@ describe("local days", () => {
 
   it("keeps a Maui session at 2026-06-01T03:00Z in May", () => {
     const tallies = [createTallyAt("2026-06-01T03:00Z", "Pacific/Honolulu")];
-    expect(listRiddenBuckets(analyze({ tallies, period: "year" }))).toEqual([["2026-05-01", 1]]);
+    expect(listRiddenBuckets(computeTestAnalytics({ tallies, period: "year" }))).toEqual([
+      ["2026-05-01", 1],
+    ]);
   });
 
   it("starts the period at the session's own midnight", () => {
     const tallies = ["2026-05-18T21:59Z", "2026-05-18T22:00Z"].map((time) =>
       createTallyAt(time, "Europe/Madrid"),
     );
-    expect(analyze({ tallies }).sessions.map(({ id }) => id)).toEqual(["2026-05-18T22:00Z"]);
+    expect(computeTestAnalytics({ tallies }).sessions.map(({ id }) => id)).toEqual([
+      "2026-05-18T22:00Z",
+    ]);
   });
 
   it("includes a session whose local day is the phone's tomorrow", () => {
     const tallies = [createTallyAt("2026-06-17T20:00Z", "Pacific/Auckland")];
-    expect(listRiddenBuckets(analyze({ tallies }))).toEqual([["2026-06-18", 1]]);
+    expect(listRiddenBuckets(computeTestAnalytics({ tallies }))).toEqual([["2026-06-18", 1]]);
   });
 });
 
 describe("records", () => {
   it("come from all time, and stay with the session that set them", () => {
-    expect(analyze().records.map(({ kind, value, session }) => [kind, value, session.id])).toEqual([
+    expect(
+      computeTestAnalytics().records.map(({ kind, value, session }) => [kind, value, session.id]),
+    ).toEqual([
       ["topSpeed", 50, "2026-05-01"],
       ["distance", 25_000, "2026-06-16"],
       ["duration", 2 * HOUR_MS, "2026-06-16"],
@@ -165,14 +180,17 @@ describe("records", () => {
   });
 
   it("omit a kind whose best is zero", () => {
-    const kinds = analyze({ sport: "wake" }).records.map(({ kind }) => kind);
+    const kinds = computeTestAnalytics({ sport: "wake" }).records.map(({ kind }) => kind);
     expect(kinds).toEqual(["topSpeed", "distance", "duration"]);
   });
 });
 
 describe("the calendar", () => {
   const computeCalendar = (dayKeys) =>
-    analyze({ period: "quarter", tallies: dayKeys.map((dayKey) => createTally(dayKey)) }).calendar;
+    computeTestAnalytics({
+      period: "quarter",
+      tallies: dayKeys.map((dayKey) => createTally(dayKey)),
+    }).calendar;
 
   it("counts two sessions of one day as one riding day", () => {
     const { ridingDayCount, weeks } = computeCalendar(["2026-06-16", "2026-06-16"]);
@@ -205,7 +223,7 @@ describe("landing comparisons", () => {
     RATED_TALLIES.map((tally) => (tally.spotId === "reef" ? { ...tally, ...overrides } : tally));
 
   it("names the spot with the best rate", () => {
-    const { groups, leader } = analyze().spots;
+    const { groups, leader } = computeTestAnalytics().spots;
     expect(groups.map(({ key, rate, totals }) => [key.id, rate, totals.sessionCount])).toEqual([
       ["bay", 0.8, 3],
       ["reef", 0.5, 3],
@@ -215,39 +233,45 @@ describe("landing comparisons", () => {
 
   it("counts an unrated spot in the rate elsewhere", () => {
     const visit = createTally("2026-06-11", { spotId: "unridden", landedCount: 9 });
-    expect(analyze({ tallies: [...RATED_TALLIES, visit] }).spots.leader.otherRate).toBe(0.6);
+    expect(
+      computeTestAnalytics({ tallies: [...RATED_TALLIES, visit] }).spots.leader.otherRate,
+    ).toBe(0.6);
   });
 
   it("names no leader when the two best spots tie", () => {
     const visit = createTally("2026-06-11", { spotId: "unridden", landedCount: 0 });
     const tallies = [...replaceReef({ landedCount: 8 }), visit];
-    expect(analyze({ tallies }).spots.leader).toBeNull();
+    expect(computeTestAnalytics({ tallies }).spots.leader).toBeNull();
   });
 
   it("rates each wind strength of a wind sport", () => {
-    const [{ sport, comparison }, ...others] = analyze().winds;
+    const [{ sport, comparison }, ...others] = computeTestAnalytics().winds;
     expect([sport, others]).toEqual(["kite", []]);
     expect(comparison.groups.map(({ rate }) => rate)).toEqual([null, 0.5, null, 0.8, null, null]);
     expect(comparison.leader.key).toEqual({ minKt: 20, maxKt: 23 });
   });
 
   it("bins the wind as it is displayed, in whole knots", () => {
-    const [{ comparison }] = analyze({ tallies: replaceReef({ windKt: 15.5 }) }).winds;
+    const [{ comparison }] = computeTestAnalytics({ tallies: replaceReef({ windKt: 15.5 }) }).winds;
     expect(comparison.groups.map(({ rate }) => rate)).toEqual([null, null, 0.5, 0.8, null, null]);
   });
 
   it("withholds a rate below 20 attempts", () => {
-    const { spots } = analyze({ tallies: replaceReef({ attemptCount: 6 }) });
+    const { spots } = computeTestAnalytics({ tallies: replaceReef({ attemptCount: 6 }) });
     expect(spots).toMatchObject({ ratedGroupCount: 1, leader: null });
   });
 
   it("withholds a rate below three sessions", () => {
-    const { spots } = analyze({ tallies: replaceReef({ attemptCount: 50 }).slice(0, 5) });
+    const { spots } = computeTestAnalytics({
+      tallies: replaceReef({ attemptCount: 50 }).slice(0, 5),
+    });
     expect(spots).toMatchObject({ ratedGroupCount: 1, leader: null });
   });
 
   it("names no leader within five percentage points", () => {
-    const { spots } = analyze({ tallies: replaceReef({ attemptCount: 100, landedCount: 76 }) });
+    const { spots } = computeTestAnalytics({
+      tallies: replaceReef({ attemptCount: 100, landedCount: 76 }),
+    });
     expect(spots).toMatchObject({ ratedGroupCount: 2, leader: null });
   });
 });
@@ -255,7 +279,7 @@ describe("landing comparisons", () => {
 describe("the next level", () => {
   it("is dated at the pace since the first session", () => {
     // 57 points remain, and 8 sessions in 48 days earned 5.5.
-    expect(analyze().levelForecast).toEqual({
+    expect(computeTestAnalytics().levelForecast).toEqual({
       status: "ready",
       dayCount: 48,
       sessionCount: 8,
@@ -271,13 +295,13 @@ describe("the next level", () => {
     ["noPoints", { awards: [] }],
     ["tooFar", { awards: AWARDS.slice(2) }],
   ])("is withheld as %s", (status, overrides) => {
-    expect(analyze(overrides).levelForecast.status).toBe(status);
+    expect(computeTestAnalytics(overrides).levelForecast.status).toBe(status);
   });
 });
 
 describe("cross-training", () => {
   const listLinks = (bag, overrides) =>
-    analyze({ bag: createBag(bag), ...overrides }).links.map(({ source, target }) => [
+    computeTestAnalytics({ bag: createBag(bag), ...overrides }).links.map(({ source, target }) => [
       source.id,
       target.id,
     ]);
@@ -303,7 +327,7 @@ describe("cross-training", () => {
   });
 
   it("shares the time between sports, whatever the sport filter", () => {
-    const { balance } = analyze({ sport: "wake", riderSports: ["kite", "surf"] });
+    const { balance } = computeTestAnalytics({ sport: "wake", riderSports: ["kite", "surf"] });
     expect(balance.map(({ sport, share, idleDayCount }) => [sport, share, idleDayCount])).toEqual([
       ["kite", 0.75, 7],
       ["wake", 0.25, 1],

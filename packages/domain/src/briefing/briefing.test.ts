@@ -24,7 +24,7 @@ function createAttempts(trickId, landedCount, attemptCount, lastResult = "landed
   return { trickId, landedCount, attemptCount, lastResult, lastAttemptAt: NOON };
 }
 
-function brief({ entries = {}, ...overrides } = {}) {
+function buildTestBriefing({ entries = {}, ...overrides } = {}) {
   return createBriefing({
     sport: "kite",
     tricks: getSportTricks("kite"),
@@ -42,19 +42,22 @@ const listIds = (items) => items.map(({ trick }) => trick.id);
 
 describe("conditions", () => {
   it("gives the rider's record in the current wind", () => {
-    expect(brief().windGroup).toMatchObject({ rate: 0.8, totals: { attemptCount: 30 } });
+    expect(buildTestBriefing().windGroup).toMatchObject({
+      rate: 0.8,
+      totals: { attemptCount: 30 },
+    });
   });
 
   it("gives the record of the window's wind when the current wind differs", () => {
     const hours = [...repeatHour(3, { windKt: 15 }), ...repeatHour(3, { windKt: 21 })];
-    expect(brief({ outlook: createOutlook(hours) })).toMatchObject({
+    expect(buildTestBriefing({ outlook: createOutlook(hours) })).toMatchObject({
       conditions: { windKt: 15 },
       windGroup: { key: { minKt: 20 }, rate: 0.8 },
     });
   });
 
   it("withholds the record in a wind that the rider has not ridden", () => {
-    expect(brief({ outlook: createOutlook(repeatHour(6)) }).windGroup).toBeNull();
+    expect(buildTestBriefing({ outlook: createOutlook(repeatHour(6)) }).windGroup).toBeNull();
   });
 
   it("prefers the day's best window to its first", () => {
@@ -63,7 +66,9 @@ describe("conditions", () => {
       ...repeatHour(2, { windKt: 2 }),
       ...repeatHour(2, { windKt: 21 }),
     ];
-    expect(brief({ outlook: createOutlook(hours) }).window.startsAt).toBe(NOON + 4 * HOUR_MS);
+    expect(buildTestBriefing({ outlook: createOutlook(hours) }).window.startsAt).toBe(
+      NOON + 4 * HOUR_MS,
+    );
   });
 
   it("prefers today's window to a better one tomorrow", () => {
@@ -72,36 +77,39 @@ describe("conditions", () => {
       ...repeatHour(21, { windKt: 2 }),
       ...repeatHour(3, { windKt: 21 }),
     ];
-    expect(brief({ outlook: createOutlook(hours) }).window.startsAt).toBe(NOON);
+    expect(buildTestBriefing({ outlook: createOutlook(hours) }).window.startsAt).toBe(NOON);
   });
 
   it("chooses tricks for the next window while it is calm", () => {
     const hours = [...repeatHour(4, { windKt: 2 }), ...repeatHour(3, { windKt: 21 })];
-    expect(brief({ outlook: createOutlook(hours) })).toMatchObject({
+    expect(buildTestBriefing({ outlook: createOutlook(hours) })).toMatchObject({
       window: { startsAt: NOON + 4 * HOUR_MS, endsAt: NOON + 7 * HOUR_MS, isBestWind: true },
       conditions: { windKt: 21 },
     });
   });
 
   it("checks no trick against the conditions without a spot", () => {
-    expect(brief({ outlook: null })).toMatchObject({ conditions: null, unsuitableTricks: [] });
+    expect(buildTestBriefing({ outlook: null })).toMatchObject({
+      conditions: null,
+      unsuitableTricks: [],
+    });
   });
 });
 
 describe("the plan", () => {
   it("omits a trick that a later release added", () => {
-    const { planTricks } = brief({ planTrickIds: ["kite-unreleased", "kite-pop"] });
+    const { planTricks } = buildTestBriefing({ planTrickIds: ["kite-unreleased", "kite-pop"] });
     expect(planTricks.map(({ id }) => id)).toEqual(["kite-pop"]);
   });
 
   it("names the tricks that the wind does not suit", () => {
     const outlook = createOutlook(repeatHour(6, { windKt: 27, gustKt: 30 }));
-    const { unsuitableTricks } = brief({ outlook, planTrickIds: ["kite-back-roll"] });
+    const { unsuitableTricks } = buildTestBriefing({ outlook, planTrickIds: ["kite-back-roll"] });
     expect(unsuitableTricks.map(({ id }) => id)).toEqual(["kite-back-roll"]);
   });
 
   it("is suggested when the rider has none, with the goal in it", () => {
-    const { planTricks } = brief({ planTrickIds: null, goalTrickId: "kite-back-roll" });
+    const { planTricks } = buildTestBriefing({ planTrickIds: null, goalTrickId: "kite-back-roll" });
     expect(planTricks.map(({ id }) => id)).toContain("kite-back-roll");
   });
 });
@@ -115,11 +123,14 @@ describe("recent bails", () => {
   ];
 
   it("lists what was bailed last time or mostly, most bails first", () => {
-    expect(listIds(brief({ tallies }).recentBails)).toEqual(["kite-back-roll", "kite-pop"]);
+    expect(listIds(buildTestBriefing({ tallies }).recentBails)).toEqual([
+      "kite-back-roll",
+      "kite-pop",
+    ]);
   });
 
   it("counts the attempts of the sport only", () => {
-    expect(brief({ tallies }).recentAttemptCount).toBe(28);
+    expect(buildTestBriefing({ tallies }).recentAttemptCount).toBe(28);
   });
 });
 
@@ -132,7 +143,7 @@ it("lists the tricks close to gold, those that can turn today first", () => {
     "kite-slide-turn": { landCount: 10, sessionCount: 3, state: "mastered" },
   };
   expect(
-    brief({ entries }).nearGoldTricks.map((item) => [
+    buildTestBriefing({ entries }).nearGoldTricks.map((item) => [
       item.trick.id,
       item.remainingLandCount,
       item.remainingSessionCount,
@@ -146,21 +157,21 @@ it("lists the tricks close to gold, those that can turn today first", () => {
 
 describe("the goal", () => {
   it("gives the next step and the tricks left", () => {
-    expect(brief({ goalTrickId: "kite-popped-back-roll" }).goalStep).toMatchObject({
+    expect(buildTestBriefing({ goalTrickId: "kite-popped-back-roll" }).goalStep).toMatchObject({
       next: { id: "kite-back-roll" },
       remainingCount: 2,
     });
   });
 
   it("has no next step once it is landed", () => {
-    expect(brief({ goalTrickId: "kite-pop" }).goalStep).toMatchObject({ next: null });
+    expect(buildTestBriefing({ goalTrickId: "kite-pop" }).goalStep).toMatchObject({ next: null });
   });
 });
 
 describe("the first trick", () => {
   const tallies = [createAttempts("kite-sent-jump", 7, 10), createAttempts("kite-chop-hop", 9, 10)];
   const suggest = (overrides) => {
-    const { firstTrick } = brief(overrides);
+    const { firstTrick } = buildTestBriefing(overrides);
     return firstTrick && [firstTrick.trick.id, firstTrick.reason];
   };
 

@@ -78,7 +78,7 @@ export function explainPlan(planTricks: readonly Trick[], input: PlanInput): Pla
 }
 
 /** A stable sort that puts the tricks that satisfy `predicate` first. */
-function prefer(tricks: readonly Trick[], predicate: (trick: Trick) => boolean): Trick[] {
+function prioritizeTricks(tricks: readonly Trick[], predicate: (trick: Trick) => boolean): Trick[] {
   return [...tricks.filter(predicate), ...tricks.filter((trick) => !predicate(trick))];
 }
 
@@ -125,11 +125,20 @@ function selectTricks(landed: Trick[], unlanded: Trick[], input: PlanInput): Tri
     (trick) => isNearTopBand(trick) || isOnGoalPath(trick) || isRecentlyBailed(trick),
   );
   // The last preference applied is the strongest.
-  const targets = prefer(prefer(prefer(relevant, isRecentlyBailed), isUnseen), isOnGoalPath);
+  const targets = prioritizeTricks(
+    prioritizeTricks(prioritizeTricks(relevant, isRecentlyBailed), isUnseen),
+    isOnGoalPath,
+  );
   const plannedTargets = targets.slice(0, MAX_PLAN_TRICK_COUNT - WARM_UP_COUNT);
   const warmUpCandidates = rankWarmUps(landed, plannedTargets, bag);
-  const warmUps = prefer(prefer(warmUpCandidates, isUnseen), isNearTopBand).slice(0, WARM_UP_COUNT);
-  const practice = prefer(prefer(landed.filter(isNearTopBand), isRecentlyBailed), isUnseen);
+  const warmUps = prioritizeTricks(
+    prioritizeTricks(warmUpCandidates, isUnseen),
+    isNearTopBand,
+  ).slice(0, WARM_UP_COUNT);
+  const practice = prioritizeTricks(
+    prioritizeTricks(landed.filter(isNearTopBand), isRecentlyBailed),
+    isUnseen,
+  );
   return [...new Set([...warmUps, ...targets, ...practice])].slice(0, MAX_PLAN_TRICK_COUNT);
 }
 
@@ -168,7 +177,11 @@ export function generatePlan(input: PlanInput): GeneratedPlan {
       : [...rankWarmUps(landed, unlanded, bag), ...unlanded],
   );
 
-  for (const trick of [...qualifying, ...prefer(bagTricks, isSuitable), ...availableTricks]) {
+  for (const trick of [
+    ...qualifying,
+    ...prioritizeTricks(bagTricks, isSuitable),
+    ...availableTricks,
+  ]) {
     if (plan.size < MIN_PLAN_TRICK_COUNT) plan.add(trick);
   }
   addNextSteps(plan, input);

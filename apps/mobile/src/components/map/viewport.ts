@@ -14,20 +14,20 @@ const WORLD_SIZE = 512;
 const MAX_LAT = 85;
 
 /** Web Mercator, with the world as a unit square. */
-function toWorld({ lat, lon }: Position): Point {
+function convertToWorld({ lat, lon }: Position): Point {
   const radians = (Math.max(-MAX_LAT, Math.min(MAX_LAT, lat)) * Math.PI) / 180;
   return { x: (lon + 180) / 360, y: (1 - Math.asinh(Math.tan(radians)) / Math.PI) / 2 };
 }
 
-function fromWorld({ x, y }: Point): Position {
+function convertFromWorld({ x, y }: Point): Position {
   const lat = (Math.atan(Math.sinh(Math.PI * (1 - 2 * y))) * 180) / Math.PI;
   return { lat: Math.max(-MAX_LAT, Math.min(MAX_LAT, lat)), lon: (x - Math.floor(x)) * 360 - 180 };
 }
 
 export function projectPosition(viewport: Viewport, position: Position): Point {
   const scale = WORLD_SIZE * 2 ** viewport.zoom;
-  const center = toWorld(viewport.center);
-  const { x, y } = toWorld(position);
+  const center = convertToWorld(viewport.center);
+  const { x, y } = convertToWorld(position);
   return {
     x: viewport.width / 2 + (x - center.x) * scale,
     y: viewport.height / 2 + (y - center.y) * scale,
@@ -36,8 +36,8 @@ export function projectPosition(viewport: Viewport, position: Position): Point {
 
 export function unprojectPoint(viewport: Viewport, { x, y }: Point): Position {
   const scale = WORLD_SIZE * 2 ** viewport.zoom;
-  const center = toWorld(viewport.center);
-  return fromWorld({
+  const center = convertToWorld(viewport.center);
+  return convertFromWorld({
     x: center.x + (x - viewport.width / 2) / scale,
     y: center.y + (y - viewport.height / 2) / scale,
   });
@@ -57,13 +57,13 @@ export function createViewport(camera: MapCamera, size: Size): Viewport {
   if ("center" in camera) return { ...size, ...camera };
 
   const { bounds, padding } = camera;
-  const northWest = toWorld({ lat: bounds.north, lon: bounds.west });
-  const southEast = toWorld({ lat: bounds.south, lon: bounds.east });
+  const northWest = convertToWorld({ lat: bounds.north, lon: bounds.west });
+  const southEast = convertToWorld({ lat: bounds.south, lon: bounds.east });
   const scale = Math.min(
     Math.max(1, size.width - padding.left - padding.right) / (southEast.x - northWest.x),
     Math.max(1, size.height - padding.top - padding.bottom) / (southEast.y - northWest.y),
   );
-  const center = fromWorld({
+  const center = convertFromWorld({
     x: (northWest.x + southEast.x) / 2,
     y: (northWest.y + southEast.y) / 2,
   });

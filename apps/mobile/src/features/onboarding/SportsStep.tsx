@@ -1,17 +1,15 @@
-import { DISPLAY_NAME_LIMITS, parseDisplayName, SPORTS, type Sport } from "@spindrift/domain";
+import { DISPLAY_NAME_LIMITS, parseDisplayName, type Sport } from "@spindrift/domain";
 import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { type TextInput, View } from "react-native";
+import type { TextInput } from "react-native";
 
 import { useAccountStore } from "../../account/AccountContext";
 import { Button, ErrorText, Screen, TextField } from "../../components";
 import { useServices } from "../../services/ServicesContext";
 import { useDraft } from "./DraftContext";
 import type { StepProps } from "./params";
-import { SportTile } from "./SportTile";
+import { SportPicker } from "./SportPicker";
 import { StepHeader } from "./StepHeader";
-
-const SPORT_ROWS = [SPORTS.slice(0, 2), SPORTS.slice(2)];
 
 export function SportsStep({ navigation }: StepProps): ReactElement {
   const { t } = useTranslation("onboarding");
@@ -23,13 +21,9 @@ export function SportsStep({ navigation }: StepProps): ReactElement {
   const { sports } = draft;
   const displayName = parseDisplayName(draft.displayName);
 
-  function toggleSport(sport: Sport): void {
+  function changeSports(changedSports: Sport[]): void {
     haptics.play("selection");
-    updateDraft({
-      sports: sports.includes(sport)
-        ? sports.filter((other) => other !== sport)
-        : [...sports, sport],
-    });
+    updateDraft({ sports: changedSports });
   }
 
   function submitStep(): void {
@@ -60,20 +54,7 @@ export function SportsStep({ navigation }: StepProps): ReactElement {
         subtitle={t("sports.subtitle")}
         action={{ label: t("sports.signOut"), onPress: () => void signOut() }}
       />
-      <View className="-mx-1 gap-0.5">
-        {SPORT_ROWS.map((row) => (
-          <View key={row.join()} className="flex-row gap-0.5">
-            {row.map((sport) => (
-              <SportTile
-                key={sport}
-                sport={sport}
-                isSelected={sports.includes(sport)}
-                onPress={() => toggleSport(sport)}
-              />
-            ))}
-          </View>
-        ))}
-      </View>
+      <SportPicker sports={sports} onChange={changeSports} />
       <TextField
         ref={nameInput}
         label={t("sports.nameLabel")}

@@ -1,1 +1,1 @@
-export { SportTile } from "./SportTile";
+export { SportPicker } from "./SportPicker";

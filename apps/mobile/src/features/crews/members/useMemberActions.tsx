@@ -40,7 +40,7 @@ export function useMemberActions(crew: Crew, members: Member[], onExit: () => vo
     },
   });
 
-  function askToConfirm(nextAction: Action): void {
+  function requestConfirmation(nextAction: Action): void {
     request.reset();
     setAction(nextAction);
   }
@@ -60,21 +60,21 @@ export function useMemberActions(crew: Crew, members: Member[], onExit: () => vo
 
   return {
     askToRemove: (member) =>
-      askToConfirm({
+      requestConfirmation({
         kind: "remove",
         name: member.displayName,
         message: t("members.remove.message"),
         sendRequest: () => deleteMember(member.userId),
       }),
     askToLeave: () =>
-      askToConfirm({
+      requestConfirmation({
         kind: "leave",
         name: crew.name,
         message: getLeaveMessage(),
         sendRequest: () => deleteMember(userId),
       }),
     askToDelete: () =>
-      askToConfirm({
+      requestConfirmation({
         kind: "delete",
         name: crew.name,
         message: t("members.delete.message"),

@@ -19,6 +19,7 @@ CREATE TABLE sessions (
     PRIMARY KEY (user_id, id),
     FOREIGN KEY (user_id, spot_id) REFERENCES spots ON DELETE SET NULL (spot_id)
 );
+CREATE INDEX sessions_by_spot ON sessions (user_id, spot_id) WHERE spot_id IS NOT NULL;
 
 -- data is in the format of internal/track, which is already compressed.
 CREATE TABLE tracks (

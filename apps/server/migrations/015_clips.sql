@@ -13,7 +13,7 @@ CREATE TABLE clips (
     status_changed_at timestamptz NOT NULL
 );
 CREATE SEQUENCE clips_publish_order OWNED BY clips.publish_order;
-CREATE INDEX clips_by_user ON clips (user_id, publish_order);
+CREATE INDEX clips_by_user ON clips (user_id, publish_order) INCLUDE (status);
 CREATE INDEX clips_by_trick ON clips (trick_id, publish_order) WHERE status = 'ready';
 CREATE INDEX clips_not_ready ON clips (status, status_changed_at) WHERE status <> 'ready';
 

@@ -13,7 +13,7 @@ import {
 } from "./e2e/support/environment";
 
 // Covers a Go build and a Metro bundle with empty caches.
-const STARTUP_TIMEOUT_MS = 420_000;
+const STARTUP_TIMEOUT_MS = 900_000;
 
 export default defineConfig({
   testDir: "e2e",

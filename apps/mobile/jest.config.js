@@ -43,4 +43,6 @@ function createProject(platform) {
 module.exports = {
   projects: [createProject("ios"), createProject("android")],
   testTimeout: 60_000,
+  // A worker keeps memory from every app that it has rendered.
+  workerIdleMemoryLimit: "1GB",
 };

@@ -11,12 +11,14 @@ import (
 	"strings"
 	"testing"
 
+	"github.com/gofiber/fiber/v3"
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"go.yaml.in/yaml/v3"
 
 	"spindrift/server/internal/apierror"
+	"spindrift/server/internal/platform"
 	"spindrift/server/test"
 )
 
@@ -76,7 +78,12 @@ func TestEveryRouteIsInTheOpenAPIFile(t *testing.T) {
 	for _, operation := range loadOperations(t) {
 		expected = append(expected, operation.method+" "+strings.NewReplacer("{", ":", "}", "").Replace(operation.path))
 	}
-	for _, route := range test.NewServer(t).Router.GetRoutes(true) {
+	// Fiber changes its routes when it starts to listen, so they are read before that.
+	var routes []fiber.Route
+	test.NewServer(t, func(options *test.Options) {
+		options.BeforeServe = func(p *platform.Platform) { routes = p.Router.GetRoutes(true) }
+	})
+	for _, route := range routes {
 		if route.Method != http.MethodHead {
 			actual = append(actual, route.Method+" "+route.Path)
 		}

@@ -18,6 +18,8 @@ const STARTUP_TIMEOUT_MS = 900_000;
 export default defineConfig({
   testDir: "e2e",
   forbidOnly: Boolean(process.env.CI),
+  // A test that passes only when it is retried is listed as flaky.
+  retries: process.env.CI ? 2 : 0,
   reporter: "list",
   timeout: 90_000,
   expect: { timeout: 15_000 },

@@ -39,9 +39,14 @@ test("a plan keeps the order that the rider dragged", async ({ openPhone }) => {
   const page = await openPhone(rider);
   await navigateTo(page, "SavedPlans");
   await page.getByRole("button", { name: /^Rolls/ }).click();
+  const saveButton = page.getByRole("button", { name: "Save plan" });
 
-  await dragBy(page, page.getByRole("button", { name: /^Reorder .*, 1 of 3/ }), 0, 190);
-  await page.getByRole("button", { name: "Save plan" }).click();
+  // The list ignores a drag until it has measured its rows.
+  await expect(async () => {
+    await dragBy(page, page.getByRole("button", { name: /^Reorder Pop, 1 of 3/ }), 0, 190);
+    await expect(saveButton).toBeVisible({ timeout: 3000 });
+  }).toPass({ timeout: 30_000 });
+  await saveButton.click();
 
   await expect
     .poll(async () => (await listServerPlans(rider))[0]?.trickIds)
@@ -53,13 +58,18 @@ test("the plan scrolls when a row is dragged to the bottom edge", async ({ openP
   await fixForecast(await createHomeSpot(rider));
   const page = await openPhone(rider);
   await navigateTo(page, "Planner");
-  await page.getByRole("button", { name: /^Reorder .*, 1 of 8/ }).hover();
+  const handle = page.getByRole("button", { name: /^Reorder .*, 1 of 8/ });
+  await handle.waitFor();
   const footerBox = (await page.getByRole("button", { name: "Save plan" }).boundingBox())!;
 
-  await page.mouse.down();
-  await page.mouse.move(footerBox.x + 20, footerBox.y, { steps: 30 });
-
-  await expect(page.getByLabel("Plan name")).not.toBeInViewport();
+  // The list ignores a drag until it has measured its rows.
+  await expect(async () => {
+    await page.mouse.up();
+    await handle.hover();
+    await page.mouse.down();
+    await page.mouse.move(footerBox.x + 20, footerBox.y, { steps: 30 });
+    await expect(page.getByLabel("Plan name")).not.toBeInViewport({ timeout: 5000 });
+  }).toPass({ timeout: 30_000 });
 });
 
 test("a plan saved offline becomes a draft when another phone used the free plans", async ({

@@ -1,3 +1,4 @@
+import { hasLocalData } from "./support/account";
 import { expect, test } from "./support/fixtures";
 import {
   completeOnboarding,
@@ -59,7 +60,10 @@ test("a resumed step can go back to the earlier answers", async ({ openPhone }) 
   await pickSports(page, ["Kiteboarding"]);
   await pressContinue(page);
   await tickTricks(page, FIRST_KITE_TRICK_IDS);
-  await page.getByText("3 cards").waitFor();
+  // The draft is written after the screen has changed.
+  await expect
+    .poll(() => hasLocalData(page, `"trickIds":["${FIRST_KITE_TRICK_IDS[0]}"`))
+    .toBe(true);
 
   await page.reload();
   await page.getByRole("button", { name: "Back" }).click();

@@ -9,6 +9,7 @@ const ABBREVIATIONS = new Map([
   ["toeside", "ts"],
 ]);
 const EXPANSIONS = new Map([...ABBREVIATIONS].map(([word, short]) => [short, word]));
+const FOLDABLE_PATTERN = /[^\w -]/;
 const SIDE_PATTERN = /side|\b[fbht]s/i;
 
 /** A term of this length also matches inside a word, so that "loop" finds "Megaloop". */
@@ -26,11 +27,11 @@ type SearchEntry = { name: SearchKeys; aliases: SearchKeys; words: string };
 type Query = { compact: string; terms: string[] };
 
 function splitWords(text: string): string[] {
-  const folded = text
-    .normalize("NFKD")
-    .replace(/[\u0300-\u036f'’]/g, "")
-    .toLowerCase();
-  return folded.match(/[a-z]+|\d+/g) ?? [];
+  // Most labels are plain ASCII, and skipping their normalization shortens the first search.
+  const folded = FOLDABLE_PATTERN.test(text)
+    ? text.normalize("NFKD").replace(/[\u0300-\u036f'’]/g, "")
+    : text;
+  return folded.toLowerCase().match(/[a-z]+|\d+/g) ?? [];
 }
 
 /** Returns the words of `label` and, if it names a side, both its long and its short spelling. */

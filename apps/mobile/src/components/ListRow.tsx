@@ -96,6 +96,7 @@ export function SwitchRow({
       {...rowProps}
       actions={
         <Switch
+          accessible
           aria-label={rowProps.title}
           value={value}
           onValueChange={onChange}

@@ -6,10 +6,24 @@ import { navigateTo, setConnected } from "./support/phone";
 import { createPlans, listServerPlans } from "./support/plans";
 import { createRider } from "./support/riders";
 
-async function dragBy(page: Page, locator: Locator, x: number, y: number): Promise<void> {
+async function waitForFrames(page: Page, frameCount: number): Promise<void> {
+  for (let index = 0; index < frameCount; index += 1) {
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
+}
+
+/** A sortable list ignores a press before it has measured its rows, and a move before the press has activated. */
+async function pressAndHold(page: Page, locator: Locator): Promise<void> {
+  await locator.waitFor();
+  await waitForFrames(page, 15);
   await locator.hover();
-  const box = (await locator.boundingBox())!;
   await page.mouse.down();
+  await waitForFrames(page, 15);
+}
+
+async function dragBy(page: Page, locator: Locator, x: number, y: number): Promise<void> {
+  await pressAndHold(page, locator);
+  const box = (await locator.boundingBox())!;
   await page.mouse.move(box.x + box.width / 2 + x, box.y + box.height / 2 + y, { steps: 30 });
   await page.mouse.up();
 }
@@ -39,14 +53,9 @@ test("a plan keeps the order that the rider dragged", async ({ openPhone }) => {
   const page = await openPhone(rider);
   await navigateTo(page, "SavedPlans");
   await page.getByRole("button", { name: /^Rolls/ }).click();
-  const saveButton = page.getByRole("button", { name: "Save plan" });
 
-  // The list ignores a drag until it has measured its rows.
-  await expect(async () => {
-    await dragBy(page, page.getByRole("button", { name: /^Reorder Pop, 1 of 3/ }), 0, 190);
-    await expect(saveButton).toBeVisible({ timeout: 3000 });
-  }).toPass({ timeout: 30_000 });
-  await saveButton.click();
+  await dragBy(page, page.getByRole("button", { name: /^Reorder .*, 1 of 3/ }), 0, 190);
+  await page.getByRole("button", { name: "Save plan" }).click();
 
   await expect
     .poll(async () => (await listServerPlans(rider))[0]?.trickIds)
@@ -58,18 +67,12 @@ test("the plan scrolls when a row is dragged to the bottom edge", async ({ openP
   await fixForecast(await createHomeSpot(rider));
   const page = await openPhone(rider);
   await navigateTo(page, "Planner");
-  const handle = page.getByRole("button", { name: /^Reorder .*, 1 of 8/ });
-  await handle.waitFor();
+  await pressAndHold(page, page.getByRole("button", { name: /^Reorder .*, 1 of 8/ }));
   const footerBox = (await page.getByRole("button", { name: "Save plan" }).boundingBox())!;
 
-  // The list ignores a drag until it has measured its rows.
-  await expect(async () => {
-    await page.mouse.up();
-    await handle.hover();
-    await page.mouse.down();
-    await page.mouse.move(footerBox.x + 20, footerBox.y, { steps: 30 });
-    await expect(page.getByLabel("Plan name")).not.toBeInViewport({ timeout: 5000 });
-  }).toPass({ timeout: 30_000 });
+  await page.mouse.move(footerBox.x + 20, footerBox.y, { steps: 30 });
+
+  await expect(page.getByLabel("Plan name")).not.toBeInViewport();
 });
 
 test("a plan saved offline becomes a draft when another phone used the free plans", async ({

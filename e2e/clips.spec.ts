@@ -28,7 +28,9 @@ test("a clip that its rider deletes stops playing on another phone", async ({ op
   const id = await publishClip(owner, trickId, readFileSync(createVideoFile(2)));
   const page = await openPhone(await createRider({ preset: "beginner" }));
   await navigateTo(page, "ClipPlayer", { clipId: id });
-  await expect(page.locator("video")).toBeVisible();
+  await expect
+    .poll(() => page.locator("video").evaluate((video: HTMLVideoElement) => video.currentTime))
+    .toBeGreaterThan(0);
 
   await owner.api.DELETE("/clips/{id}", { params: { path: { id } } });
 

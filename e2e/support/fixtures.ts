@@ -35,7 +35,7 @@ export const test = baseTest.extend<Fixtures>({
       contexts.push(context);
 
       const page = await context.newPage();
-      page.on("pageerror", (error) => uncaughtErrors.push(error.stack ?? error.message));
+      page.on("pageerror", (error) => uncaughtErrors.push(error.stack || error.message));
       const textScale = isLargeText ? "1.3" : "1";
       await page.goto(`/?${new URLSearchParams({ view: viewName, api: apiUrl, textScale })}`);
       return page;

@@ -1,8 +1,8 @@
+import { DAY_MS } from "@spindrift/domain";
+
 import { expect, test } from "./support/fixtures";
 import { advanceClock, navigateTo } from "./support/phone";
 import { createRider } from "./support/riders";
-
-const DAY_MS = 86_400_000;
 
 test("a purchase is verified and stored by the server", async ({ openPhone }) => {
   const rider = await createRider({ preset: "beginner" });

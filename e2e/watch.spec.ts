@@ -1,9 +1,9 @@
+import { MINUTE_MS } from "@spindrift/domain";
+
 import { expect, test } from "./support/fixtures";
 import { navigateTo } from "./support/phone";
 import type { Rider } from "./support/riders";
 import { createMemberWithPlan, pairWatch, setWatchLink } from "./support/watch";
-
-const MINUTE_MS = 60_000;
 
 async function listServerChanges(rider: Rider) {
   const { data } = await rider.api.GET("/sync", { params: { query: { cursor: 0, limit: 500 } } });

@@ -1,14 +1,12 @@
 import { randomUUID } from "node:crypto";
 
 import type { Page } from "@playwright/test";
-import type { CardAward, Sport } from "@spindrift/domain";
+import { type CardAward, DAY_MS, type Sport } from "@spindrift/domain";
 
 import { expect, test } from "../support/fixtures";
 import { navigateTo, openTab } from "../support/phone";
 import { createRider, type Rider } from "../support/riders";
 import { captureScreen } from "../support/screenshots";
-
-const DAY_MS = 86_400_000;
 
 const MARKED_TRICK_IDS = [
   "kite-water-start",

@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { DAY_MS } from "@spindrift/domain";
 import { buildAttempt, buildSession } from "@spindrift/mobile/test/builders";
 import type { InputEvent } from "@spindrift/watch/src/services/services";
 
@@ -16,7 +17,6 @@ import {
 } from "../support/watch";
 
 const PLAN = ["kite-grabbed-back-roll", "kite-back-roll-to-toeside", "kite-back-roll"];
-const DAY_MS = 86_400_000;
 
 async function capturePairing(phone: Page, stateName: string, text: string | RegExp) {
   await expect(phone.getByText(text).last()).toBeVisible({ timeout: 20_000 });

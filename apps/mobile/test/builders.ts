@@ -1,6 +1,15 @@
 import { randomUUID } from "node:crypto";
 
-import type { Attempt, Plan, Spot, TrackPoint, TrickMark } from "@spindrift/domain";
+import {
+  type Attempt,
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  type Plan,
+  type Spot,
+  type TrackPoint,
+  type TrickMark,
+} from "@spindrift/domain";
 
 import type { Profile, Schemas } from "../src/api/types";
 
@@ -27,11 +36,11 @@ export function buildProfile(overrides: Partial<Profile> = {}): Profile {
 }
 
 export function buildPaidProfile(overrides: Partial<Profile> = {}): Profile {
-  return buildProfile({ isPaid: true, paidUntil: Date.now() + 30 * 86_400_000, ...overrides });
+  return buildProfile({ isPaid: true, paidUntil: Date.now() + 30 * DAY_MS, ...overrides });
 }
 
 export function buildMark(trickId: string, overrides: Partial<TrickMark> = {}): TrickMark {
-  return { trickId, source: "manual", markedAt: SESSION_START - 86_400_000, ...overrides };
+  return { trickId, source: "manual", markedAt: SESSION_START - DAY_MS, ...overrides };
 }
 
 export function buildSpot(overrides: Partial<Spot> = {}): Spot {
@@ -71,7 +80,7 @@ export function buildSession(overrides: Partial<Schemas["Session"]> = {}): Schem
     source: "phone",
     state: "reviewed",
     startedAt,
-    endedAt: startedAt + 3_600_000,
+    endedAt: startedAt + HOUR_MS,
     timeZone: "Europe/Madrid",
     distanceM: 0,
     maxSpeedKmh: 0,
@@ -92,7 +101,7 @@ export function buildAttempt(
     sessionId: session.id,
     trickId: "kite-back-roll",
     result: "landed",
-    at: session.startedAt + 60_000,
+    at: session.startedAt + MINUTE_MS,
     lat: null,
     lon: null,
     edited: false,

@@ -1,3 +1,4 @@
+import { DAY_MS } from "@spindrift/domain";
 import type { Clock } from "@spindrift/mobile/src/services/services";
 import {
   type Entitlement,
@@ -9,7 +10,6 @@ import {
 } from "@spindrift/mobile/src/services/subscription";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-const DAY_MS = 86_400_000;
 const PERIOD_MS: Record<PlanId, number> = { monthly: 30 * DAY_MS, annual: 365 * DAY_MS };
 const OFFERS: Offer[] = [
   { planId: "annual", price: 49.99, priceText: "€49.99" },

@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it, jest } from "@jest/globals";
+import { DAY_MS } from "@spindrift/domain";
 
 import {
   buildRider,
@@ -9,7 +10,6 @@ import {
   restartWatch,
 } from "../../test/testWatch";
 
-const DAY_MS = 86_400_000;
 const PAIR = { type: "pair", accountId: "account-1", riderName: "Maya", code: "0421" };
 const START = { type: "startSession", sport: "kite", firstTrickId: null };
 

@@ -1,4 +1,4 @@
-import { type AttemptResult, findCardAwards } from "@spindrift/domain";
+import { type AttemptResult, findCardAwards, MINUTE_MS } from "@spindrift/domain";
 
 import type { WatchData } from "../library/WatchData";
 import type { Recorder } from "../recording/Recorder";
@@ -8,7 +8,7 @@ import { LIVE_SCREEN, type Notice, type RideSetup } from "./screen";
 import { VIBRATIONS } from "./vibrations";
 
 /** After a shorter interruption the rider is still on the water, so recording just goes on. */
-const SILENT_RESUME_WINDOW_MS = 5 * 60 * 1000;
+const SILENT_RESUME_WINDOW_MS = 5 * MINUTE_MS;
 
 /** What the rider does from the start of a session to its end. */
 export class RideActions {

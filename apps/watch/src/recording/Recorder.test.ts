@@ -1,8 +1,7 @@
 import { beforeEach, expect, it, jest } from "@jest/globals";
+import { HOUR_MS } from "@spindrift/domain";
 
 import { launchRide, restartWatch } from "../../test/testWatch";
-
-const HOUR_MS = 3_600_000;
 
 beforeEach(() => void jest.useFakeTimers());
 

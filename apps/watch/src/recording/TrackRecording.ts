@@ -1,6 +1,7 @@
 import {
   HeartRateMerger,
   MAX_POINT_COUNT,
+  MINUTE_MS,
   TrackAccumulator,
   type TrackPoint,
 } from "@spindrift/domain";
@@ -8,7 +9,7 @@ import {
 import type { LocationFix } from "../services/services";
 import type { SessionRepository, StoredSession } from "./SessionRepository";
 
-const MAX_CLOCK_SKEW_MS = 10 * 60 * 1000;
+const MAX_CLOCK_SKEW_MS = 10 * MINUTE_MS;
 
 /** The track of the recording session. It starts from the points that are already stored. */
 export class TrackRecording {

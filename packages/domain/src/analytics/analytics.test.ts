@@ -3,8 +3,8 @@ import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
 import { createBag, createTally, RATED_TALLIES } from "../../test/history";
-import { HOUR_MS } from "../conditions";
 import { addDays } from "../format/localTime";
+import { HOUR_MS } from "../time";
 import { computeAnalytics } from "./analytics";
 import { createHistory, getLandingRate } from "./history";
 import { PERIODS } from "./periods";

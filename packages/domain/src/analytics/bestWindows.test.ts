@@ -2,7 +2,7 @@ import { expect, it } from "vitest";
 
 import { RATED_TALLIES } from "../../test/history";
 import { createSnapshot, NOON, repeatHour, TARIFA } from "../../test/snapshots";
-import { HOUR_MS } from "../conditions";
+import { HOUR_MS } from "../time";
 import { findBestWindows } from "./bestWindows";
 import { createHistory } from "./history";
 

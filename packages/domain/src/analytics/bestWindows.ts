@@ -4,9 +4,10 @@ import {
   type OutlookHour,
   type SportOutlook,
 } from "../conditions/outlook";
-import { averageHours, type ConditionsSnapshot, HOUR_MS } from "../conditions/snapshot";
+import { averageHours, type ConditionsSnapshot } from "../conditions/snapshot";
 import { findNearby } from "../conditions/travel";
 import { isWindSport } from "../conditions/windRange";
+import { HOUR_MS } from "../time";
 import type { Conditions, Sport, Spot } from "../types";
 import {
   compareSpots,

@@ -25,7 +25,6 @@ export {
 export {
   type BucketUnit,
   countDaysBetween,
-  DAY_MS,
   type DayRange,
   PERIODS,
   type Period,

@@ -1,7 +1,6 @@
 import { addDays } from "../format/localTime";
+import { DAY_MS } from "../time";
 import type { HistoryEntry } from "./history";
-
-export const DAY_MS = 86_400_000;
 
 export const PERIODS = ["month", "quarter", "year", "all"] as const;
 export type Period = (typeof PERIODS)[number];

@@ -4,8 +4,9 @@ import { describe, expect, it } from "vitest";
 import { createBag, RATED_TALLIES } from "../../test/history";
 import { createSnapshot, NOON, repeatHour, TARIFA } from "../../test/snapshots";
 import { createHistory } from "../analytics";
-import { computeOutlook, HOUR_MS } from "../conditions";
+import { computeOutlook } from "../conditions";
 import { findMissingPrerequisites } from "../progression/prerequisites";
+import { HOUR_MS } from "../time";
 import { createBriefing } from "./briefing";
 
 const BASE_ENTRIES = Object.fromEntries(

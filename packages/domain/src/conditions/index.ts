@@ -5,7 +5,6 @@ export {
   FORECAST_HOUR_COUNT,
   type ForecastHour,
   findConditionsAt,
-  HOUR_MS,
   isSnapshotStale,
   listHoursFrom,
   mergeSnapshots,

@@ -2,8 +2,8 @@ import { describe, expect, it } from "vitest";
 
 import { createSnapshot, NOON, repeatHour, TARIFA } from "../../test/snapshots";
 import { formatLocalTime } from "../format/localTime";
+import { HOUR_MS } from "../time";
 import { computeOutlook, summarizeConditions } from "./outlook";
-import { HOUR_MS } from "./snapshot";
 
 const CALM = { windKt: 0, gustKt: 0, waveM: 0.1 };
 

@@ -1,11 +1,11 @@
 import { getPosition as getSunPosition } from "suncalc";
 
+import { HOUR_MS } from "../time";
 import type { Position, Sport, SportRange, WindRange } from "../types";
 import {
   type ConditionsSnapshot,
   FORECAST_HOUR_COUNT,
   type ForecastHour,
-  HOUR_MS,
   isSnapshotStale,
   listHoursFrom,
 } from "./snapshot";

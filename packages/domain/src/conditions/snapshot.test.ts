@@ -1,7 +1,8 @@
 import { describe, expect, it } from "vitest";
 
 import { createSnapshot, NOON, repeatHour } from "../../test/snapshots";
-import { findConditionsAt, HOUR_MS, mergeSnapshots } from "./snapshot";
+import { HOUR_MS } from "../time";
+import { findConditionsAt, mergeSnapshots } from "./snapshot";
 import { findTideTurns, getTideTrend } from "./tide";
 
 describe("findConditionsAt", () => {

@@ -1,7 +1,7 @@
+import { HOUR_MS } from "../time";
 import type { Conditions } from "../types";
 import { getMeanDirection } from "./direction";
 
-export const HOUR_MS = 3_600_000;
 export const FORECAST_HOUR_COUNT = 48;
 const MAX_SNAPSHOT_AGE_MS = 6 * HOUR_MS;
 

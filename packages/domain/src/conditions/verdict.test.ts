@@ -2,8 +2,8 @@ import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
 import { createSnapshot, NOON, repeatHour } from "../../test/snapshots";
+import { HOUR_MS } from "../time";
 import { getCompassPoint } from "./direction";
-import { HOUR_MS } from "./snapshot";
 import { computeVerdict } from "./verdict";
 
 const KITE_RANGE = { minKt: 15, maxKt: 25, goodDirs: [] };

@@ -1,7 +1,5 @@
+import { DAY_MS, MINUTE_MS } from "../time";
 import type { Session } from "../types";
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 
 /**
  * Moves a picked time of day into `session`, which may cross midnight. A picker has a resolution of

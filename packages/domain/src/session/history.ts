@@ -1,5 +1,6 @@
 import { getLocalMonthKey } from "../format/localTime";
 import type { Measurement } from "../format/measurements";
+import { MINUTE_MS } from "../time";
 import type { Session } from "../types";
 
 export type SessionMonth<Item> = { monthKey: string; sessions: Item[] };
@@ -20,7 +21,7 @@ export function groupSessionsByMonth<Item extends Pick<Session, "startedAt" | "t
 
 /** "45 s", "42 min" or "1:24 h". */
 export function formatSessionDuration(durationMs: number): Measurement {
-  const totalMinutes = Math.floor(durationMs / 60_000);
+  const totalMinutes = Math.floor(durationMs / MINUTE_MS);
   if (totalMinutes < 1) return { value: String(Math.floor(durationMs / 1000)), unit: "s" };
   if (totalMinutes < 60) return { value: String(totalMinutes), unit: "min" };
   const minutes = String(totalMinutes % 60).padStart(2, "0");

@@ -1,5 +1,6 @@
 import { expect, it } from "vitest";
 
+import { HOUR_MS } from "../time";
 import { computeSessionSeries } from "./series";
 
 const session = { startedAt: 0, endedAt: 30_000 };
@@ -23,7 +24,7 @@ it("ignores heart-rate dropouts", () => {
 });
 
 it("has 90 intervals for a session of 48 hours", () => {
-  expect(
-    computeSessionSeries({ startedAt: 0, endedAt: 48 * 3_600_000 }, [], []).times,
-  ).toHaveLength(90);
+  expect(computeSessionSeries({ startedAt: 0, endedAt: 48 * HOUR_MS }, [], []).times).toHaveLength(
+    90,
+  );
 });

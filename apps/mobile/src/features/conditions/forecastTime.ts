@@ -5,6 +5,7 @@ import {
   type GoWindow,
   getDeviceTimeZone,
   getLocalDayKey,
+  MINUTE_MS,
 } from "@spindrift/domain";
 
 import { i18n } from "../../i18n/i18n";
@@ -51,7 +52,7 @@ export function formatWindow({ startsAt, endsAt }: GoWindow, clock: ForecastCloc
 
 /** "Updated 12 min ago". */
 export function formatSnapshotAge({ fetchedAt }: ConditionsSnapshot, now: number): string {
-  const minuteCount = Math.floor((now - fetchedAt) / 60_000);
+  const minuteCount = Math.floor((now - fetchedAt) / MINUTE_MS);
   const hourCount = Math.floor(minuteCount / 60);
   if (minuteCount < 1) return i18n.t("conditions:age.now");
   if (hourCount < 1) return i18n.t("conditions:age.minutes", { count: minuteCount });

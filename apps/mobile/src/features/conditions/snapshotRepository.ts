@@ -1,9 +1,9 @@
-import { type ConditionsSnapshot, HOUR_MS, mergeSnapshots, type Position } from "@spindrift/domain";
+import { type ConditionsSnapshot, DAY_MS, mergeSnapshots, type Position } from "@spindrift/domain";
 
 import type { Database, Reader } from "../../db/database";
 import { findRow, saveRows, selectRows, type Table } from "../../db/table";
 
-const RETENTION_MS = 7 * 24 * HOUR_MS;
+const RETENTION_MS = 7 * DAY_MS;
 
 export type ForecastLocation = Position & { tideStationId: string | null };
 

@@ -1,4 +1,4 @@
-import type { ConditionsSnapshot, Spot } from "@spindrift/domain";
+import { type ConditionsSnapshot, MINUTE_MS, type Spot } from "@spindrift/domain";
 import { useQueries } from "@tanstack/react-query";
 
 import { useAccount } from "../../account/AccountContext";
@@ -13,7 +13,7 @@ import {
   type StoredSnapshot,
 } from "./snapshotRepository";
 
-const REFRESH_INTERVAL_MS = 15 * 60_000;
+const REFRESH_INTERVAL_MS = 15 * MINUTE_MS;
 
 const storedSnapshotsQuery: LocalQuery<StoredSnapshot[]> = {
   key: ["snapshots"],

@@ -1,8 +1,8 @@
 import { getSportTricks } from "@spindrift/catalog";
 import {
   type Attempt,
+  DAY_MS,
   findBailedTrickIds,
-  HOUR_MS,
   type PlanInput,
   RECENT_BAIL_DAY_COUNT,
   type Sport,
@@ -37,7 +37,7 @@ export function usePlanInputs(): PlanInputs {
       findBailedTrickIds(
         await reader.query<Pick<Attempt, "trickId" | "result" | "at">>(
           "SELECT trickId, result, at FROM attempts WHERE at >= ?",
-          [clock.getTime() - RECENT_BAIL_DAY_COUNT * 24 * HOUR_MS],
+          [clock.getTime() - RECENT_BAIL_DAY_COUNT * DAY_MS],
         ),
       ),
   });

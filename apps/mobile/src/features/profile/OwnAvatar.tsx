@@ -1,3 +1,4 @@
+import { HOUR_MS } from "@spindrift/domain";
 import { skipToken, useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 
@@ -6,7 +7,7 @@ import { callApi } from "../../api/client";
 import { Avatar } from "../../components";
 import { useProfile } from "../../hooks/riderData";
 
-const URL_REFRESH_INTERVAL_MS = 12 * 3_600_000;
+const URL_REFRESH_INTERVAL_MS = 12 * HOUR_MS;
 
 /** The stored URL expires without a profile change, so a fresh one is requested beside it. */
 export function OwnAvatar({ size }: { size: number }): ReactElement {

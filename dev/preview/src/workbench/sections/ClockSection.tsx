@@ -1,12 +1,12 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@spindrift/domain";
 import { type ReactElement, useEffect, useState } from "react";
 
 import { Section, type SectionProps } from "../Section";
 
-const MINUTE_MS = 60_000;
 const STEPS = [
   { label: "+10 min", durationMs: 10 * MINUTE_MS },
-  { label: "+1 hour", durationMs: 60 * MINUTE_MS },
-  { label: "+1 day", durationMs: 24 * 60 * MINUTE_MS },
+  { label: "+1 hour", durationMs: HOUR_MS },
+  { label: "+1 day", durationMs: DAY_MS },
 ];
 
 export function ClockSection({ phone: { clock } }: SectionProps): ReactElement {

@@ -1,9 +1,9 @@
-import { getLocalDayKey } from "@spindrift/domain";
+import { getLocalDayKey, MINUTE_MS } from "@spindrift/domain";
 
 import type { Message } from "./history";
 import type { PendingMessage } from "./pendingMessages";
 
-const MAX_GROUP_GAP_MS = 5 * 60_000;
+const MAX_GROUP_GAP_MS = 5 * MINUTE_MS;
 
 export type MessageRowData = {
   kind: "message";

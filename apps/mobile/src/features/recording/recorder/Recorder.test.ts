@@ -1,4 +1,5 @@
 import { afterEach, beforeEach, describe, expect, it, jest } from "@jest/globals";
+import { HOUR_MS } from "@spindrift/domain";
 
 import { createTestPhone, type TestPhone } from "../../../../test/phone";
 import { openAccountDatabase } from "../../../db/accountDatabase";
@@ -6,7 +7,6 @@ import { listSessionAttempts } from "../../../repositories/attempts";
 import { findRecordingSession, listRecordedPoints } from "../../../repositories/recording";
 import { getRecorder } from "./getRecorder";
 
-const HOUR_MS = 3_600_000;
 const SENSOR = { id: "chest-strap", name: "Chest strap" };
 
 beforeEach(() => void jest.useFakeTimers());

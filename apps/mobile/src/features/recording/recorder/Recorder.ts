@@ -2,6 +2,7 @@ import {
   type AttemptResult,
   type CardAward,
   getDeviceTimeZone,
+  MINUTE_MS,
   type Session,
 } from "@spindrift/domain";
 import { createStore } from "zustand/vanilla";
@@ -19,7 +20,7 @@ import { SensorFeed } from "./SensorFeed";
 const USER_ID_KEY = "recorderUserId";
 
 /** After a restart, tracking continues unasked only if the session was active this recently. */
-const MAX_SILENT_RESUME_GAP_MS = 5 * 60_000;
+const MAX_SILENT_RESUME_GAP_MS = 5 * MINUTE_MS;
 
 export type RecorderState = {
   recording: Recording | null;

@@ -1,5 +1,6 @@
 import {
   HeartRateMerger,
+  HOUR_MS,
   type LiveReading,
   type Session,
   TrackAccumulator,
@@ -16,7 +17,7 @@ import {
 import type { LocationFix } from "../../../services/location";
 
 /** Stops a session that the rider forgot to end. The server accepts 48 hours. */
-const MAX_DURATION_MS = 24 * 3_600_000;
+const MAX_DURATION_MS = 24 * HOUR_MS;
 
 /** One running session: its live statistics, and the points that are not stored yet. */
 export class Recording {

@@ -2,6 +2,7 @@ import {
   createPastAttempts,
   findPastSessionError,
   getDeviceTimeZone,
+  MINUTE_MS,
   type PastSession,
   type PastSessionError,
   type Sport,
@@ -57,7 +58,7 @@ export function usePastSessionForm(): PastSessionForm {
 
   const { sport, spotId, startedAt, durationMin, talliesBySport } = fields;
   const tallies = talliesBySport[sport] ?? [];
-  const endedAt = startedAt + durationMin * 60_000;
+  const endedAt = startedAt + durationMin * MINUTE_MS;
   const pastSession: PastSession = { startedAt, endedAt, tallies };
   const error = findPastSessionError(pastSession, now);
 

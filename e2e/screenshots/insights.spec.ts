@@ -49,7 +49,7 @@ test("a member with a full season", async ({ openPhone }) => {
   await captureSections(page, "briefing", "full", BRIEFING_SECTIONS);
 
   await navigateTo(page, "Analytics");
-  await expect(page.getByText(/^You spend the most time/)).toBeVisible();
+  await expect(page.getByText(/^You ride the most/)).toBeVisible();
   await captureSections(page, "analytics", "full", ANALYTICS_SECTIONS);
 
   await page.getByRole("tab", { name: "12 months" }).click();
@@ -82,7 +82,7 @@ test("a member with three sessions, offline and online", async ({ openPhone }) =
   await openTab(page, "Home");
   await setConnected(page, true);
   await navigateTo(page, "Analytics");
-  await expect(page.getByText(/^You spend the most time/)).toBeVisible();
+  await expect(page.getByText(/^You ride the most/)).toBeVisible();
   await captureSections(page, "analytics", "sparse", { wind: "Where and when", ahead: "Ahead" });
 });
 
@@ -126,6 +126,6 @@ test("a free rider", async ({ openPhone }) => {
   await openBriefing(page);
   await captureSections(page, "briefing", "free", BRIEFING_SECTIONS);
   await navigateTo(page, "Analytics");
-  await expect(page.getByText(/^You spend the most time/)).toBeVisible();
+  await expect(page.getByText(/^You ride the most/)).toBeVisible();
   await captureSections(page, "analytics", "free", { heatmap: "Spot heatmap", ahead: "Ahead" });
 });

@@ -9,6 +9,7 @@ const createTrack = (pointCount, intervalS, overrides = {}) =>
   Array.from({ length: pointCount }, (_, index) => ({
     t: index * intervalS * 1000,
     ...TARIFA,
+    speed: 8,
     accuracyM: 5,
     ...overrides,
   }));
@@ -51,6 +52,41 @@ it.each([{ lat: null, lon: null }, { lat: 0, lon: 0 }, { accuracyM: 80 }])(
     expect(sampleTrack(createTrack(20, 1, overrides))).toEqual([]);
   },
 );
+
+it.each([
+  ["standing", 0],
+  ["walking", 1.4],
+])("takes no sample while %s", (_, speed) => {
+  expect(sampleTrack(createTrack(600, 1, { speed }))).toEqual([]);
+});
+
+it("peaks on the water after a longer break on the beach", () => {
+  const onBeach = createTrack(3000, 1, { speed: 0.1 });
+  const onWater = createTrack(3600, 1, offsetPosition(TARIFA, -400, 0)).slice(3000);
+  const { peak } = computeSpotHeatmap(sampleTrack([...onBeach, ...onWater]), TARIFA);
+  expect(Math.round(peak.distanceM)).toBe(400);
+});
+
+it.each([null, 0])("takes the speed from the positions when the receiver reports %s", (speed) => {
+  const track = createTrack(68, 1, { speed }).map((point, index) => ({
+    ...point,
+    ...offsetPosition(TARIFA, index * 8, 0),
+  }));
+  expect(countSamples(sampleTrack(track))).toBe(60);
+});
+
+it("does not count position jitter as riding", () => {
+  const track = createTrack(600, 1, { speed: null }).map((point, index) => ({
+    ...point,
+    ...offsetPosition(TARIFA, 4 * Math.sin(index * 2), 0),
+  }));
+  expect(countSamples(sampleTrack(track))).toBe(0);
+});
+
+it("does not count a loss of signal as riding", () => {
+  const track = createTrack(1000, 1).filter((_, index) => index <= 20 || index >= 979);
+  expect(countSamples(sampleTrack(track))).toBe(40);
+});
 
 it("selects the five newest sessions that have a track", () => {
   const sessions = Array.from({ length: 12 }, (_, id) => ({ id, pointCount: id === 10 ? 0 : 60 }));

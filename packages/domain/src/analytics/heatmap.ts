@@ -1,11 +1,18 @@
 import {
+  type Fix,
+  getStep,
+  hasGoodAccuracy,
+  isUsableFix,
+  MAX_SAMPLE_INTERVAL_S,
+} from "../track/fix";
+import {
   type Bounds,
   getBounds,
   getDistanceM,
   getMetresPerLonDegree,
-  hasValidPosition,
   METRES_PER_DEGREE,
 } from "../track/position";
+import { thinTrack } from "../track/thinning";
 import type { Position, TrackPoint } from "../types";
 import type { HistoryEntry } from "./history";
 
@@ -13,7 +20,10 @@ export const MAX_HEATMAP_TRACK_COUNT = 5;
 export const MIN_HEATMAP_SAMPLE_COUNT = 10;
 const MIN_PEAK_SAMPLE_COUNT = 3;
 const MAX_TRACK_SAMPLE_COUNT = 400;
-const MAX_ACCURACY_M = 50;
+/** In m/s. Walking, paddling and drifting are slower. */
+const MIN_RIDING_SPEED = 2;
+/** Speed from positions is measured across this many fixes, so that their jitter cancels out. */
+const SPEED_WINDOW_FIX_COUNT = 8;
 const GRID_CELL_COUNT = 22;
 const MIN_CELL_SIZE_M = 15;
 /** The share of samples on each side that the grid's extent ignores, so a spike cannot stretch it. */
@@ -35,19 +45,33 @@ export function selectHeatmapSessions(sessions: readonly HistoryEntry[]): Histor
   return sessions.filter(({ pointCount }) => pointCount > 0).slice(-MAX_HEATMAP_TRACK_COUNT);
 }
 
-/** Takes evenly spaced, accurate fixes, which together weigh the track's duration in seconds. */
+function isRiding(fix: Fix, laterFix: Fix | undefined): boolean {
+  // A speed of 0 can mean "unknown", so the positions decide. Inaccurate ones jitter too much.
+  if (fix.speed !== null && fix.speed > 0) return fix.speed >= MIN_RIDING_SPEED;
+  if (!laterFix || !hasGoodAccuracy(fix) || !hasGoodAccuracy(laterFix)) return false;
+  return getStep(fix, laterFix).speed >= MIN_RIDING_SPEED;
+}
+
+/**
+ * Takes evenly spaced fixes at riding speed, which together weigh the riding time in seconds.
+ * Standing, walking and a loss of signal weigh nothing.
+ */
 export function sampleTrack(track: readonly TrackPoint[]): PositionSample[] {
-  const stride = Math.ceil(track.length / MAX_TRACK_SAMPLE_COUNT);
-  const durationS = ((track.at(-1)?.t ?? 0) - (track[0]?.t ?? 0)) / 1000;
-  const count = Math.max(1, durationS / Math.ceil(track.length / stride));
-  const samples: PositionSample[] = [];
-  for (let index = 0; index < track.length; index += stride) {
-    const point = track[index];
-    if (point && hasValidPosition(point) && (point.accuracyM ?? 0) <= MAX_ACCURACY_M) {
-      samples.push({ lat: point.lat, lon: point.lon, count });
-    }
+  const fixes = track.filter(isUsableFix);
+  const ridingFixes: Fix[] = [];
+  let ridingTimeS = 0;
+  for (let index = 0; index < fixes.length; index += 1) {
+    const fix = fixes[index];
+    const nextFix = fixes[index + 1];
+    const laterFix = fixes[index + SPEED_WINDOW_FIX_COUNT];
+    if (!fix || !nextFix) break;
+    const intervalS = (nextFix.t - fix.t) / 1000;
+    if (intervalS > MAX_SAMPLE_INTERVAL_S || !isRiding(fix, laterFix)) continue;
+    ridingFixes.push(fix);
+    ridingTimeS += intervalS;
   }
-  return samples;
+  const samples = thinTrack(ridingFixes, MAX_TRACK_SAMPLE_COUNT);
+  return samples.map(({ lat, lon }) => ({ lat, lon, count: ridingTimeS / samples.length }));
 }
 
 function getTrimmedExtent(values: readonly number[]): { min: number; max: number } {

@@ -202,7 +202,7 @@ describe("a free rider", () => {
     await openAnalytics(createForecastPhone(SEASON));
 
     expect(await screen.findByText(/^This is a sample rider’s season/)).toBeOnTheScreen();
-    expect(await screen.findByText(/^You spend the most time/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^You ride the most/)).toBeOnTheScreen();
     expect(screen.queryByText(/^You land .* at Los Lances/)).toBeNull();
   });
 

@@ -123,7 +123,7 @@ export const analyticsStrings = {
     label: "Heatmap of {{spot}}",
     pin: "Pin of {{spot}}",
     peak: {
-      ride: "You spend the most time {{place}}.",
+      ride: "You ride the most {{place}}.",
       landed: "You log the most landings {{place}}.",
       bailed: "You log the most bails {{place}}.",
     },

@@ -17,3 +17,8 @@ export async function breakTable(
   await renameTable(tableName, "broken_table");
   return () => renameTable("broken_table", tableName);
 }
+
+/** Keeps every later local read loading, until the page is reloaded. */
+export function lockDatabase(page: Page, rider: Rider): Promise<void> {
+  return page.evaluate((userId) => window.spindrift.lockDatabase(userId), rider.profile.id);
+}

@@ -44,9 +44,14 @@ async function runSql(userId: string, sql: string): Promise<void> {
   await database.write((transaction) => transaction.run(sql));
 }
 
+async function lockDatabase(userId: string): Promise<void> {
+  const database = await openAccountDatabase(sqliteService, userId);
+  void database.write(() => new Promise(() => undefined));
+}
+
 persistControls(controls);
 pollPushGateway(controls);
-window.spindrift = { ...controls, media, navigation, revealCards, runSql };
+window.spindrift = { ...controls, media, navigation, revealCards, runSql, lockDatabase };
 
 export function PhoneView(): ReactElement {
   return (

@@ -9,6 +9,8 @@ export type PreviewHandle = FakeControls & {
   revealCards: typeof revealCards;
   /** Runs `sql` on a rider's database, for example to make a later read fail. */
   runSql: (userId: string, sql: string) => Promise<void>;
+  /** Makes every later read and write of a rider's database wait, until the page is reloaded. */
+  lockDatabase: (userId: string) => Promise<void>;
 };
 
 declare global {

@@ -17,14 +17,14 @@ import { createExampleBriefing } from "./exampleBriefing";
 import { FirstTrickPanel } from "./FirstTrickPanel";
 import { GoalPanel } from "./GoalPanel";
 import { NearGoldPanel } from "./NearGoldPanel";
-import { PlanStrip } from "./PlanStrip";
+import { PlanSection } from "./PlanSection";
 import { useBriefing } from "./useBriefing";
 
 function TrickSections({ view }: { view: BriefingView }): ReactElement {
   return (
     <>
       <FirstTrickPanel view={view} />
-      <PlanStrip view={view} />
+      <PlanSection view={view} />
       <BailsPanel view={view} />
       <NearGoldPanel view={view} />
       <GoalPanel view={view} />

@@ -1,17 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { findTrick } from "@spindrift/catalog";
-import { getTrickState, MAX_PLAN_TRICK_COUNT, type Plan, type Sport } from "@spindrift/domain";
+import { MAX_PLAN_TRICK_COUNT, type Plan, type Sport } from "@spindrift/domain";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
 
-import { ListRow, Panel, SectionHeader, Text, TrickCard } from "../../components";
+import { ListRow, Panel, SectionHeader, Text } from "../../components";
 import { useBag } from "../../hooks/riderData";
-import { useUpNext } from "../tricks";
-
-const CARD_WIDTH = 104;
+import { TrickCardStrip, useUpNext } from "../tricks";
 
 type PlanSectionProps = { plan: Plan | undefined; sport: Sport };
 
@@ -33,23 +30,7 @@ export function PlanSection({ plan, sport }: PlanSectionProps): ReactElement {
         }}
       />
       {tricks.length === 0 && <Text tone="muted">{t("plan.nothingNext")}</Text>}
-      <View className="-mx-4 -my-2">
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          contentContainerClassName="gap-2.5 px-4 py-2"
-        >
-          {tricks.map((trick) => (
-            <TrickCard
-              key={trick.id}
-              trick={trick}
-              state={getTrickState(trick, bag)}
-              width={CARD_WIDTH}
-              onPress={() => navigation.navigate("TrickDetail", { trickId: trick.id })}
-            />
-          ))}
-        </ScrollView>
-      </View>
+      <TrickCardStrip tricks={tricks} bag={bag} />
       <Panel padding="rows">
         <ListRow
           icon={ListChecks}

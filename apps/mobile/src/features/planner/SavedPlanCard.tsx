@@ -1,18 +1,19 @@
 import { findTrick } from "@spindrift/catalog";
-import { getTrickState, type Plan } from "@spindrift/domain";
+import type { Plan } from "@spindrift/domain";
 import Trash from "lucide-react-native/icons/trash-2";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
-import { Badge, IconButton, ListRow, Panel, TrickCard } from "../../components";
+import { Badge, IconButton, ListRow, Panel } from "../../components";
 import { useBag } from "../../hooks/riderData";
 import { useTodaysPlan } from "../../hooks/useTodaysPlan";
+import { TrickCardStrip } from "../tricks";
 import { DraftNotice } from "./DraftNotice";
 import { TodayButton } from "./TodayButton";
 import { usePlanLimit } from "./usePlanLimit";
 
-const THUMBNAIL_WIDTH = 52;
+const CARD_WIDTH = 88;
 
 type SavedPlanCardProps = { plan: Plan; onOpen: () => void; onDelete: () => void };
 
@@ -44,23 +45,7 @@ export function SavedPlanCard({ plan, onOpen, onDelete }: SavedPlanCardProps): R
         }
       />
       <View className="gap-3 pb-3">
-        {/* The cells shrink on a narrow phone, so that the cards overlap like a dealt hand. */}
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onOpen}
-          className="flex-row active:opacity-70"
-        >
-          {tricks.map((trick, index) => (
-            <View
-              key={trick.id}
-              className={index < tricks.length - 1 ? "shrink" : ""}
-              style={{ width: THUMBNAIL_WIDTH + 6 }}
-            >
-              <TrickCard trick={trick} state={getTrickState(trick, bag)} width={THUMBNAIL_WIDTH} />
-            </View>
-          ))}
-        </Pressable>
+        <TrickCardStrip key={plan.id} tricks={tricks} bag={bag} cardWidth={CARD_WIDTH} />
         <DraftNotice plan={plan} />
         <TodayButton plan={plan} size="small" />
       </View>

@@ -1,2 +1,3 @@
 export { TrickPickerDialog } from "./search/TrickPickerDialog";
+export { TrickCardStrip } from "./TrickCardStrip";
 export { useUpNext } from "./useUpNext";

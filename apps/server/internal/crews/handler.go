@@ -62,7 +62,7 @@ type leaderboardInput struct {
 // Register adds the crew routes, and the crews' part of account deletion and export.
 func Register(p *platform.Platform) {
 	s := &service{Platform: p}
-	p.UserData.RegisterDeletionStep(leaveAllCrews)
+	p.UserData.RegisterDeletionStep(s.leaveAllCrews)
 	p.UserData.RegisterCount(userdata.CrewCount, "SELECT count(*) FROM crew_members WHERE user_id = $1")
 	p.UserData.RegisterExportQuery("crews", `
 		SELECT crews.id, name, owner_id = $1 AS "isOwner", is_muted AS "isMuted", epoch_ms(joined_at) AS "joinedAt"

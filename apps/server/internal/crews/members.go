@@ -72,7 +72,7 @@ func leaveCrew(db *gorm.DB, crew Crew, userID uuid.UUID) error {
 
 // leaveAllCrews locks the crews in id order, so that two account deletions cannot deadlock. That
 // includes former crews that hold the rider's messages, because a later deletion step updates them.
-func leaveAllCrews(tx *user.Tx) error {
+func (s *service) leaveAllCrews(tx *user.Tx) error {
 	var lockedCrews []Crew
 	err := tx.DB.Raw(`
 		SELECT * FROM crews
@@ -85,6 +85,11 @@ func leaveAllCrews(tx *user.Tx) error {
 		if err := leaveCrew(tx.DB, crew, tx.User.ID); err != nil {
 			return err
 		}
+		recipientIDs, err := ListAuthSessionIDs(tx.DB, crew.ID)
+		if err != nil {
+			return err
+		}
+		tx.OnCommit(func(ctx context.Context) { s.publishChange(ctx, crew.ID, recipientIDs) })
 	}
 	return nil
 }

@@ -32,6 +32,13 @@ func NewStore(db *gorm.DB, clock clock.Clock) *Store { return &Store{db: db, clo
 type Tx struct {
 	DB   *gorm.DB
 	User *User
+
+	commitCallbacks []func(ctx context.Context)
+}
+
+// OnCommit makes RunWrite call callback after the commit. A rollback discards it.
+func (tx *Tx) OnCommit(callback func(ctx context.Context)) {
+	tx.commitCallbacks = append(tx.commitCallbacks, callback)
 }
 
 // WhereOwned starts a query on the rows whose user_id is the locked user.
@@ -49,7 +56,8 @@ func (tx *Tx) SaveUser(columns ...string) error {
 // The lock orders the user's changes, makes limit checks race-free, and prevents a request in
 // flight from recreating rows after account deletion.
 func (s *Store) RunWrite(ctx context.Context, userID uuid.UUID, write func(tx *Tx) error) error {
-	return s.db.WithContext(ctx).Transaction(func(db *gorm.DB) error {
+	var tx Tx
+	err := s.db.WithContext(ctx).Transaction(func(db *gorm.DB) error {
 		if err := forceCustomPlans(db); err != nil {
 			return err
 		}
@@ -63,8 +71,16 @@ func (s *Store) RunWrite(ctx context.Context, userID uuid.UUID, write func(tx *T
 		if err != nil {
 			return fmt.Errorf("lock user: %w", err)
 		}
-		return write(&Tx{DB: db, User: &account})
+		tx.DB, tx.User = db, &account
+		return write(&tx)
 	})
+	if err != nil {
+		return err
+	}
+	for _, callback := range tx.commitCallbacks {
+		callback(ctx)
+	}
+	return nil
 }
 
 // DeleteUser deletes the users row and every row that cascades from it.

@@ -1,0 +1,33 @@
+package deletion_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"spindrift/server/test"
+)
+
+func TestDeletionNotifiesCrewMembers(t *testing.T) {
+	server := test.NewServer(t)
+	rider, member := server.CreateRider(), server.CreateRider()
+	crew := member.CreateCrew(rider)
+	socket := member.OpenSocket(crew)
+
+	rider.Delete("/me").RequireSuccess()
+
+	assert.Equal(t, crew.ID, socket.RequireEvent("crew:changed").CrewID)
+}
+
+func TestDeletionNotifiesAFormerCrewThatHoldsTheRidersMessages(t *testing.T) {
+	server := test.NewServer(t)
+	rider, member := server.CreateRider(), server.CreateRider()
+	crew := member.CreateCrew(rider)
+	rider.SendMessage(crew, "Wind is on")
+	rider.RemoveMember(crew, rider).RequireSuccess()
+	socket := member.OpenSocket(crew)
+
+	rider.Delete("/me").RequireSuccess()
+
+	assert.Equal(t, crew.ID, socket.RequireEvent("crew:changed").CrewID)
+}

@@ -1,11 +1,11 @@
 import { createContext, type ReactElement, useContext, useEffect, useState } from "react";
-import { Keyboard, KeyboardAvoidingView, Modal, View } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
+import { Keyboard, KeyboardAvoidingView, View } from "react-native";
 
-import { ThemeScope, useSystemPalette } from "../theme";
+import { useSystemPalette } from "../theme";
 import { DialogCard, type DialogCardProps } from "./DialogCard";
 import { ErrorText } from "./ErrorText";
 import { Text } from "./Text";
+import { ThemedModal } from "./ThemedModal";
 
 type DialogProps = DialogCardProps & { isOpen: boolean };
 
@@ -19,35 +19,25 @@ const ShowConfirmationContext = createContext<ShowConfirmation | null>(null);
 
 export function Dialog({ isOpen, ...cardProps }: DialogProps): ReactElement {
   const palette = useSystemPalette();
-  const isMotionReduced = useReducedMotion();
   const [confirmation, setConfirmation] = useState<DialogCardProps | null>(null);
   const { onClose } = confirmation ?? cardProps;
   return (
-    <Modal
-      visible={isOpen}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={isMotionReduced ? "none" : "fade"}
-      onRequestClose={onClose}
-    >
-      <ThemeScope palette={palette} onAccessibilityEscape={onClose} className="flex-1 bg-black/60">
-        <KeyboardAvoidingView
-          aria-hidden={confirmation !== null}
-          behavior="padding"
-          style={{ flex: 1 }}
-        >
-          <ShowConfirmationContext value={setConfirmation}>
-            <DialogCard {...cardProps} />
-          </ShowConfirmationContext>
-        </KeyboardAvoidingView>
-        {confirmation && (
-          <View className="absolute inset-0 bg-black/60">
-            <DialogCard {...confirmation} />
-          </View>
-        )}
-      </ThemeScope>
-    </Modal>
+    <ThemedModal isOpen={isOpen} palette={palette} onClose={onClose} className="bg-black/60">
+      <KeyboardAvoidingView
+        aria-hidden={confirmation !== null}
+        behavior="padding"
+        style={{ flex: 1 }}
+      >
+        <ShowConfirmationContext value={setConfirmation}>
+          <DialogCard {...cardProps} />
+        </ShowConfirmationContext>
+      </KeyboardAvoidingView>
+      {confirmation && (
+        <View className="absolute inset-0 bg-black/60">
+          <DialogCard {...confirmation} />
+        </View>
+      )}
+    </ThemedModal>
   );
 }
 

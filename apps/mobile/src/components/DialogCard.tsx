@@ -68,6 +68,7 @@ export function DialogCard({
             className="grow-0"
             contentContainerClassName="gap-3 px-4 pb-4"
             keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="interactive"
           >
             {children}
           </ScrollView>

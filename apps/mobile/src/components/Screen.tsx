@@ -1,16 +1,19 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import { type ReactElement, type ReactNode, type Ref, use } from "react";
+import { type ReactElement, type ReactNode, type Ref, use, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { HERO_GRADIENT } from "../theme";
 import { LightStatusBar } from "./Hero";
+import { HeroBar } from "./HeroBar";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
 const FOOTER_PADDING = 12;
+/** The scroll offset at which a hero's back button has left the screen. */
+const HERO_BAR_SCROLL_Y = 52;
 
 type ScreenHeaderProps = { title?: string; onBack?: () => void; actions?: ReactNode };
 
@@ -40,7 +43,7 @@ type ScreenProps = ScreenHeaderProps & {
   children: ReactNode;
   /** `scroll` and `fixed` pad the content by 16 with a gap of 12; `bare` is fixed and unpadded. */
   layout?: "scroll" | "fixed" | "bare";
-  /** A Hero that replaces the header and scrolls with the content. */
+  /** A Hero that replaces the header and scrolls away. `title` and `onBack` then appear in a bar. */
   hero?: ReactNode;
   /** The colour behind the status bar above `hero`. */
   heroColor?: string;
@@ -67,7 +70,12 @@ export function Screen({
   const footerInset = Math.max(bottomInset, FOOTER_PADDING);
   // The keyboard covers the home indicator, so the inset for it can slide under the keyboard.
   const keyboardOffset = footer ? FOOTER_PADDING - footerInset : -contentInset;
-  const hasHeader = Boolean(headerProps.title || headerProps.onBack);
+  const { title, onBack } = headerProps;
+  const hasHeader = !hero && Boolean(title || onBack);
+  const hasHeroBar = !!hero && !!onBack;
+  const [isHeroScrolled, setIsHeroScrolled] = useState(false);
+  const trackScroll: ScrollViewProps["onScroll"] = ({ nativeEvent }) =>
+    setIsHeroScrolled(nativeEvent.contentOffset.y > HERO_BAR_SCROLL_Y);
   return (
     <View className="flex-1 bg-background">
       {!!hero && layout === "scroll" && <OverscrollFill color={heroColor} />}
@@ -86,6 +94,8 @@ export function Screen({
             contentContainerClassName="grow bg-background"
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
+            onScroll={hasHeroBar ? trackScroll : undefined}
+            scrollEventThrottle={16}
           >
             {hero}
             <View
@@ -115,6 +125,9 @@ export function Screen({
           </View>
         )}
       </KeyboardAvoidingView>
+      {hasHeroBar && isHeroScrolled && (
+        <HeroBar title={title} onBack={onBack} color={heroColor} top={insets.top} />
+      )}
     </View>
   );
 }

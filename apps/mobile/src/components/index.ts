@@ -26,6 +26,7 @@ export { Stat } from "./Stat";
 export { Stepper } from "./Stepper";
 export { Text, type TextTone } from "./Text";
 export { SearchField, TextField } from "./TextField";
+export { ThemedModal, useIsModalOpen } from "./ThemedModal";
 export { showToast } from "./Toast";
 export { TrickRow, TrickStateMark } from "./TrickRow";
 export { DiscardDialog, useDiscardGuard } from "./useDiscardGuard";

@@ -2,6 +2,7 @@ export {
   FIXED_COLORS,
   type GradientColors,
   HERO_GRADIENT,
+  type PaletteName,
   SPORT_COLORS,
   type ThemeColors,
 } from "./colors";

@@ -1,8 +1,8 @@
 import X from "lucide-react-native/icons/x";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, Pressable, useWindowDimensions, View } from "react-native";
-import { useReducedMotion, useSharedValue, withTiming } from "react-native-reanimated";
+import { Pressable, useWindowDimensions, View } from "react-native";
+import { useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import {
@@ -10,10 +10,10 @@ import {
   CARD_ASPECT_RATIO,
   IconButton,
   LightStatusBar,
+  ThemedModal,
   TrickCard,
 } from "../../../components";
 import { useServices } from "../../../services/ServicesContext";
-import { ThemeScope } from "../../../theme";
 import type { BagCard } from "../bagCards";
 import { FlipCard } from "../FlipCard";
 import { CardHistory } from "./CardHistory";
@@ -33,7 +33,6 @@ export function CardViewer({ card, onOpenTrick, onClose }: CardViewerProps): Rea
   const { haptics } = useServices();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
-  const isMotionReduced = useReducedMotion();
   const [isFlipped, setIsFlipped] = useState(false);
   const angleDeg = useSharedValue(0);
 
@@ -47,18 +46,10 @@ export function CardViewer({ card, onOpenTrick, onClose }: CardViewerProps): Rea
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={isMotionReduced ? "none" : "fade"}
-      onRequestClose={onClose}
-    >
+    <ThemedModal isOpen palette="dark" onClose={onClose} className="bg-background">
       <LightStatusBar />
-      <ThemeScope
-        palette="dark"
-        onAccessibilityEscape={onClose}
-        className="flex-1 bg-background px-4"
+      <View
+        className="flex-1 px-4"
         style={{ paddingTop: insets.top + 8, paddingBottom: insets.bottom + 16 }}
       >
         <View className="items-end">
@@ -95,7 +86,7 @@ export function CardViewer({ card, onOpenTrick, onClose }: CardViewerProps): Rea
             className="flex-1"
           />
         </View>
-      </ThemeScope>
-    </Modal>
+      </View>
+    </ThemedModal>
   );
 }

@@ -3,7 +3,7 @@ import { allTricks } from "@spindrift/catalog";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { buildMark } from "../../../../test/builders";
-import { renderApp } from "../../../../test/renderApp";
+import { type RenderedApp, renderApp } from "../../../../test/renderApp";
 import { revealCards } from "./revealQueue";
 
 function pressAddToBag() {
@@ -48,6 +48,31 @@ describe("the card reveal", () => {
       revealCards([{ trickId: "kite-unreleased", kind: "card" }]);
       revealCards([{ trickId: "kite-back-roll", kind: "card" }]);
     });
+
+    expect(screen.getByText("New card")).toBeOnTheScreen();
+  });
+});
+
+describe("a card dealt while a dialog is open", () => {
+  async function dealCardUnderDialog(): Promise<RenderedApp> {
+    const app = await renderApp({ marks: [buildMark("kite-back-roll")] });
+    await app.navigate("Tabs", { screen: "Bag" });
+    fireEvent.press(await screen.findByRole("button", { name: "Filter and sort" }));
+    act(() => revealCards([{ trickId: "kite-front-roll", kind: "card" }]));
+    return app;
+  }
+
+  it("does not start its reveal", async () => {
+    const app = await dealCardUnderDialog();
+
+    expect(screen.queryByText("New card", { includeHiddenElements: true })).toBeNull();
+    expect(app.controls.haptics.playedPatterns).toEqual([]);
+  });
+
+  it("is revealed when the dialog closes", async () => {
+    await dealCardUnderDialog();
+
+    fireEvent.press(screen.getByRole("button", { name: "Close" }));
 
     expect(screen.getByText("New card")).toBeOnTheScreen();
   });

@@ -2,11 +2,12 @@ import { type ReactElement, useEffect } from "react";
 
 import { useBag } from "../../../hooks/riderData";
 import { RevealStepView } from "./RevealStepView";
-import { advanceReveal, clearReveals, useRevealQueue } from "./revealQueue";
+import { advanceReveal, clearReveals, useIsRevealing, useRevealQueue } from "./revealQueue";
 import { planRevealSteps } from "./revealSteps";
 
 export function CardRevealHost(): ReactElement | null {
   const bag = useBag();
+  const isRevealing = useIsRevealing();
   const { batches, stepIndex } = useRevealQueue();
   const [awards, ...laterBatches] = batches;
   const steps = awards ? planRevealSteps(awards, bag, laterBatches.flat()) : [];
@@ -20,7 +21,7 @@ export function CardRevealHost(): ReactElement | null {
     if (awards && !step) advanceReveal(0);
   }, [awards, step]);
 
-  if (!step) return null;
+  if (!step || !isRevealing) return null;
   return (
     <RevealStepView
       key={`${awards?.[0]?.trickId} ${stepIndex}`}

@@ -28,10 +28,7 @@ type RevealStageProps = {
   onContinue: () => void;
 };
 
-/**
- * An overlay, because iOS cannot present a Modal while the dialog that dealt a card is closing.
- * It waits under an open Dialog until the rider closes that.
- */
+/** An overlay, because iOS cannot present a Modal while the dialog that dealt a card is closing. */
 export function RevealStage({
   overline,
   title,

@@ -1,6 +1,8 @@
 import type { CardAward } from "@spindrift/domain";
 import { create } from "zustand";
 
+import { useIsModalOpen } from "../../../components";
+
 type RevealQueue = {
   /** The awards of each `revealCards` call, oldest first. */
   batches: (readonly CardAward[])[];
@@ -16,8 +18,10 @@ export function revealCards(awards: readonly CardAward[]): void {
   useRevealQueue.setState(({ batches }) => ({ batches: [...batches, awards] }));
 }
 
+/** False while a Modal is open, because the reveal would play unseen under it. */
 export function useIsRevealing(): boolean {
-  return useRevealQueue(({ batches }) => batches.length > 0);
+  const isModalOpen = useIsModalOpen();
+  return useRevealQueue(({ batches }) => batches.length > 0) && !isModalOpen;
 }
 
 export function advanceReveal(stepCount: number): void {

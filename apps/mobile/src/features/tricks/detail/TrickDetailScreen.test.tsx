@@ -1,6 +1,6 @@
 import { describe, expect, it } from "@jest/globals";
 import { getTrick } from "@spindrift/catalog";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 
 import { buildAttempt, buildMark, buildPaidProfile, buildSession } from "../../../../test/builders";
 import type { RiderData } from "../../../../test/phone";
@@ -31,6 +31,17 @@ async function pressButton(name: string | RegExp) {
 }
 
 describe("trick detail", () => {
+  it("keeps a back button on screen after the hero scrolls away", async () => {
+    const app = await openTrick();
+    fireEvent.scroll(screen.getByText("Coach’s cue"), {
+      nativeEvent: { contentOffset: { y: 400 } },
+    });
+
+    fireEvent.press(within(screen.getByTestId("hero-bar")).getByRole("button", { name: "Back" }));
+
+    expect(app.navigation.getCurrentRoute()?.name).toBe("Home");
+  });
+
   it("shows the attempt statistics and the road to gold", async () => {
     await openTrick(loggedData);
 

@@ -47,6 +47,8 @@ function TrickDetail({ trick, navigation }: TrickDetailProps): ReactElement {
 
   return (
     <Screen
+      title={trick.name}
+      onBack={navigation.goBack}
       hero={<TrickHero trick={trick} />}
       heroColor={SPORT_COLORS[trick.sport].deep}
       footer={

@@ -717,6 +717,10 @@ components:
         crewId:
           format: uuid
           type: string
+        redactionCount:
+          description: It grows when a message is hidden or loses its sender. While it is unchanged, the client needs only later messages.
+          format: int64
+          type: integer
         type:
           enum:
             - joined
@@ -724,6 +728,7 @@ components:
       required:
         - type
         - crewId
+        - redactionCount
       type: object
     Leaderboard:
       additionalProperties: false
@@ -1972,6 +1977,7 @@ components:
             - ready
             - failed
             - hidden
+            - deleted
           type: string
         uploadUrl:
           description: Relative to the API's address. It takes a PUT while the status is uploading.

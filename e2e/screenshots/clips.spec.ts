@@ -11,8 +11,10 @@ import {
   putFile,
   runFfmpeg,
 } from "../support/clips";
+import { apiUrl } from "../support/environment";
 import { expect, test } from "../support/fixtures";
 import { navigateTo, openTab, setConnected } from "../support/phone";
+import { holdThenFailRequests } from "../support/requests";
 import { createRider } from "../support/riders";
 import { captureScreen } from "../support/screenshots";
 
@@ -27,6 +29,13 @@ async function createDemoVideoFile(scene: number): Promise<string> {
 
 function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole("button", { name, exact: true }).first().click();
+}
+
+function setStalls(
+  page: Page,
+  stalls: { isCompressionStalled?: boolean; isUploadStalled?: boolean },
+): Promise<void> {
+  return page.evaluate((state) => window.spindrift.media.store.setState(state), stalls);
 }
 
 /** Waits for `text`, scrolls to it, and captures the screen. */
@@ -114,15 +123,28 @@ test("adding a clip", async ({ openPhone }) => {
   await pickFile(page, "Choose a video", await createDemoVideoFile(1));
   await captureText(page, "Post clip", "add-clip", "preview");
 
-  await page.evaluate(() => window.spindrift.media.store.setState({ isUploadStalled: true }));
+  await setStalls(page, { isCompressionStalled: true, isUploadStalled: true });
   await pressButton(page, "Post clip");
-  await page.waitForTimeout(TOAST_DURATION_MS);
+  await page.getByText("Your clip is on its way.").waitFor();
+  await page.getByText("Your clip is on its way.").waitFor({ state: "hidden" });
+  await captureText(page, "Compressing · 60%", "trick-detail", "compressing");
+  await setStalls(page, { isCompressionStalled: false });
   await captureText(page, "Uploading · 40%", "trick-detail", "uploading");
   await setConnected(page, false);
   await captureText(page, "Waiting for a connection", "trick-detail", "upload-offline");
-  await page.route("**/clips/*/video", (route) => route.continue({ postData: "not a video" }));
+  await navigateTo(page, "SyncStatus");
+  await captureText(page, "Waiting to sync", "sync-status", "clip");
+  await pressButton(page, "Back");
+
+  await page.route("**/clips/*/video", (route) => route.abort());
   await setConnected(page, true);
-  await page.evaluate(() => window.spindrift.media.store.setState({ isUploadStalled: false }));
+  await setStalls(page, { isUploadStalled: false });
+  await captureText(page, /Upload interrupted/, "trick-detail", "upload-retrying");
+  const processing = { status: "processing", uploadUrl: "" };
+  await page.route(`${apiUrl}/clips`, (route) => route.fulfill({ json: processing }));
+  await captureText(page, "Almost ready", "trick-detail", "upload-processing");
+  await page.route("**/clips/*/video", (route) => route.continue({ postData: "not a video" }));
+  await page.unroute(`${apiUrl}/clips`);
   await captureText(page, /isn’t a video we can play/, "trick-detail", "upload-failed");
 
   for (let index = 0; index < 10; index += 1)
@@ -133,14 +155,41 @@ test("adding a clip", async ({ openPhone }) => {
   await captureText(page, "Your free clips are used up", "add-clip", "free-limit");
 });
 
+test("a clip and a gallery that do not load", async ({ openPhone }) => {
+  const rider = await createRider({ preset: "beginner", displayName: "Sam" });
+  const clipId = await publishClip(rider, "kite-back-roll", await fetchDemoVideo(0));
+  const page = await openPhone(rider);
+  // expo-video's web build does not handle the rejection of `play()`. The phone has no such promise.
+  await page.evaluate(() =>
+    addEventListener("unhandledrejection", (event) => {
+      if (event.reason?.name === "NotSupportedError") event.preventDefault();
+    }),
+  );
+  const releaseVideo = await holdThenFailRequests(page, "/media/videos/**");
+  await navigateTo(page, "ClipPlayer", { clipId });
+  await captureText(page, /^Kite · /, "clip-player", "loading");
+  releaseVideo();
+  await captureText(page, "This clip couldn’t be played.", "clip-player", "playback-failed");
+
+  const releaseList = await holdThenFailRequests(page, "/tricks/*/clips*");
+  await navigateTo(page, "ClipGallery", { trickId });
+  await captureScreen(page, "clip-gallery", "loading");
+  releaseList();
+  await captureText(page, "That didn’t land", "clip-gallery", "error");
+  await navigateTo(page, "ClipGallery", { userId: randomUUID() });
+  await captureText(page, "No clips yet", "clip-gallery", "empty");
+});
+
 test("profiles and clips that do not load", async ({ openPhone }) => {
   const page = await openPhone(await createRider({ preset: "beginner", displayName: "Sam" }));
   await navigateTo(page, "Profile", { userId: randomUUID() });
   await captureText(page, "This rider has left", "profile", "deleted");
 
-  await page.route("**/riders/*", () => undefined);
+  const releaseProfile = await holdThenFailRequests(page, "/riders/*");
   await navigateTo(page, "Profile", { userId: randomUUID() });
   await captureScreen(page, "profile", "loading");
+  releaseProfile();
+  await captureText(page, "That didn’t land", "profile", "error");
 
   await setConnected(page, false);
   await navigateTo(page, "Profile", { userId: randomUUID() });

@@ -3,6 +3,7 @@ import type { Page } from "@playwright/test";
 import { createCrew, createCrewmate, getMessage, putMessage, sendMessage } from "../support/crews";
 import { test } from "../support/fixtures";
 import { navigateTo, openTab, setConnected } from "../support/phone";
+import { holdThenFailRequests } from "../support/requests";
 import { createRider } from "../support/riders";
 import { captureScreen } from "../support/screenshots";
 
@@ -72,14 +73,7 @@ test("crews: a first crew", async ({ openPhone }) => {
 
 test("crews: loading and failures", async ({ openPhone }) => {
   const page = await openPhone(await createCrewmate("Maya Keller"));
-  let releaseRequests = (): void => undefined;
-  const isReleased = new Promise<void>((resolve) => {
-    releaseRequests = resolve;
-  });
-  await page.route("**/crews", async (route) => {
-    await isReleased;
-    await route.fulfill({ status: 500, json: { code: "internal", message: "" } });
-  });
+  const releaseRequests = await holdThenFailRequests(page, "/crews");
   await page.reload();
   await openTab(page, "Crews");
   await captureScreen(page, "crews", "loading");
@@ -92,6 +86,37 @@ test("crews: loading and failures", async ({ openPhone }) => {
   await pressButton(page, "Try again");
   await page.getByRole("heading", { name: "You’re offline" }).waitFor();
   await captureScreen(page, "crews", "offline");
+});
+
+test("crews: tabs that do not load", async ({ openPhone }) => {
+  const maya = await createCrewmate("Maya Keller");
+  const { crewId } = await createCrew(maya);
+  const page = await openPhone(maya);
+  const tabs = ["chat", "leaderboard", "members"] as const;
+  const releaseRequests = await holdThenFailRequests(page, "/crews/*/*");
+  for (const tab of tabs) {
+    await navigateTo(page, "Crew", { crewId, tab });
+    await page.getByRole("progressbar", { name: "Loading" }).last().waitFor();
+    await captureScreen(page, `crew-${tab}`, "loading");
+  }
+
+  releaseRequests();
+  for (const tab of tabs) {
+    await navigateTo(page, "Crew", { crewId, tab });
+    await page.getByRole("button", { name: "Try again" }).scrollIntoViewIfNeeded();
+    await captureScreen(page, `crew-${tab}`, "error");
+  }
+});
+
+test("crews: blocked riders that do not load", async ({ openPhone }) => {
+  const page = await openPhone(await createCrewmate("Maya Keller"));
+  const releaseRequests = await holdThenFailRequests(page, "/blocks");
+  await navigateTo(page, "BlockedRiders");
+  await captureScreen(page, "blocked-riders", "loading");
+
+  releaseRequests();
+  await page.getByText("That didn’t land").waitFor();
+  await captureScreen(page, "blocked-riders", "error");
 });
 
 test("crews: list, leaderboard and members", async ({ openPhone }) => {
@@ -118,6 +143,11 @@ test("crews: list, leaderboard and members", async ({ openPhone }) => {
   await page.getByRole("tab", { name: "Members" }).click();
   await page.getByText("6 of 50").waitFor();
   await captureScreen(page, "crew-members", "owner");
+  await setConnected(page, false);
+  await captureScreen(page, "crew-members", "offline");
+  await page.getByRole("tab", { name: "Leaderboard" }).click();
+  await captureScreen(page, "crew-leaderboard", "offline");
+  await setConnected(page, true);
   await navigateTo(page, "Crew", { crewId: mutedCrew.crewId, tab: "members" });
   await page.getByText("3 of 50").waitFor();
   await captureScreen(page, "crew-members", "member");
@@ -175,6 +205,10 @@ test("crews: chat and moderation", async ({ openPhone }) => {
   await pressButton(page, "Try again");
   await page.getByText("Waiting for a connection").waitFor();
   await captureScreen(page, "crew-chat", "offline");
+
+  await navigateTo(page, "SyncStatus");
+  await page.getByText("Message to Dawn Raiders").waitFor();
+  await captureScreen(page, "sync-status", "message");
 
   await navigateTo(page, "BlockedRiders");
   await page.getByRole("button", { name: "Unblock Kai Lund" }).waitFor();

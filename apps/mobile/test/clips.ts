@@ -56,7 +56,9 @@ export function serveClips(
       server.clips.unshift(buildClip({ id: getId(path), userId, displayName: "Me" }));
   });
   api.handle("DELETE /clips/{id}", ({ path }) => {
-    results.delete(getId(path));
+    const isPublic = server.clips.some(({ id }) => id === getId(path));
+    if (isPublic) results.set(getId(path), { status: "deleted" });
+    else results.delete(getId(path));
     server.clips = server.clips.filter(({ id }) => id !== getId(path));
   });
   return server;

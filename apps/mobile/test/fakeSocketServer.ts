@@ -10,12 +10,15 @@ export type FakeSocketServer = SocketService & {
   /** Closes the socket from the server's side. */
   dropSocket: () => void;
   setAccepting: (isAccepting: boolean) => void;
+  /** Sets the count that later joins report. */
+  setRedactionCount: (count: number) => void;
 };
 
 export function createFakeSocketServer(): FakeSocketServer {
   const receivedEvents: Schemas["ClientEvent"][] = [];
   let client: SocketOptions | null = null;
   let isAccepting = true;
+  let redactionCount = 0;
 
   function sendEvent(event: ServerEvent): void {
     client?.onMessage(JSON.stringify(event));
@@ -29,6 +32,9 @@ export function createFakeSocketServer(): FakeSocketServer {
     setAccepting: (value) => {
       isAccepting = value;
     },
+    setRedactionCount: (count) => {
+      redactionCount = count;
+    },
     openSocket: (options) => {
       const handshake = setTimeout(() => {
         if (!isAccepting) return options.onClose();
@@ -39,7 +45,8 @@ export function createFakeSocketServer(): FakeSocketServer {
         send: (text) => {
           const event: Schemas["ClientEvent"] = JSON.parse(text);
           receivedEvents.push(event);
-          if (event.type === "join") sendEvent({ type: "joined", crewId: event.crewId });
+          if (event.type === "join")
+            sendEvent({ type: "joined", crewId: event.crewId, redactionCount });
         },
         close: () => {
           clearTimeout(handshake);

@@ -91,11 +91,12 @@ func (s *Server) WaitForPushes() {
 
 // SocketEvent has the fields of every server event.
 type SocketEvent struct {
-	Type      string
-	CrewID    uuid.UUID
-	MessageID uuid.UUID
-	Message   chat.Message
-	Error     apierror.Error
+	Type           string
+	CrewID         uuid.UUID
+	MessageID      uuid.UUID
+	Message        chat.Message
+	Error          apierror.Error
+	RedactionCount int64
 }
 
 // Socket is an open chat socket.

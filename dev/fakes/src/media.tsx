@@ -6,7 +6,7 @@ import type {
   VideoPlayerService,
 } from "@spindrift/mobile/src/services/media";
 import type { NetworkService } from "@spindrift/mobile/src/services/network";
-import { type ReactElement, useEffect } from "react";
+import { type ReactElement, useEffect, useEffectEvent } from "react";
 import { View } from "react-native";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
@@ -22,6 +22,8 @@ type MediaState = {
   bitRates: number[];
   /** While set, an upload stops at 40% until it is aborted or released. */
   isUploadStalled: boolean;
+  /** The same for a compression, at 60%. */
+  isCompressionStalled: boolean;
 };
 
 export type FakeMedia = MediaService & { store: StoreApi<MediaState> };
@@ -39,13 +41,17 @@ export function createFakeMedia(
     compressedSizes: [],
     bitRates: [],
     isUploadStalled: false,
+    isCompressionStalled: false,
   }));
 
-  function waitUntilReleased(signal: AbortSignal): Promise<void> {
+  function waitUntilReleased(
+    flagName: "isUploadStalled" | "isCompressionStalled",
+    signal?: AbortSignal,
+  ): Promise<void> {
     return new Promise((resolve, reject) => {
-      signal.addEventListener("abort", () => reject(new Error("Upload was aborted.")));
-      store.subscribe(({ isUploadStalled }) => !isUploadStalled && resolve());
-      if (!store.getState().isUploadStalled) resolve();
+      signal?.addEventListener("abort", () => reject(new Error("Transfer was aborted.")));
+      store.subscribe((state) => !state[flagName] && resolve());
+      if (!store.getState()[flagName]) resolve();
     });
   }
 
@@ -54,7 +60,9 @@ export function createFakeMedia(
     pickVideo: async () => store.getState().video,
     pickAvatar: async () => store.getState().avatarUri,
     createThumbnail: async (videoUri) => `${videoUri}.jpg`,
-    compressVideo: async (uri, bitsPerSecond) => {
+    compressVideo: async (uri, bitsPerSecond, { onProgress, signal }) => {
+      onProgress?.(0.6);
+      await waitUntilReleased("isCompressionStalled", signal);
       const { bitRates, compressedSizes } = store.getState();
       const [sizeBytes = 1_000_000, ...laterSizes] = compressedSizes;
       store.setState({ bitRates: [...bitRates, bitsPerSecond], compressedSizes: laterSizes });
@@ -63,7 +71,7 @@ export function createFakeMedia(
     uploadFile: async (uri, { url, headers }, options = {}) => {
       const { onProgress, signal = new AbortController().signal } = options;
       onProgress?.(0.4);
-      await waitUntilReleased(signal);
+      await waitUntilReleased("isUploadStalled", signal);
       const request = new Request(url, { method: "PUT", headers, body: await readFile(uri) });
       const response = await network.fetch(request, { signal });
       onProgress?.(1);
@@ -97,7 +105,8 @@ export function createFakeStaging(storage: KeyValueStorage): FakeStaging {
 }
 
 function VideoPlayer({ accessibilityLabel, uri, onStatusChange }: VideoPlayerProps): ReactElement {
-  useEffect(() => onStatusChange("ready"), [onStatusChange]);
+  const reportReady = useEffectEvent(() => onStatusChange("ready"));
+  useEffect(() => reportReady(), []);
   return <View testID="video-player" aria-label={accessibilityLabel} aria-valuetext={uri} />;
 }
 

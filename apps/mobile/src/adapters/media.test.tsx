@@ -17,6 +17,7 @@ const mockUpload = jest.fn(
 const mockCrop = jest.fn();
 const mockPlayer = {
   loop: false,
+  status: "readyToPlay",
   play: jest.fn(),
   addListener: jest.fn((_name: string, _listener: (event: object) => void) => ({ remove() {} })),
 };
@@ -215,4 +216,15 @@ it("plays in a loop and reports a playback error", () => {
   expect(mockPlayer.loop).toBe(true);
   expect(mockPlayer.play).toHaveBeenCalled();
   expect(onStatusChange).toHaveBeenCalledWith("failed");
+});
+
+it("reports a status that the player reached before it was observed", () => {
+  const { VideoPlayer } = videoPlayerService;
+  const onStatusChange = jest.fn();
+
+  render(
+    <VideoPlayer accessibilityLabel="Clip" uri="file:///clip" onStatusChange={onStatusChange} />,
+  );
+
+  expect(onStatusChange).toHaveBeenCalledWith("ready");
 });

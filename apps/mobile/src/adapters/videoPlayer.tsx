@@ -1,6 +1,6 @@
 import { useEventListener } from "expo";
 import { useVideoPlayer, VideoView } from "expo-video";
-import { type ReactElement, useEffect } from "react";
+import { type ReactElement, useEffect, useEffectEvent } from "react";
 
 import type { VideoPlayerProps, VideoPlayerService } from "../services/media";
 
@@ -16,7 +16,10 @@ function VideoPlayer({ accessibilityLabel, uri, onStatusChange }: VideoPlayerPro
     newPlayer.loop = true;
   });
   useEventListener(player, "statusChange", ({ status }) => onStatusChange(STATUSES[status]));
+  // A status that the player reached before the listener was added has no event.
+  const reportStatus = useEffectEvent(() => onStatusChange(STATUSES[player.status]));
   useEffect(() => {
+    reportStatus();
     player.play();
   }, [player]);
 

@@ -7,6 +7,7 @@ export { Checkbox } from "./Checkbox";
 export { Chip, ChipRow } from "./Chip";
 export { CardArt } from "./card/CardArt";
 export { CARD_ASPECT_RATIO, CardFrame } from "./card/CardFrame";
+export { Seascape } from "./card/Seascape";
 export { TrickCard } from "./card/TrickCard";
 export { ConfirmDialog, Dialog } from "./Dialog";
 export { EmptyState, ErrorState } from "./EmptyState";

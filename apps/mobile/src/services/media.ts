@@ -15,10 +15,12 @@ export type TransferOptions = {
  */
 export type UploadSessionType = "foreground" | "background";
 
+export type PlaybackStatus = "loading" | "ready" | "failed";
+
 export type VideoPlayerProps = {
   accessibilityLabel: string;
   uri: string;
-  onStatusChange: (status: "loading" | "ready" | "failed") => void;
+  onStatusChange: (status: PlaybackStatus) => void;
 };
 
 /** Fills its parent, plays at once, loops, and shows the platform's playback controls. */

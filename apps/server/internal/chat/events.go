@@ -28,8 +28,9 @@ type ClientEvent struct {
 
 // JoinedEvent confirms a join. The client then catches up over HTTP.
 type JoinedEvent struct {
-	Type   string    `json:"type" enum:"joined"`
-	CrewID uuid.UUID `json:"crewId" format:"uuid"`
+	Type           string    `json:"type" enum:"joined"`
+	CrewID         uuid.UUID `json:"crewId" format:"uuid"`
+	RedactionCount int64     `json:"redactionCount" doc:"It grows when a message is hidden or loses its sender. While it is unchanged, the client needs only later messages."`
 }
 
 // MessageNewEvent delivers a message. For its sender it is the acknowledgement.
@@ -80,7 +81,12 @@ func (s *service) handleEvent(ctx context.Context, socket *realtime.Socket, prin
 			return err
 		}
 		socket.JoinCrew(event.CrewID)
-		socket.SendEvent(JoinedEvent{Type: "joined", CrewID: event.CrewID})
+		// Counting after JoinCrew leaves no redaction that is neither counted nor delivered.
+		redactionCount, err := s.countRedactions(ctx, event.CrewID)
+		if err != nil {
+			return err
+		}
+		socket.SendEvent(JoinedEvent{Type: "joined", CrewID: event.CrewID, RedactionCount: redactionCount})
 	case event.Type == "message:send" && event.MessageID != uuid.Nil:
 		message, err := s.sendMessage(ctx, principal, event.CrewID, event.MessageID, event.Text)
 		if err != nil {

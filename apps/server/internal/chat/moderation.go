@@ -45,3 +45,15 @@ func (s *service) HideContent(ctx context.Context, id uuid.UUID) error {
 	})
 	return nil
 }
+
+const countRedactionsQuery = `
+	SELECT count(*) FILTER (WHERE is_hidden) + count(*) FILTER (WHERE user_id IS NULL)
+	FROM messages WHERE crew_id = $1 AND (is_hidden OR user_id IS NULL)`
+
+func (s *service) countRedactions(ctx context.Context, crewID uuid.UUID) (int64, error) {
+	var count int64
+	if err := s.DB.WithContext(ctx).Raw(countRedactionsQuery, crewID).Row().Scan(&count); err != nil {
+		return 0, fmt.Errorf("count redactions: %w", err)
+	}
+	return count, nil
+}

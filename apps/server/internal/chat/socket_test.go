@@ -139,6 +139,30 @@ func TestHidingEmitsMessageHidden(t *testing.T) {
 	assert.Equal(t, message.ID, socket.RequireEvent("message:hidden").MessageID)
 }
 
+func (f fixture) getRedactionCount() int64 {
+	socket := f.member.OpenSocket()
+	socket.SendJoin(f.crew)
+	return socket.RequireEvent("joined").RedactionCount
+}
+
+func TestJoinCountsAHiddenMessageAsARedaction(t *testing.T) {
+	f := newFixture(t)
+	f.owner.SendMessage(f.crew, "Hello")
+
+	f.hideMessage(f.owner.SendMessage(f.crew, "Spam"))
+
+	assert.EqualValues(t, 1, f.getRedactionCount())
+}
+
+func TestJoinCountsADeletedRidersMessageAsARedaction(t *testing.T) {
+	f := newFixture(t)
+	f.owner.SendMessage(f.crew, "Goodbye")
+
+	f.owner.Delete("/me").RequireSuccess()
+
+	assert.EqualValues(t, 1, f.getRedactionCount())
+}
+
 func TestMalformedFrameGetsAnError(t *testing.T) {
 	socket := newFixture(t).owner.OpenSocket()
 

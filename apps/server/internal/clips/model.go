@@ -23,6 +23,8 @@ const (
 	statusReady      = "ready"
 	statusFailed     = "failed"
 	statusHidden     = "hidden"
+	// statusDeleted is reported for a tombstone. No row of clips has it.
+	statusDeleted = "deleted"
 
 	reasonTooLong     = "too_long"
 	reasonTooLarge    = "too_large"
@@ -39,7 +41,7 @@ type ClipRequest struct {
 
 // UploadTarget is the state of the caller's clip, and where its file goes.
 type UploadTarget struct {
-	Status        string `json:"status" enum:"uploading,processing,ready,failed,hidden"`
+	Status        string `json:"status" enum:"uploading,processing,ready,failed,hidden,deleted"`
 	FailureReason string `json:"failureReason,omitempty" enum:"too_long,too_large,unsupported_format"`
 	UploadURL     string `json:"uploadUrl" doc:"Relative to the API's address. It takes a PUT while the status is uploading."`
 }

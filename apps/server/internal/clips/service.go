@@ -17,6 +17,12 @@ import (
 // countQuery counts the clips that occupy a free-tier slot.
 const countQuery = "SELECT count(*) FROM clips WHERE user_id = $1 AND status IN ('uploading', 'processing', 'ready')"
 
+// deleteQuery leaves a tombstone for a clip that has been public. The id of any other clip stays
+// free, because a phone retries a failed upload with the same id.
+const deleteQuery = `
+	WITH deleted AS (DELETE FROM clips WHERE user_id = ? AND id = ? RETURNING user_id, id, status)
+	INSERT INTO clip_tombstones (user_id, id) SELECT user_id, id FROM deleted WHERE status IN ('ready', 'hidden')`
+
 func findClip(db *gorm.DB, id uuid.UUID) (clipRow, error) {
 	var row clipRow
 	err := db.Take(&row, "id = ?", id).Error
@@ -24,6 +30,17 @@ func findClip(db *gorm.DB, id uuid.UUID) (clipRow, error) {
 		return row, errClipNotFound
 	}
 	return row, err
+}
+
+func findClipOrTombstone(tx *user.Tx, id uuid.UUID) (clipRow, error) {
+	var tombstoneCount int64
+	if err := tx.WhereOwned().Table("clip_tombstones").Where("id = ?", id).Count(&tombstoneCount).Error; err != nil {
+		return clipRow{}, fmt.Errorf("find clip tombstone: %w", err)
+	}
+	if tombstoneCount > 0 {
+		return clipRow{ID: id, Status: statusDeleted}, nil
+	}
+	return findClip(tx.WhereOwned(), id)
 }
 
 func getUsage(db *gorm.DB, userID uuid.UUID) (ClipUsage, error) {
@@ -38,7 +55,7 @@ func getUsage(db *gorm.DB, userID uuid.UUID) (ClipUsage, error) {
 func (s *service) reserveClip(ctx context.Context, userID uuid.UUID, request ClipRequest) (UploadTarget, error) {
 	var row clipRow
 	err := s.Users.RunWrite(ctx, userID, func(tx *user.Tx) (err error) {
-		if row, err = findClip(tx.WhereOwned(), request.ID); errors.Is(err, errClipNotFound) {
+		if row, err = findClipOrTombstone(tx, request.ID); errors.Is(err, errClipNotFound) {
 			row, err = s.createClip(tx, request)
 		}
 		return err
@@ -112,7 +129,7 @@ func (s *service) failClip(ctx context.Context, row clipRow, reason string) erro
 // deleteClip removes the files before the commit, so a crash cannot leave a file without a row.
 func (s *service) deleteClip(tx *user.Tx, id uuid.UUID) error {
 	row := clipRow{ID: id}
-	if err := tx.WhereOwned().Delete(&clipRow{}, "id = ?", id).Error; err != nil {
+	if err := tx.DB.Exec(deleteQuery, tx.User.ID, id).Error; err != nil {
 		return fmt.Errorf("delete clip: %w", err)
 	}
 	return s.files.RemoveFiles(tx.User.ID, row.getSourceName(), row.getVideoName(), row.getPosterName())

@@ -79,6 +79,27 @@ func TestARepeatedReservationTakesOneSlot(t *testing.T) {
 	assert.EqualValues(t, 1, countClips(rider))
 }
 
+func TestADeletedClipCannotBeReservedAgain(t *testing.T) {
+	t.Parallel()
+	rider := test.NewServer(t).CreateRider()
+	clip := rider.PublishClip(test.BuildVideo(t, 1))
+
+	rider.Delete("/clips/" + clip.ID).RequireSuccess()
+
+	assert.Equal(t, "deleted", rider.ReserveClip(uuid.MustParse(clip.ID)).Status)
+	assert.Zero(t, countClips(rider))
+}
+
+func TestACancelledReservationCanBeMadeAgain(t *testing.T) {
+	t.Parallel()
+	rider, id := test.NewServer(t).CreateRider(), uuid.New()
+	rider.ReserveClip(id)
+
+	rider.Delete("/clips/" + id.String()).RequireSuccess()
+
+	assert.Equal(t, "uploading", rider.ReserveClip(id).Status)
+}
+
 func TestAnUnknownTrickIsRefused(t *testing.T) {
 	t.Parallel()
 	rider := test.NewServer(t).CreateRider()

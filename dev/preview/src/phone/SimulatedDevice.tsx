@@ -16,6 +16,7 @@ const DEVICE_CSS = `
   [data-testid="card-label"] [dir="auto"] { zoom: 1; }
   [data-testid^="tab-"] [dir="auto"] { zoom: ${Math.min(textScale, MAX_TAB_LABEL_SCALE)}; }
   * { scrollbar-width: none; }
+  textarea { field-sizing: content; }
   input:focus, textarea:focus { outline: none; }
 `;
 

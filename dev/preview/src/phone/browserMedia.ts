@@ -39,8 +39,9 @@ function drawJpeg(
 
 /** Picks real files and uploads them unchanged: a browser has no compressor. */
 export function createBrowserMedia(network: NetworkService): FakeMedia {
+  const media = createFakeMedia(network, readBlob);
   return {
-    ...createFakeMedia(network, readBlob),
+    ...media,
     pickVideo: async () => {
       const uri = await pickFile("video/*");
       return uri ? { uri, durationMs: (await loadVideo(uri, 1)).duration * 1000 } : null;
@@ -61,7 +62,10 @@ export function createBrowserMedia(network: NetworkService): FakeMedia {
         context.drawImage(video, 0, 0),
       );
     },
-    compressVideo: async (uri) => ({ uri, sizeBytes: (await readBlob(uri)).size }),
+    compressVideo: async (uri, bitsPerSecond, options) => ({
+      ...(await media.compressVideo(uri, bitsPerSecond, options)),
+      sizeBytes: (await readBlob(uri)).size,
+    }),
   };
 }
 

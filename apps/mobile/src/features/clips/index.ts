@@ -1,6 +1,7 @@
 export { AddClipButton } from "./add/AddClipButton";
 export { ClipSection } from "./list/ClipSection";
 export { invalidateClipLists } from "./queries";
-export { ClipUploadHost } from "./upload/ClipUploadHost";
+export { ClipUploadHost, requestUploadRun } from "./upload/ClipUploadHost";
 export { UploadList } from "./upload/UploadList";
-export { listUploads } from "./upload/uploadRepository";
+export { UploadRow } from "./upload/UploadRow";
+export { type ClipUpload, listUploads } from "./upload/uploadRepository";

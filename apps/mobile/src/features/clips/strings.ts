@@ -16,15 +16,14 @@ export const clipsStrings = {
   },
   add: {
     title: "Add clip",
-    promptTitle: "Show your landing",
-    promptMessage: "Pick a video of up to {{maxDurationS}} seconds from your library.",
+    prompt: "Show your landing in a video of up to {{maxDurationS}} seconds.",
     choose: "Choose a video",
-    change: "Change video",
+    change: "Change",
+    changeLabel: "Change video",
     post: "Post clip",
-    preview: "Preview of your clip",
+    preview: "Preview of your {{name}} clip",
     usage: "{{clipCount}} of {{freeLimit}} free clips used",
-    publicNotice:
-      "Clips are public. Every rider can watch this one on the trick and on your profile. Its location data is removed.",
+    publicNotice: "Clips are public, on the trick and on your profile. Location data is removed.",
     offline: "You’re offline. The clip will upload when you’re back.",
     tooLong:
       "That video is {{duration}} long, and a clip can be 1:00 at most. Trim it in your photo library, then choose it again.",
@@ -34,8 +33,9 @@ export const clipsStrings = {
     queuedOffline: "Saved. It will upload when you’re back online.",
     limitTitle: "Your free clips are used up",
     limitMessage:
-      "Free riders keep {{freeLimit}} clips. Delete one from your profile, or become a member and post as many as you like.",
+      "Free riders keep {{freeLimit}} clips. Delete one, or become a member for unlimited clips.",
     seeOffers: "See membership",
+    manageClips: "See your clips",
   },
   upload: {
     progress: "Upload progress",
@@ -64,7 +64,10 @@ export const clipsStrings = {
     cancelMessage: "The clip won’t be posted. The video stays in your library.",
     cancelConfirm: "Stop upload",
     cancelKeep: "Keep going",
-    finishedToast: "Your clip is live.",
+    outcome: {
+      published: "Your clip is live.",
+      removed: "A clip you posted has since been deleted or hidden.",
+    },
     failedToast: "A clip wasn’t posted. See why on your profile.",
   },
   player: {

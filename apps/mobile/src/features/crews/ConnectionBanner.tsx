@@ -8,15 +8,20 @@ import { useIsOffline } from "../../hooks/useIsOffline";
 
 type ConnectionBannerProps = {
   query: UseQueryResult;
+  subject?: "chat" | "list";
   /** Shown instead while the data is current. */
   children?: ReactElement | false;
 };
 
 /** Says why the data of `query` may be out of date. */
-export function ConnectionBanner({ query, children }: ConnectionBannerProps): ReactElement | null {
+export function ConnectionBanner({
+  query,
+  subject = "list",
+  children,
+}: ConnectionBannerProps): ReactElement | null {
   const { t } = useTranslation(["crews", "shared"]);
   const isOffline = useIsOffline();
-  if (isOffline) return <Banner kind="offline" message={t("list.offline")} />;
+  if (isOffline) return <Banner kind="offline" message={t(`offline.${subject}`)} />;
   if (!query.error) return children || null;
   return (
     <Banner

@@ -1,4 +1,5 @@
 import { expect, it } from "@jest/globals";
+import { focusManager } from "@tanstack/react-query";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { DeviceEventEmitter } from "react-native";
 
@@ -82,6 +83,33 @@ it("catches up after reconnecting", async () => {
   act(app.socketServer.dropSocket);
 
   expect(await screen.findByText("Text 2")).toBeOnTheScreen();
+});
+
+it("fetches only the messages after the last one on foregrounding", async () => {
+  const messages = [buildMessage(1)];
+  const app = await openChat(createCrewPhone(messages));
+  const listRequests = () => app.api.listRequests("GET /crews/{crewId}/messages");
+  act(() => focusManager.setFocused(false));
+  const earlierCount = listRequests().length;
+  messages.push(buildMessage(2));
+
+  act(() => focusManager.setFocused(true));
+
+  await screen.findByText("Text 2");
+  const laterRequests = listRequests().slice(earlierCount);
+  expect(laterRequests.map(({ query }) => query.get("after"))).toEqual(["1"]);
+});
+
+it("removes on foregrounding the text of a message that was hidden in the background", async () => {
+  const messages = [buildMessage(1)];
+  const app = await openChat(createCrewPhone(messages));
+  act(() => focusManager.setFocused(false));
+  messages[0] = buildMessage(1, { status: "hidden", text: "" });
+  app.socketServer.setRedactionCount(1);
+
+  act(() => focusManager.setFocused(true));
+
+  expect(await screen.findByText("Removed by a moderator")).toBeOnTheScreen();
 });
 
 it("removes the text of a message that a moderator hides", async () => {

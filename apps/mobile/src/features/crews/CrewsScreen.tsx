@@ -6,11 +6,19 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
-import { Button, EmptyState, IconButton, QueryPlaceholder, Screen } from "../../components";
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  QueryPlaceholder,
+  Screen,
+  SkeletonList,
+} from "../../components";
 import { useNow } from "../../hooks/useNow";
 import { ConnectionBanner } from "./ConnectionBanner";
 import { getActivityTime, useCrews } from "./crewList";
 import { CreateCrewDialog } from "./list/CreateCrewDialog";
+import { CrewArtwork } from "./list/CrewArtwork";
 import { CrewRow } from "./list/CrewRow";
 import { PushBanner } from "./push/PushBanner";
 
@@ -35,14 +43,17 @@ export function CrewsScreen(): ReactElement {
       actions={crews.length > 0 && <IconButton {...createAction} />}
     >
       {query.data ? (
-        <ConnectionBanner query={query}>{crews.length > 0 && <PushBanner />}</ConnectionBanner>
+        <ConnectionBanner query={query} />
       ) : (
-        <QueryPlaceholder query={query} />
+        <QueryPlaceholder query={query}>
+          <SkeletonList rowCount={2} rowHeight={196} />
+        </QueryPlaceholder>
       )}
       {query.data?.length === 0 && (
         <ScrollView contentContainerClassName="grow justify-center pb-4">
           <View>
             <EmptyState
+              artwork={<CrewArtwork />}
               title={t("list.emptyTitle")}
               message={t("list.emptyMessage")}
               action={createAction}
@@ -63,6 +74,8 @@ export function CrewsScreen(): ReactElement {
               onPress={() => navigation.navigate("Crew", { crewId: crew.id })}
             />
           )}
+          showsVerticalScrollIndicator={false}
+          ListHeaderComponent={<PushBanner className="mb-3" />}
           ListFooterComponent={<Button {...joinAction} variant="outline" className="mb-4" />}
         />
       )}

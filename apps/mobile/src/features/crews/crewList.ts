@@ -1,4 +1,9 @@
-import { type QueryClient, type UseQueryResult, useQuery } from "@tanstack/react-query";
+import {
+  type QueryClient,
+  type QueryKey,
+  type UseQueryResult,
+  useQuery,
+} from "@tanstack/react-query";
 
 import { useAccount } from "../../account/AccountContext";
 import { callApi } from "../../api/client";
@@ -22,6 +27,12 @@ export function useCrews(): UseQueryResult<Crew[]> {
     queryKey: CREW_LIST_KEY,
     queryFn: async () => (await callApi(api.GET("/crews"))).crews,
   });
+}
+
+/** Invalidation alone would accept a first fetch that started before the change. It never rejects. */
+export async function reloadQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
 }
 
 export function updateCachedCrew(

@@ -8,11 +8,15 @@ export const crewsStrings = {
   memberCount_one: "{{count}} rider",
   memberCount_other: "{{count}} riders",
   openProfile: "{{name}}’s profile",
+  offline: {
+    chat: "You’re offline. Messages send later.",
+    list: "You’re offline. This may be out of date.",
+  },
   tabs: { chat: "Chat", leaderboard: "Leaderboard", members: "Members" },
   list: {
+    emptyCover: "Your crew",
     emptyTitle: "Ride with your crew",
-    emptyMessage: "Call the wind, claim your tricks and see who’s on top this month. Invite only.",
-    offline: "You’re offline. Messages send later.",
+    emptyMessage: "Call the wind and see who tops the month. Invite only.",
     preview: "{{name}}: {{text}}",
     noMessages: "No messages yet",
     unread: "{{count}} unread",
@@ -54,6 +58,7 @@ export const crewsStrings = {
     copy: "Copy code",
     text: "Join my crew {{name}} on Spindrift: {{url}}\nOr enter the code {{code}}.",
     failed: "The invite couldn’t be shared. Try again.",
+    owner: "the owner",
     askOwner: "To bring a rider in, ask {{name}} for an invite.",
   },
   copied: "Copied.",
@@ -73,6 +78,11 @@ export const crewsStrings = {
     copy: "Copy",
     report: "Report",
     block: "Block",
+  },
+  queued: {
+    waiting: "Message to {{name}}",
+    failed: "Not sent to {{name}}. Open the chat to try again.",
+    unknownCrew: "your crew",
   },
   leaderboard: {
     period: "Points in the last 30 days",

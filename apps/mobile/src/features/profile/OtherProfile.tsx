@@ -69,7 +69,7 @@ function LoadedProfile({ profile }: { profile: Schemas["RiderProfile"] }): React
 }
 
 export function OtherProfile({ userId }: { userId: string }): ReactElement {
-  const { t } = useTranslation("profile");
+  const { t } = useTranslation(["profile", "shared"]);
   const navigation = useNavigation();
   const { api } = useAccount();
   const query = useQuery({
@@ -80,9 +80,14 @@ export function OtherProfile({ userId }: { userId: string }): ReactElement {
 
   if (query.data && !isDeleted) return <LoadedProfile profile={query.data} />;
   return (
-    <Screen onBack={navigation.goBack}>
+    <Screen title={t("title")} onBack={navigation.goBack}>
       {isDeleted ? (
-        <EmptyState icon={UserX} title={t("missingTitle")} message={t("missingMessage")} />
+        <EmptyState
+          icon={UserX}
+          title={t("missingTitle")}
+          message={t("missingMessage")}
+          action={{ label: t("shared:action.back"), onPress: navigation.goBack }}
+        />
       ) : (
         <QueryPlaceholder query={query}>
           <ProfileSkeleton />

@@ -4,7 +4,7 @@ import Sparkles from "lucide-react-native/icons/sparkles";
 import Watch from "lucide-react-native/icons/watch";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Panel, Text } from "../../components";
 import { useThemeColors } from "../../theme";
@@ -15,10 +15,15 @@ const LINKS = [
   { name: "membership", Icon: Sparkles, routeName: "Subscription" },
 ] as const;
 
+/** In a narrower window, relative to the text size, equal widths would truncate a label. */
+const MIN_EQUAL_COLUMNS_WIDTH = 340;
+
 export function ProfileLinks(): ReactElement {
   const { t } = useTranslation("profile");
   const navigation = useNavigation();
   const colors = useThemeColors();
+  const { width, fontScale } = useWindowDimensions();
+  const basisClass = width / fontScale < MIN_EQUAL_COLUMNS_WIDTH ? "basis-auto" : "basis-0";
   return (
     <View className="flex-row gap-2">
       {LINKS.map(({ name, Icon, routeName }) => (
@@ -27,7 +32,7 @@ export function ProfileLinks(): ReactElement {
           padding="none"
           accessibilityLabel={t(`links.${name}`)}
           onPress={() => navigation.navigate(routeName)}
-          className="grow items-center gap-1 px-2 py-3"
+          className={`grow items-center gap-1 px-2 py-3 ${basisClass}`}
         >
           <Icon size={22} color={colors.link} />
           <Text variant="captionStrong" numberOfLines={1}>

@@ -1,4 +1,5 @@
 export const profileStrings = {
+  title: "Rider",
   stats: { level: "Level", cards: "Cards", gold: "Gold", points: "Points" },
   links: { settings: "Settings", spots: "Spots", watch: "Watch", membership: "Membership" },
   bestCards: {

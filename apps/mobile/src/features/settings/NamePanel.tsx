@@ -62,7 +62,7 @@ export function NamePanel(): ReactElement {
       <Hero shape="panel" className="flex-row items-center gap-3">
         <OwnAvatar size={56} />
         <View className="flex-1">
-          <Text variant="titleSmall" numberOfLines={2} adjustsFontSizeToFit minimumFontScale={0.6}>
+          <Text variant="titleSmall" numberOfLines={3} adjustsFontSizeToFit minimumFontScale={0.6}>
             {displayName}
           </Text>
           {!!email && (

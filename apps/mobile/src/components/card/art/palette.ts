@@ -82,7 +82,10 @@ const LOCKED_PALETTE: CardPalette = {
   mark: "#868F94",
 };
 
-export function getCardPalette({ id, sport, band }: CardTrick, state: TrickState): CardPalette {
+export function getCardPalette(
+  { id, sport, band }: Pick<CardTrick, "id" | "sport" | "band">,
+  state: TrickState,
+): CardPalette {
   if (state === "mastered") return GOLD_PALETTE;
   if (state === "locked") return LOCKED_PALETTE;
   const water = SPORT_COLORS[sport];

@@ -1,5 +1,5 @@
+import { StackActions } from "@react-navigation/native";
 import { getTrick } from "@spindrift/catalog";
-import Clapperboard from "lucide-react-native/icons/clapperboard";
 import Globe from "lucide-react-native/icons/globe";
 import Images from "lucide-react-native/icons/images";
 import Sparkles from "lucide-react-native/icons/sparkles";
@@ -8,14 +8,31 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Banner, Button, EmptyState, ListRow, Screen, TrickCard } from "../../../components";
+import { useAccount } from "../../../account/AccountContext";
+import { Banner, Button, EmptyState, Screen, Text, TrickCard } from "../../../components";
 import { useIsOffline } from "../../../hooks/useIsOffline";
 import type { RootScreenProps } from "../../../navigation/params";
-import { DraftPlaceholder, DraftPreview } from "./DraftPreview";
+import { useThemeColors } from "../../../theme";
+import { ClipSlots } from "./ClipSlots";
 import { useAddClip } from "./useAddClip";
+import { DraftViewfinder, EmptyViewfinder } from "./Viewfinder";
+
+function PublicNotice(): ReactElement {
+  const { t } = useTranslation("clips");
+  const colors = useThemeColors();
+  return (
+    <View className="flex-row items-center gap-2.5 px-1">
+      <Globe size={18} color={colors.link} />
+      <Text variant="caption" className="flex-1">
+        {t("add.publicNotice")}
+      </Text>
+    </View>
+  );
+}
 
 export function AddClipScreen({ route, navigation }: RootScreenProps<"AddClip">): ReactElement {
   const { t } = useTranslation("clips");
+  const { userId } = useAccount();
   const isOffline = useIsOffline();
   const trick = getTrick(route.params.trickId);
   const { draft, problem, freeUsage, isAtLimit, isPicking, isPosting, pickVideo, postClip } =
@@ -24,28 +41,43 @@ export function AddClipScreen({ route, navigation }: RootScreenProps<"AddClip">)
   if (freeUsage && isAtLimit)
     return (
       <Screen title={t("add.title")} onBack={navigation.goBack}>
-        <EmptyState
-          icon={Clapperboard}
-          title={t("add.limitTitle")}
-          message={t("add.limitMessage", { ...freeUsage })}
-          action={{
-            label: t("add.seeOffers"),
-            icon: Sparkles,
-            onPress: () => navigation.navigate("Subscription"),
-          }}
-        />
+        <View className="grow justify-center">
+          <View>
+            <EmptyState
+              artwork={
+                <View className="w-[256px] items-center gap-3">
+                  <TrickCard trick={trick} state="landed" width={104} />
+                  <ClipSlots usage={freeUsage} />
+                </View>
+              }
+              title={t("add.limitTitle")}
+              message={t("add.limitMessage", { ...freeUsage })}
+              action={{
+                label: t("add.seeOffers"),
+                icon: Sparkles,
+                onPress: () => navigation.navigate("Subscription"),
+              }}
+            />
+          </View>
+          <Button
+            variant="text"
+            label={t("add.manageClips")}
+            onPress={() => navigation.dispatch(StackActions.replace("ClipGallery", { userId }))}
+            className="-mt-4 self-center"
+          />
+        </View>
       </Screen>
     );
 
-  const footer = draft ? (
+  const buttons = draft ? (
     <View className="flex-row gap-2">
       <Button
         label={t("add.change")}
+        accessibilityLabel={t("add.changeLabel")}
         variant="outline"
         isBusy={isPicking}
         isDisabled={isPosting}
         onPress={pickVideo}
-        className="flex-1"
       />
       <Button
         label={t("add.post")}
@@ -61,20 +93,24 @@ export function AddClipScreen({ route, navigation }: RootScreenProps<"AddClip">)
   );
 
   return (
-    <Screen title={t("add.title")} onBack={navigation.goBack} footer={footer}>
-      <ListRow
-        leading={<TrickCard trick={trick} state="landed" width={40} />}
-        title={trick.name}
-        subtitle={freeUsage && t("add.usage", { ...freeUsage })}
-      />
+    <Screen
+      title={t("add.title")}
+      onBack={navigation.goBack}
+      footer={
+        <>
+          <PublicNotice />
+          {buttons}
+        </>
+      }
+    >
       {!!problem && <Banner kind="error" message={problem} />}
       {isOffline && <Banner kind="offline" message={t("add.offline")} />}
       {draft ? (
-        <DraftPreview draft={draft} />
+        <DraftViewfinder trick={trick} draft={draft} />
       ) : (
-        <DraftPlaceholder isDisabled={isPicking} onPress={pickVideo} />
+        <EmptyViewfinder trick={trick} isDisabled={isPicking} onPress={pickVideo} />
       )}
-      <Banner kind="info" icon={Globe} message={t("add.publicNotice")} />
+      {freeUsage && <ClipSlots usage={freeUsage} />}
     </Screen>
   );
 }

@@ -72,7 +72,11 @@ export function ClipGalleryScreen({
         />
       ) : (
         <QueryPlaceholder query={query}>
-          <ClipRowSkeleton />
+          <View style={{ gap: TILE_GAP }}>
+            <ClipRowSkeleton />
+            <ClipRowSkeleton />
+            <ClipRowSkeleton />
+          </View>
         </QueryPlaceholder>
       )}
     </Screen>

@@ -3,19 +3,18 @@ import VideoOff from "lucide-react-native/icons/video-off";
 import X from "lucide-react-native/icons/x";
 import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAccount } from "../../../account/AccountContext";
 import { getErrorCode } from "../../../api/apiError";
 import { EmptyState, IconButton, LightStatusBar, QueryPlaceholder } from "../../../components";
 import type { RootScreenProps } from "../../../navigation/params";
-import { useServices } from "../../../services/ServicesContext";
-import { FIXED_COLORS, ThemeScope } from "../../../theme";
+import { ThemeScope } from "../../../theme";
 import { ModerationButton } from "../../moderation";
 import { type Clip, invalidateClipLists, usePlayableClip } from "../queries";
 import { ClipCaption } from "./ClipCaption";
-import { ClipVideo } from "./ClipVideo";
+import { ClipSpinner, ClipVideo } from "./ClipVideo";
 import { DeleteClipButton } from "./DeleteClipButton";
 
 function ClipAction({ clip }: { clip: Clip }): ReactElement {
@@ -30,7 +29,6 @@ export function ClipPlayerScreen({
 }: RootScreenProps<"ClipPlayer">): ReactElement {
   const { t } = useTranslation(["clips", "shared"]);
   const insets = useSafeAreaInsets();
-  const { apiUrl } = useServices();
   const { queryClient } = useAccount();
   const query = usePlayableClip(route.params.clipId, useIsFocused());
   const isRemoved = getErrorCode(query.error) === "not_found";
@@ -58,10 +56,7 @@ export function ClipPlayerScreen({
       </View>
       {clip && (
         <>
-          <ClipVideo
-            uri={`${apiUrl}${clip.videoUrl}`}
-            accessibilityLabel={t("player.video", { name: clip.displayName })}
-          />
+          <ClipVideo clip={clip} />
           <ClipCaption clip={clip} />
         </>
       )}
@@ -75,12 +70,8 @@ export function ClipPlayerScreen({
       )}
       {!clip && !isRemoved && (
         <QueryPlaceholder query={query}>
-          <View className="flex-1 justify-center">
-            <ActivityIndicator
-              size="large"
-              color={FIXED_COLORS.white}
-              aria-label={t("player.loading")}
-            />
+          <View className="flex-1">
+            <ClipSpinner />
           </View>
         </QueryPlaceholder>
       )}

@@ -19,7 +19,7 @@ export function DeleteClipButton({ id }: { id: string }): ReactElement {
   const deletion = useMutation({
     mutationFn: async () => {
       await callApi(api.DELETE("/clips/{id}", { params: { path: { id } } }));
-      // A clip can be public before the queue has seen it finish, and the queue would post it again.
+      // A clip can be public before the queue has seen it finish, and then it still has a row.
       await updateUpload(database, id, { state: "cancelled" });
       await invalidateClipLists(queryClient);
     },

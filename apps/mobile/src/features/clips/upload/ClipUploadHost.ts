@@ -1,5 +1,6 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { useEffect } from "react";
+import { createStore } from "zustand";
 
 import { useAccount } from "../../../account/AccountContext";
 import { showToast } from "../../../components";
@@ -9,6 +10,13 @@ import { showUpgradePrompt } from "../../subscription";
 import { invalidateClipLists } from "../queries";
 import { UploadQueue } from "./UploadQueue";
 import { clipUploadTable, type UploadFailure } from "./uploadRepository";
+
+const uploadRunRequests = createStore<number>(() => 0);
+
+/** Skips the upload queue's backoff. */
+export function requestUploadRun(): void {
+  uploadRunRequests.setState((requestCount) => requestCount + 1);
+}
 
 function announceFailure(failure: UploadFailure): void {
   if (failure === "free_limit_reached") showUpgradePrompt("clips");
@@ -25,9 +33,9 @@ export function ClipUploadHost(): null {
     const queue = new UploadQueue(
       { account, services },
       {
-        onFinished: async () => {
+        onFinished: async (outcome) => {
           await invalidateClipLists(account.queryClient);
-          showToast(i18n.t("clips:upload.finishedToast"));
+          showToast(i18n.t(`clips:upload.outcome.${outcome}`));
         },
         onFailed: announceFailure,
       },
@@ -37,6 +45,7 @@ export function ClipUploadHost(): null {
         if (tableNames.has(clipUploadTable.name))
           queue.handleTableChange().catch(services.crashReporter.reportError);
       }),
+      uploadRunRequests.subscribe(() => queue.run()),
       onlineManager.subscribe((isOnline) => isOnline && queue.run()),
       focusManager.subscribe((isFocused) => isFocused && queue.run()),
     ];

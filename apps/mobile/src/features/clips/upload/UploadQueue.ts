@@ -7,6 +7,7 @@ import {
   advanceUpload,
   CompressionInterruptedError,
   UploadError,
+  type UploadOutcome,
   type UploadPhase,
 } from "./advanceUpload";
 import { deleteUnusedFiles, type UploadContext } from "./staging";
@@ -26,7 +27,7 @@ export type UploadProgress = { phase: UploadPhase | "retrying"; fraction: number
 export const useUploadProgress = create<Record<string, UploadProgress | undefined>>(() => ({}));
 
 type UploadListener = {
-  onFinished: () => Promise<void>;
+  onFinished: (outcome: UploadOutcome) => Promise<void>;
   onFailed: (failure: UploadFailure) => void;
 };
 
@@ -126,8 +127,9 @@ export class UploadQueue {
         onProgress: (phase, fraction) => useUploadProgress.setState({ [id]: { phase, fraction } }),
       });
       this.failureCount = 0;
-      if (result === "finished") await this.finishUpload(id, controller.signal);
-      return result === "processing" ? PROCESSING_POLL_INTERVAL_MS : 0;
+      if (result === "processing") return PROCESSING_POLL_INTERVAL_MS;
+      if (result !== "advanced") await this.finishUpload(id, result, controller.signal);
+      return 0;
     } catch (error) {
       return controller.signal.aborted ? 0 : await this.handleError(upload, error);
     } finally {
@@ -135,8 +137,12 @@ export class UploadQueue {
     }
   }
 
-  private async finishUpload(id: string, signal: AbortSignal): Promise<void> {
-    await this.listener.onFinished();
+  private async finishUpload(
+    id: string,
+    outcome: UploadOutcome,
+    signal: AbortSignal,
+  ): Promise<void> {
+    await this.listener.onFinished(outcome);
     // A clip that was cancelled in its last moment keeps its row, and the next pass deletes it.
     if (!signal.aborted) await deleteUpload(this.context.account.database, id);
   }

@@ -12,6 +12,9 @@ const BIT_RATES = [5_000_000, 3_000_000, 1_500_000];
 
 export type UploadPhase = "compressing" | "uploading" | "processing";
 
+/** `removed`: the clip was deleted or hidden before this phone saw it become public. */
+export type UploadOutcome = "published" | "removed";
+
 type StepOptions = {
   signal: AbortSignal;
   onProgress: (phase: UploadPhase, fraction: number) => void;
@@ -79,7 +82,7 @@ export async function advanceUpload(
   { account, services }: UploadContext,
   { id, trickId, videoFileName, isCompressed }: ClipUpload,
   { signal, onProgress }: StepOptions,
-): Promise<"advanced" | "processing" | "finished"> {
+): Promise<"advanced" | "processing" | UploadOutcome> {
   const target = await callApi(account.api.POST("/clips", { body: { id, trickId } }));
   if (signal.aborted) return "advanced";
   if (target.failureReason) throw new UploadError(target.failureReason);
@@ -87,7 +90,8 @@ export async function advanceUpload(
     onProgress("processing", 1);
     return "processing";
   }
-  if (target.status !== "uploading") return "finished";
+  if (target.status === "ready") return "published";
+  if (target.status !== "uploading") return "removed";
 
   const uri = await services.staging.findUri(account.userId, videoFileName);
   if (!uri) throw new UploadError("file_missing");

@@ -8,6 +8,7 @@ import { ReportDialog, useBlockRider } from "../../moderation";
 import { ConnectionBanner } from "../ConnectionBanner";
 import type { Crew } from "../crewList";
 import { PushBanner } from "../push/PushBanner";
+import { ChatSkeleton } from "./ChatSkeleton";
 import { MessageList } from "./MessageList";
 import { useChat } from "./useChat";
 
@@ -21,7 +22,9 @@ export function ChatTab({ crew, isTyping }: { crew: Crew; isTyping: boolean }): 
   return (
     <>
       {!isTyping && (history.data || hasContent) && (
-        <ConnectionBanner query={history}>{!crew.isMuted && <PushBanner />}</ConnectionBanner>
+        <ConnectionBanner query={history} subject="chat">
+          {!crew.isMuted && <PushBanner />}
+        </ConnectionBanner>
       )}
       {hasContent ? (
         <MessageList rows={rows} earlier={earlier} onReport={setReportedId} onBlock={toggleBlock} />
@@ -34,7 +37,9 @@ export function ChatTab({ crew, isTyping }: { crew: Crew; isTyping: boolean }): 
               message={t("chat.emptyMessage")}
             />
           ) : (
-            <QueryPlaceholder query={history} />
+            <QueryPlaceholder query={history}>
+              <ChatSkeleton />
+            </QueryPlaceholder>
           )}
         </ScrollView>
       )}

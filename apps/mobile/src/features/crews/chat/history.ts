@@ -3,7 +3,7 @@ import { queryOptions } from "@tanstack/react-query";
 import type { Account } from "../../../account/account";
 import { callApi } from "../../../api/client";
 import type { Schemas } from "../../../api/types";
-import { getCrewKey } from "../crewList";
+import { getCrewKey, reloadQueries } from "../crewList";
 
 export type Message = Schemas["Message"];
 
@@ -57,12 +57,17 @@ async function fetchMessagesAfter(
   return [...messages, ...(await fetchMessagesAfter(access, crewId, after + messages.length))];
 }
 
-/** A refetch reads the loaded messages again, which may have been hidden or blocked, and all later ones. */
+/**
+ * A refetch reads the loaded messages again, which may have been hidden or blocked, and all later
+ * ones. Foregrounding and reconnecting start none, because the socket's join leads to `resumeHistory`.
+ */
 export function getHistoryQuery(access: HistoryAccess, crewId: string): HistoryQuery {
   const queryKey = getHistoryKey(crewId);
   const getHistory = (): Message[] => access.queryClient.getQueryData(queryKey) ?? [];
   return queryOptions({
     queryKey,
+    refetchOnWindowFocus: false,
+    refetchOnReconnect: false,
     queryFn: async () => {
       const [first] = getHistory();
       const received = first
@@ -102,6 +107,28 @@ export async function appendMessage(access: HistoryAccess, message: Message): Pr
   if (hasGap && !query.isActive()) return;
   const received = hasGap ? await fetchMessagesAfter(access, crewId, lastNumber) : [message];
   addMessages(access, crewId, received);
+}
+
+/**
+ * Catches up after a join. An open chat fetches only the messages after its last one, unless
+ * `redactionCount` shows that a loaded message may have been hidden or lost its sender.
+ */
+export async function resumeHistory(
+  access: HistoryAccess,
+  { crewId, redactionCount }: Schemas["JoinedEvent"],
+): Promise<void> {
+  const { queryClient } = access;
+  const queryKey = getHistoryKey(crewId);
+  const countKey = getCrewKey(crewId, "redactionCount");
+  const query = queryClient.getQueryCache().find<Message[]>({ queryKey });
+  const isSettled = query?.state.status === "success" && query.state.fetchStatus === "idle";
+  if (!isSettled || queryClient.getQueryData(countKey) !== redactionCount) {
+    await reloadQueries(queryClient, queryKey);
+    if (!query?.state.error) queryClient.setQueryData(countKey, redactionCount);
+  } else if (query.isActive()) {
+    const lastNumber = query.state.data?.at(-1)?.sequenceNumber ?? 0;
+    addMessages(access, crewId, await fetchMessagesAfter(access, crewId, lastNumber));
+  }
 }
 
 export function hideMessage(access: HistoryAccess, crewId: string, messageId: string): void {

@@ -35,8 +35,13 @@ export async function findNextMessage(reader: Reader): Promise<PendingMessage | 
   return (await selectRows(reader, pendingMessageTable, clauses))[0];
 }
 
+/** Those of every crew, oldest first. */
+export function listPendingMessages(reader: Reader): Promise<PendingMessage[]> {
+  return selectRows(reader, pendingMessageTable, "ORDER BY rowid");
+}
+
 export async function countPendingMessages(reader: Reader): Promise<number> {
-  return (await selectRows(reader, pendingMessageTable)).length;
+  return (await listPendingMessages(reader)).length;
 }
 
 /** Saving a message again moves it to the end of the queue. */
@@ -53,7 +58,7 @@ export async function deleteMessagesOutsideCrews(
   database: Database,
   crewIds: string[],
 ): Promise<void> {
-  for (const { id, crewId } of await selectRows(database, pendingMessageTable)) {
+  for (const { id, crewId } of await listPendingMessages(database)) {
     if (!crewIds.includes(crewId)) await deletePendingMessage(database, id);
   }
 }

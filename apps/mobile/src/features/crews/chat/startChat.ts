@@ -9,10 +9,11 @@ import {
   getCrewKey,
   getMessageChanges,
   isListBehind,
+  reloadQueries,
   updateCachedCrew,
 } from "../crewList";
 import { type ServerEvent, startConnection } from "./connection";
-import { appendMessage, getHistoryKey, hideMessage, type Message } from "./history";
+import { appendMessage, getHistoryKey, hideMessage, type Message, resumeHistory } from "./history";
 import { startMessageQueue } from "./messageQueue";
 import type { PendingMessage } from "./pendingMessages";
 
@@ -20,42 +21,37 @@ import type { PendingMessage } from "./pendingMessages";
 export function startChat(account: Account, services: Services, crewIds: string[]): () => void {
   const { api, queryClient } = account;
 
-  // Invalidation alone would accept a first fetch that started before the event.
-  function reloadQueries(queryKey: QueryKey): void {
-    void queryClient
-      .cancelQueries({ queryKey })
-      .then(() => queryClient.invalidateQueries({ queryKey }));
-  }
+  const startReload = (queryKey: QueryKey): void => void reloadQueries(queryClient, queryKey);
 
   async function receiveMessage(message: Message): Promise<void> {
     const needsListReload = isListBehind(queryClient, message);
     updateCachedCrew(queryClient, message.crewId, (crew) =>
       getMessageChanges(crew, message, account.userId),
     );
-    if (needsListReload) reloadQueries(CREW_LIST_KEY);
+    if (needsListReload) startReload(CREW_LIST_KEY);
     // If the catch-up fails, the reload retries it and the chat shows the error.
-    await appendMessage(account, message).catch(() => reloadQueries(getHistoryKey(message.crewId)));
+    await appendMessage(account, message).catch(() => startReload(getHistoryKey(message.crewId)));
   }
 
   function handleEvent(event: ServerEvent): void {
     switch (event.type) {
       case "joined":
-        reloadQueries(getHistoryKey(event.crewId));
-        if (event.crewId === crewIds.at(-1)) reloadQueries(CREW_LIST_KEY);
+        resumeHistory(account, event).catch(() => startReload(getHistoryKey(event.crewId)));
+        if (event.crewId === crewIds.at(-1)) startReload(CREW_LIST_KEY);
         break;
       case "message:new":
         void receiveMessage(event.message);
         break;
       case "message:hidden":
         hideMessage(account, event.crewId, event.messageId);
-        reloadQueries(CREW_LIST_KEY);
+        startReload(CREW_LIST_KEY);
         // A fetch in flight may still return the message's text.
-        reloadQueries(getHistoryKey(event.crewId));
+        startReload(getHistoryKey(event.crewId));
         break;
       case "crew:changed":
       case "error":
-        reloadQueries(CREW_LIST_KEY);
-        reloadQueries(getCrewKey(event.crewId));
+        startReload(CREW_LIST_KEY);
+        startReload(getCrewKey(event.crewId));
         break;
     }
   }

@@ -4,15 +4,16 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Button, Hero, IconButton, Text } from "../../../components";
+import { Button, IconButton, Seascape, Text } from "../../../components";
 import { copyText } from "../copyText";
+import type { Crew } from "../crewList";
 import { useShareInvite } from "./useShareInvite";
 
-export function InvitePanel({ crewName, code }: { crewName: string; code: string }): ReactElement {
+function InviteCode({ crewName, code }: { crewName: string; code: string }): ReactElement {
   const { t } = useTranslation("crews");
   const shareInvite = useShareInvite();
   return (
-    <Hero shape="panel" className="gap-3">
+    <>
       <View className="flex-row items-center">
         <View className="flex-1">
           <Text variant="overline" tone="muted">
@@ -31,10 +32,31 @@ export function InvitePanel({ crewName, code }: { crewName: string; code: string
       </View>
       <Button
         variant="accent"
+        size="small"
         icon={Share}
         label={t("invite.share")}
         onPress={() => shareInvite(crewName, code)}
       />
-    </Hero>
+    </>
+  );
+}
+
+type InvitePanelProps = { crew: Crew; ownerName: string | undefined };
+
+/** The crew's cover, with the code for its owner, and for a member whom to ask. */
+export function InvitePanel({ crew, ownerName }: InvitePanelProps): ReactElement {
+  const { t } = useTranslation("crews");
+  return (
+    <Seascape seed={crew.id} riderCount={crew.memberCount} className="rounded-panel">
+      <View className="gap-2 px-4 pb-4 pt-1">
+        {crew.inviteCode === null ? (
+          <Text variant="label">
+            {t("invite.askOwner", { name: ownerName ?? t("invite.owner") })}
+          </Text>
+        ) : (
+          <InviteCode crewName={crew.name} code={crew.inviteCode} />
+        )}
+      </View>
+    </Seascape>
   );
 }

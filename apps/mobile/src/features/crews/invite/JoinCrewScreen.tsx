@@ -1,15 +1,14 @@
 import { useMutation } from "@tanstack/react-query";
-import Ticket from "lucide-react-native/icons/ticket";
 import { type ReactElement, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, type ScrollView, View } from "react-native";
 
 import { useAccount } from "../../../account/AccountContext";
 import { callApi } from "../../../api/client";
-import { Button, Hero, Screen, Text, TextField } from "../../../components";
+import { Button, Screen, Seascape, Text, TextField } from "../../../components";
 import type { RootScreenProps } from "../../../navigation/params";
 import { listOutboxEntries } from "../../../sync/outbox";
-import { FIXED_COLORS } from "../../../theme";
+import { FONTS } from "../../../theme";
 import { CREW_LIST_KEY } from "../crewList";
 import { describeCrewError } from "../crewText";
 import { findLinkedCode, parseInviteCode } from "./inviteCode";
@@ -61,17 +60,14 @@ function JoinCrewForm({ navigation, route }: JoinCrewScreenProps): ReactElement 
       scrollRef={scrollRef}
       footer={<Button label={t("join.confirm")} onPress={submitCode} isBusy={join.isPending} />}
     >
-      <Hero shape="panel" className="flex-row items-center gap-4">
-        <View className="h-14 w-14 items-center justify-center rounded-2xl bg-accent">
-          <Ticket size={28} color={FIXED_COLORS.ink} />
-        </View>
-        <View className="flex-1 gap-1">
+      <Seascape seed="spot" riderCount={5} className="rounded-panel">
+        <View className="gap-1 px-4 pb-4 pt-1">
           <Text variant="titleSmall">{t(linkedCode ? "join.invitedHeading" : "join.heading")}</Text>
           <Text variant="label" tone="muted">
             {t("join.intro")}
           </Text>
         </View>
-      </Hero>
+      </Seascape>
       <TextField
         label={t("join.code")}
         hint={t("join.hint")}
@@ -87,7 +83,7 @@ function JoinCrewForm({ navigation, route }: JoinCrewScreenProps): ReactElement 
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="go"
-        style={{ fontSize: 28, letterSpacing: 6, textAlign: "center" }}
+        style={{ fontFamily: FONTS.number, fontSize: 40, letterSpacing: 8, textAlign: "center" }}
       />
     </Screen>
   );

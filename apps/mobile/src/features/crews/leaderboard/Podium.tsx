@@ -11,8 +11,8 @@ export const PODIUM_SIZE = 3;
 
 /** The indexes of the entries, from left to right. */
 const STEP_ORDER = [1, 0, 2];
-const STEP_HEIGHTS = [108, 84, 68];
-const STEP_CLASSES = "w-full items-center rounded-t-2xl bg-white/15 pb-1 pt-2";
+const STEP_HEIGHTS = [116, 96, 80];
+const STEP_CLASSES = "w-full items-center rounded-t-2xl bg-white/15 py-2";
 
 function PodiumStep({ entry }: { entry: Entry }): ReactElement {
   const { t } = useTranslation("crews");
@@ -33,7 +33,7 @@ function PodiumStep({ entry }: { entry: Entry }): ReactElement {
       <View className={`rounded-full border-2 ${isFirst ? "border-gold" : "border-white/50"}`}>
         <Avatar name={entry.displayName} url={entry.avatarUrl} size={56} />
       </View>
-      <Text variant="label" numberOfLines={1} className="max-w-full">
+      <Text variant="label" numberOfLines={2} className="max-w-full text-center">
         {name}
       </Text>
       <View className={STEP_CLASSES} style={{ minHeight: STEP_HEIGHTS[entry.rank - 1] }}>

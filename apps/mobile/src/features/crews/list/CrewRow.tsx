@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useAccount } from "../../../account/AccountContext";
-import { Avatar, Panel, Text } from "../../../components";
-import { useThemeColors } from "../../../theme";
+import { Panel, Seascape, Text } from "../../../components";
+import { FIXED_COLORS } from "../../../theme";
 import { type Crew, formatUnreadCount } from "../crewList";
 import { formatDay, getSenderName } from "../crewText";
 
@@ -19,61 +19,66 @@ function formatSentAt(sentAt: number, now: number): string {
   return isToday ? formatLocalTime(sentAt, timeZone) : formatDay(dayKey, now);
 }
 
+function UnreadCount({ crew: { unreadCount, isMuted } }: { crew: Crew }): ReactElement {
+  return (
+    <View
+      className={`min-h-7 min-w-7 items-center justify-center rounded-full px-2 ${isMuted ? "bg-text/10" : "bg-accent"}`}
+    >
+      <Text variant="captionStrong" tone={isMuted ? "default" : "ink"}>
+        {formatUnreadCount(unreadCount)}
+      </Text>
+    </View>
+  );
+}
+
 export function CrewRow({ crew, now, onPress }: CrewRowProps): ReactElement {
   const { t } = useTranslation("crews");
   const { userId } = useAccount();
-  const colors = useThemeColors();
-  const { lastMessage, unreadCount, isMuted } = crew;
-  const preview = lastMessage
-    ? t("list.preview", {
-        name: lastMessage.senderId === userId ? t("you") : getSenderName(lastMessage),
-        text: lastMessage.text.replace(/\s+/g, " "),
-      })
-    : t("list.noMessages");
+  const { lastMessage, unreadCount, isMuted, memberCount } = crew;
+  const senderName =
+    lastMessage && (lastMessage.senderId === userId ? t("you") : getSenderName(lastMessage));
+  const text = lastMessage?.text.replace(/\s+/g, " ") ?? t("list.noMessages");
   const labelParts = [
     crew.name,
     unreadCount > 0 && t("list.unread", { count: unreadCount }),
     isMuted && t("list.muted"),
-    preview,
+    senderName ? t("list.preview", { name: senderName, text }) : text,
   ];
   return (
     <Panel
+      padding="none"
       onPress={onPress}
       accessibilityLabel={labelParts.filter(Boolean).join(", ")}
-      className="mb-3 flex-row items-center gap-3"
+      className="mb-3"
     >
-      <Avatar name={crew.name} size={56} />
-      <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-2">
-          <Text variant="heading" numberOfLines={1} className="flex-1">
+      <Seascape seed={crew.id} riderCount={memberCount}>
+        <View className="flex-row items-center gap-2 px-4 pb-2.5 pt-0.5">
+          <Text variant="titleSmall" numberOfLines={2} className="flex-1">
             {crew.name}
           </Text>
-          {lastMessage && (
-            <Text variant="captionStrong" tone={unreadCount > 0 ? "link" : "muted"}>
-              {formatSentAt(lastMessage.sentAt, now)}
-            </Text>
-          )}
+          {isMuted && <BellOff size={16} color={FIXED_COLORS.white} />}
+          <Text variant="captionStrong" tone="muted">
+            {t("memberCount", { count: memberCount })}
+          </Text>
         </View>
-        <View className="flex-row items-center gap-2">
-          <View className="flex-1 gap-0.5">
-            <Text tone={unreadCount > 0 ? "default" : "muted"} numberOfLines={1}>
-              {preview}
-            </Text>
-            <Text variant="caption" tone="muted">
-              {t("memberCount", { count: crew.memberCount })}
-            </Text>
-          </View>
-          {isMuted && <BellOff size={16} color={colors.textMuted} />}
-          {unreadCount > 0 && (
-            <View
-              className={`min-h-6 min-w-6 items-center justify-center rounded-full px-1.5 ${isMuted ? "bg-text/10" : "bg-accent"}`}
-            >
-              <Text variant="captionStrong" tone={isMuted ? "default" : "ink"}>
-                {formatUnreadCount(unreadCount)}
+      </Seascape>
+      <View className="flex-row items-center gap-3 px-4 py-2.5">
+        <View className="flex-1">
+          {lastMessage && (
+            <View className="flex-row gap-2">
+              <Text variant="captionStrong" numberOfLines={1} className="shrink">
+                {senderName}
+              </Text>
+              <Text variant="caption" tone="muted">
+                {formatSentAt(lastMessage.sentAt, now)}
               </Text>
             </View>
           )}
+          <Text tone={unreadCount > 0 ? "default" : "muted"} numberOfLines={1}>
+            {text}
+          </Text>
         </View>
+        {unreadCount > 0 && <UnreadCount crew={crew} />}
       </View>
     </Panel>
   );

@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { useQuery } from "@tanstack/react-query";
+import { type UseQueryResult, useQuery } from "@tanstack/react-query";
 import LogOut from "lucide-react-native/icons/log-out";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
@@ -8,14 +8,8 @@ import { View } from "react-native";
 
 import { useAccount } from "../../../account/AccountContext";
 import { callApi } from "../../../api/client";
-import {
-  Divider,
-  ListRow,
-  Panel,
-  QueryPlaceholder,
-  SectionHeader,
-  Text,
-} from "../../../components";
+import { describeError } from "../../../api/describeError";
+import { Banner, Divider, ListRow, Panel, SectionHeader, SkeletonList } from "../../../components";
 import { ConnectionBanner } from "../ConnectionBanner";
 import { type Crew, getCrewKey } from "../crewList";
 import { InvitePanel } from "../invite/InvitePanel";
@@ -23,6 +17,19 @@ import { PushBanner } from "../push/PushBanner";
 import { MemberRow } from "./MemberRow";
 import { MuteRow } from "./MuteRow";
 import { useMemberActions } from "./useMemberActions";
+
+/** It lies below the invite and the mute switch, which need no member list, so its error is compact. */
+function MembersPlaceholder({ query }: { query: UseQueryResult }): ReactElement {
+  const { t } = useTranslation();
+  if (!query.error) return <SkeletonList rowCount={3} rowHeight={68} />;
+  return (
+    <Banner
+      kind="warning"
+      message={describeError(query.error)}
+      action={{ label: t("action.retry"), onPress: query.refetch, isBusy: query.isFetching }}
+    />
+  );
+}
 
 export function MembersTab({ crew, onExit }: { crew: Crew; onExit: () => void }): ReactElement {
   const { t } = useTranslation("crews");
@@ -35,28 +42,22 @@ export function MembersTab({ crew, onExit }: { crew: Crew; onExit: () => void })
     },
   });
   const actions = useMemberActions(crew, query.data ?? [], onExit);
-  if (!query.data) return <QueryPlaceholder query={query} />;
 
   const isOwner = crew.ownerId === userId;
-  const owner = query.data.find((member) => member.userId === crew.ownerId);
+  const owner = query.data?.find((member) => member.userId === crew.ownerId);
   const header = (
     <View className="gap-3 pb-2">
-      {crew.inviteCode !== null && <InvitePanel crewName={crew.name} code={crew.inviteCode} />}
+      <InvitePanel crew={crew} ownerName={owner?.displayName} />
       <MuteRow crew={crew} />
       {!crew.isMuted && <PushBanner isRefusalShown />}
       <SectionHeader
         title={t("members.title")}
-        detail={t("members.capacity", { count: query.data.length })}
+        detail={t("members.capacity", { count: query.data?.length ?? crew.memberCount })}
       />
     </View>
   );
   const footer = (
-    <View className="gap-3 pb-4 pt-1">
-      {!isOwner && owner && (
-        <Text variant="caption" tone="muted" className="text-center">
-          {t("invite.askOwner", { name: owner.displayName })}
-        </Text>
-      )}
+    <View className="pb-4 pt-1">
       <Panel padding="rows">
         <ListRow
           isDestructive
@@ -81,7 +82,7 @@ export function MembersTab({ crew, onExit }: { crew: Crew; onExit: () => void })
 
   return (
     <>
-      <ConnectionBanner query={query} />
+      {query.data && <ConnectionBanner query={query} />}
       <FlashList
         data={query.data}
         keyExtractor={(member) => member.userId}
@@ -91,7 +92,8 @@ export function MembersTab({ crew, onExit }: { crew: Crew; onExit: () => void })
           <MemberRow member={item} ownerId={crew.ownerId} onRemove={actions.askToRemove} />
         )}
         ListHeaderComponent={header}
-        ListFooterComponent={footer}
+        ListEmptyComponent={<MembersPlaceholder query={query} />}
+        ListFooterComponent={query.data && footer}
       />
       {actions.confirmDialog}
     </>

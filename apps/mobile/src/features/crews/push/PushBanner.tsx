@@ -2,13 +2,16 @@ import Bell from "lucide-react-native/icons/bell";
 import BellOff from "lucide-react-native/icons/bell-off";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { Banner } from "../../../components";
 import { useProfile } from "../../../hooks/riderData";
 import { usePushPermission } from "./usePushPermission";
 
+type PushBannerProps = { isRefusalShown?: boolean; className?: string };
+
 /** Offers notifications. A refusal is mentioned only with `isRefusalShown`. */
-export function PushBanner({ isRefusalShown }: { isRefusalShown?: boolean }): ReactElement | null {
+export function PushBanner({ isRefusalShown, className }: PushBannerProps): ReactElement | null {
   const { t } = useTranslation("crews");
   const { notifyCrewMessages } = useProfile();
   const { permission, enablePush } = usePushPermission();
@@ -16,11 +19,13 @@ export function PushBanner({ isRefusalShown }: { isRefusalShown?: boolean }): Re
   const isShown = permission === "undetermined" || (isDenied && isRefusalShown);
   if (!notifyCrewMessages || !isShown) return null;
   return (
-    <Banner
-      kind="info"
-      icon={isDenied ? BellOff : Bell}
-      message={t(isDenied ? "push.denied" : "push.prompt")}
-      action={{ label: t(isDenied ? "push.openSettings" : "push.enable"), onPress: enablePush }}
-    />
+    <View className={className}>
+      <Banner
+        kind="info"
+        icon={isDenied ? BellOff : Bell}
+        message={t(isDenied ? "push.denied" : "push.prompt")}
+        action={{ label: t(isDenied ? "push.openSettings" : "push.enable"), onPress: enablePush }}
+      />
+    </View>
   );
 }

@@ -6,10 +6,12 @@ import { View } from "react-native";
 import { ConfirmDialog, SectionHeader } from "../../../components";
 import { useLocalWrite } from "../../../hooks/useLocalWrite";
 import { discardAggregate } from "../../../sync/discard";
-import { SyncItemPanel } from "./SyncItemPanel";
-import type { SyncItem } from "./syncItems";
+import { UploadRow } from "../../clips";
+import { QueuedMessagePanel } from "../../crews";
+import { OutboxItemPanel } from "./OutboxItemPanel";
+import type { OutboxItem, SyncItem } from "./syncItems";
 
-type DiscardItemDialogProps = { item: SyncItem; onClose: () => void };
+type DiscardItemDialogProps = { item: OutboxItem; onClose: () => void };
 
 function DiscardItemDialog({ item, onClose }: DiscardItemDialogProps): ReactElement {
   const { t } = useTranslation(["settings", "shared"]);
@@ -31,6 +33,14 @@ function DiscardItemDialog({ item, onClose }: DiscardItemDialogProps): ReactElem
   );
 }
 
+type SyncItemPanelProps = { item: SyncItem; onDiscard: () => void };
+
+function SyncItemPanel({ item, onDiscard }: SyncItemPanelProps): ReactElement {
+  if (item.kind === "clip") return <UploadRow key={item.key} upload={item.upload} />;
+  if (item.kind === "message") return <QueuedMessagePanel message={item.message} />;
+  return <OutboxItemPanel item={item} onDiscard={onDiscard} />;
+}
+
 type SyncItemListProps = { failedItems: SyncItem[]; pendingItems: SyncItem[] };
 
 export function SyncItemList({ failedItems, pendingItems }: SyncItemListProps): ReactElement {
@@ -47,7 +57,7 @@ export function SyncItemList({ failedItems, pendingItems }: SyncItemListProps): 
       <FlashList
         data={rows}
         keyExtractor={(row) => (typeof row === "string" ? row : row.key)}
-        getItemType={(row) => typeof row}
+        getItemType={(row) => (typeof row === "string" ? "header" : row.kind)}
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item: row }) =>
           typeof row === "string" ? (
@@ -55,11 +65,13 @@ export function SyncItemList({ failedItems, pendingItems }: SyncItemListProps): 
               <SectionHeader title={row} />
             </View>
           ) : (
-            <SyncItemPanel item={row} onDiscard={() => setDiscardedKey(row.key)} />
+            <View className="pb-2">
+              <SyncItemPanel item={row} onDiscard={() => setDiscardedKey(row.key)} />
+            </View>
           )
         }
       />
-      {discardedItem && (
+      {discardedItem?.kind === "outbox" && (
         <DiscardItemDialog item={discardedItem} onClose={() => setDiscardedKey(null)} />
       )}
     </>

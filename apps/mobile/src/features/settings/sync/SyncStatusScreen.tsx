@@ -11,6 +11,7 @@ import type { LocalQuery } from "../../../db/localQuery";
 import { useLocalQuery } from "../../../hooks/useLocalQuery";
 import type { RootScreenProps } from "../../../navigation/params";
 import { getSyncState, type SyncState } from "../../../sync/pull";
+import { requestUploadRun } from "../../clips";
 import { SyncItemList } from "./SyncItemList";
 import { type SyncOverview, useSyncOverview } from "./useSyncOverview";
 
@@ -51,6 +52,12 @@ export function SyncStatusScreen({ navigation }: RootScreenProps<"SyncStatus">):
   const { sync } = useAccount();
   const overview = useSyncOverview();
   const pulledAt = useLocalQuery(syncStateQuery).data?.pulledAt;
+
+  function sendEverything(): void {
+    void sync.syncNow();
+    requestUploadRun();
+  }
+
   return (
     <Screen
       title={t("sync.title")}
@@ -70,7 +77,7 @@ export function SyncStatusScreen({ navigation }: RootScreenProps<"SyncStatus">):
             label={t("sync.syncNow")}
             isBusy={overview.isSyncing}
             isDisabled={overview.isOffline}
-            onPress={sync.syncNow}
+            onPress={sendEverything}
           />
         </>
       }

@@ -6,16 +6,24 @@ import { i18n } from "../../../i18n/i18n";
 import { findSession } from "../../../repositories/sessions";
 import { type Aggregate, getAggregate, type Operation } from "../../../sync/operation";
 import { listOutboxEntries } from "../../../sync/outbox";
+import { type ClipUpload, listUploads } from "../../clips";
+import { listPendingMessages, type PendingMessage } from "../../crews";
 import { getSessionTitle, getTrickName } from "../../sessions";
 
 /** One aggregate of the outbox, described by its oldest entry. */
-export type SyncItem = {
-  key: string;
+export type OutboxItem = {
   aggregate: Aggregate;
   operationType: Operation["type"];
   title: string;
   errorCode: ApiErrorCode | null;
 };
+
+/** Something that is only on this phone. A failed item waits for the rider. */
+export type SyncItem = { key: string; hasFailed: boolean } & (
+  | ({ kind: "outbox" } & OutboxItem)
+  | { kind: "clip"; upload: ClipUpload }
+  | { kind: "message"; message: PendingMessage }
+);
 
 async function readTitle(reader: Reader, operation: Operation): Promise<string> {
   switch (operation.type) {
@@ -44,19 +52,51 @@ async function readTitle(reader: Reader, operation: Operation): Promise<string> 
   }
 }
 
+async function listOutboxItems(reader: Reader): Promise<SyncItem[]> {
+  const items = new Map<string, SyncItem>();
+  for (const { aggregateKey: key, operation, errorCode } of await listOutboxEntries(reader)) {
+    if (items.has(key)) continue;
+    items.set(key, {
+      kind: "outbox",
+      key,
+      hasFailed: errorCode !== null,
+      aggregate: getAggregate(operation),
+      operationType: operation.type,
+      title: await readTitle(reader, operation),
+      errorCode,
+    });
+  }
+  return [...items.values()];
+}
+
+async function listClipItems(reader: Reader): Promise<SyncItem[]> {
+  return (await listUploads(reader))
+    .filter(({ state }) => state !== "cancelled")
+    .map((upload) => ({
+      kind: "clip",
+      key: upload.id,
+      hasFailed: upload.state === "failed",
+      upload,
+    }));
+}
+
+async function listMessageItems(reader: Reader): Promise<SyncItem[]> {
+  return (await listPendingMessages(reader)).map((message) => ({
+    kind: "message",
+    key: message.id,
+    hasFailed: message.hasFailed,
+    message,
+  }));
+}
+
 export const syncItemsQuery: LocalQuery<SyncItem[]> = {
   key: ["syncItems"],
-  tableNames: ["outbox", "sessions"],
-  read: async (reader) => {
-    const items = new Map<string, SyncItem>();
-    for (const { aggregateKey: key, operation, errorCode } of await listOutboxEntries(reader)) {
-      if (items.has(key)) continue;
-      const title = await readTitle(reader, operation);
-      const aggregate = getAggregate(operation);
-      items.set(key, { key, aggregate, operationType: operation.type, title, errorCode });
-    }
-    return [...items.values()];
-  },
+  tableNames: ["outbox", "sessions", "clip_uploads", "pending_messages"],
+  read: async (reader) => [
+    ...(await listOutboxItems(reader)),
+    ...(await listClipItems(reader)),
+    ...(await listMessageItems(reader)),
+  ],
 };
 
 export function describeRefusal(code: ApiErrorCode | null): string {

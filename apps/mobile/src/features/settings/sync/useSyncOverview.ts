@@ -21,7 +21,7 @@ export function useSyncOverview(): SyncOverview {
     errorCode: isError ? "storage" : status.errorCode,
     isLoading: isPending,
     isOffline: useIsOffline(),
-    failedItems: items.filter(({ errorCode }) => errorCode !== null),
-    pendingItems: items.filter(({ errorCode }) => errorCode === null),
+    failedItems: items.filter(({ hasFailed }) => hasFailed),
+    pendingItems: items.filter(({ hasFailed }) => !hasFailed),
   };
 }

@@ -1,56 +1,22 @@
 import { describe, expect, it, jest } from "@jest/globals";
 import { focusManager } from "@tanstack/react-query";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
-import { buildMark } from "../../../test/builders";
-import { buildClip, CLIP_TRICK_ID, serveClips } from "../../../test/clips";
-import { createErrorResponse } from "../../../test/fakeApi";
-import { createTestPhone, type TestPhone } from "../../../test/phone";
-import { renderApp } from "../../../test/renderApp";
-import { eraseAccount } from "../../account/eraseAccount";
-import { markTricksLanded } from "../../repositories/bag";
+import { buildMark } from "../../../../test/builders";
+import {
+  createClipPhone,
+  OWN_TILE_LABEL,
+  openTrick,
+  postClip,
+  pressLabel,
+  waitUntilNothingIsStaged,
+} from "../../../../test/clipScreens";
+import { buildClip, CLIP_TRICK_ID, serveClips } from "../../../../test/clips";
+import { createErrorResponse } from "../../../../test/fakeApi";
+import { eraseAccount } from "../../../account/eraseAccount";
+import { markTricksLanded } from "../../../repositories/bag";
 
-const OWN_TILE_LABEL = "Play Back roll by Me";
-
-// A query by role takes seconds on the large tree of Trick detail.
-async function pressButton(label: string) {
-  fireEvent.press(await screen.findByLabelText(label));
-}
-
-async function openTrick(phone: TestPhone) {
-  const app = await renderApp(phone);
-  await app.navigate("TrickDetail", { trickId: CLIP_TRICK_ID });
-  return app;
-}
-
-async function chooseVideo() {
-  await pressButton("Add clip");
-  await pressButton("Choose a video");
-}
-
-async function postClip() {
-  await chooseVideo();
-  await pressButton("Post clip");
-}
-
-function createClipPhone(clips: Parameters<typeof serveClips>[1] = []) {
-  const phone = createTestPhone();
-  return { phone, server: serveClips(phone, clips), media: phone.controls.media.store };
-}
-
-function waitUntilNothingIsStaged({ controls, userId }: TestPhone) {
-  return waitFor(() => expect(controls.staging.listFileNames(userId)).toEqual([]));
-}
-
-describe("adding a clip", () => {
-  it("says that a clip is public before it is posted", async () => {
-    await openTrick(createClipPhone().phone);
-
-    await chooseVideo();
-
-    expect(screen.getByText(/Clips are public/)).toBeOnTheScreen();
-  });
-
+describe("posting a clip", () => {
   it("shows the clip on the trick and deletes its staged files", async () => {
     const { phone } = createClipPhone();
     await openTrick(phone);
@@ -61,50 +27,6 @@ describe("adding a clip", () => {
     await waitUntilNothingIsStaged(phone);
   });
 
-  it("refuses a video of 61 s", async () => {
-    const { phone, media } = createClipPhone();
-    media.setState({ video: { uri: "file:///long.mov", durationMs: 61_000 } });
-    await openTrick(phone);
-
-    await chooseVideo();
-
-    await screen.findByText(/That video is 1:01 long/);
-    expect(screen.queryByRole("button", { name: "Post clip" })).toBeNull();
-  });
-
-  it("deletes the picked copy of a video that is too long", async () => {
-    const { phone, media } = createClipPhone();
-    const deleteTemporaryFile = jest.spyOn(phone.services.media, "deleteTemporaryFile");
-    media.setState({ video: { uri: "file:///long.mov", durationMs: 61_000 } });
-    await openTrick(phone);
-
-    await chooseVideo();
-
-    await waitFor(() => expect(deleteTemporaryFile).toHaveBeenCalledWith("file:///long.mov"));
-  });
-
-  it("deletes the picked copy when the rider leaves without posting", async () => {
-    const { phone } = createClipPhone();
-    const deleteTemporaryFile = jest.spyOn(phone.services.media, "deleteTemporaryFile");
-    const { navigation } = await openTrick(phone);
-    await chooseVideo();
-    await screen.findByLabelText("Post clip");
-
-    act(() => navigation.goBack());
-
-    expect(deleteTemporaryFile).toHaveBeenCalledWith("file:///cache/picked.mov");
-  });
-
-  it("offers the membership at the free limit", async () => {
-    const clips = Array.from({ length: 10 }, (_, index) => buildClip({ id: `clip-${index}` }));
-    await openTrick(createClipPhone(clips).phone);
-
-    await pressButton("Add clip");
-
-    await screen.findByText(/Members post as many as they like/);
-    await pressButton("Not now");
-  });
-
   it("compresses nothing when the server refuses the slot", async () => {
     const { phone, media } = createClipPhone();
     phone.api.handle("POST /clips", () => createErrorResponse(403, "free_limit_reached"));
@@ -112,7 +34,7 @@ describe("adding a clip", () => {
 
     await postClip();
 
-    await pressButton("Not now");
+    await pressLabel("Not now");
     expect(media.getState().bitRates).toEqual([]);
   });
 
@@ -121,10 +43,10 @@ describe("adding a clip", () => {
     phone.api.handle("POST /clips", () => createErrorResponse(403, "free_limit_reached"));
     await openTrick(phone);
     await postClip();
-    await pressButton("Not now");
+    await pressLabel("Not now");
     serveClips(phone);
 
-    await pressButton("Retry upload");
+    await pressLabel("Retry upload");
 
     await screen.findByLabelText(OWN_TILE_LABEL);
   });
@@ -198,9 +120,21 @@ describe("adding a clip", () => {
     server.clips = [buildClip({ id, userId: phone.userId })];
     await app.navigate("ClipPlayer", { clipId: id });
 
-    await pressButton("Delete clip");
-    await pressButton("Delete");
+    await pressLabel("Delete clip");
+    await pressLabel("Delete");
 
+    await waitUntilNothingIsStaged(phone);
+    expect(phone.api.listRequests("PUT /clips/{id}/video")).toHaveLength(1);
+  });
+
+  it("does not post again a clip that the rider's other phone has deleted", async () => {
+    const { phone, server } = createClipPhone();
+    server.result = { status: "deleted" };
+    await openTrick(phone);
+
+    await postClip();
+
+    await screen.findByText(/has since been deleted or hidden/);
     await waitUntilNothingIsStaged(phone);
     expect(phone.api.listRequests("PUT /clips/{id}/video")).toHaveLength(1);
   });
@@ -255,8 +189,8 @@ describe("during an upload", () => {
   it("cancelling frees the slot and the files", async () => {
     const app = await startStalledUpload();
 
-    await pressButton("Cancel upload");
-    await pressButton("Stop upload");
+    await pressLabel("Cancel upload");
+    await pressLabel("Stop upload");
 
     await waitUntilNothingIsStaged(app);
     await waitFor(() => expect(app.api.listRequests("DELETE /clips/{id}")).toHaveLength(1));
@@ -278,73 +212,5 @@ describe("during an upload", () => {
     await eraseAccount(services, userId);
 
     expect(controls.staging.listFileNames(userId)).toEqual([]);
-  });
-});
-
-describe("watching clips", () => {
-  it("plays a clip from its poster", async () => {
-    await openTrick(createClipPhone([buildClip()]).phone);
-
-    await pressButton("Play Back roll by Noa");
-
-    expect(await screen.findByTestId("video-player")).toHaveProp(
-      "aria-valuetext",
-      "http://api.test/media/videos/clip-1?signature=a",
-    );
-  });
-
-  it("stops a clip that is hidden while it plays", async () => {
-    const { phone, server } = createClipPhone([buildClip()]);
-    await openTrick(phone);
-    await pressButton("Play Back roll by Noa");
-    await screen.findByTestId("video-player");
-
-    server.clips = [];
-
-    await screen.findByText("This clip isn’t available");
-    expect(screen.queryByTestId("video-player")).toBeNull();
-  });
-
-  it("deletes the rider's own clip from the list", async () => {
-    const { phone, server } = createClipPhone();
-    server.clips = [buildClip({ userId: phone.userId, displayName: "Me" })];
-    await openTrick(phone);
-    await pressButton(OWN_TILE_LABEL);
-
-    await pressButton("Delete clip");
-    await pressButton("Delete");
-
-    await screen.findByText("No clips yet");
-  });
-
-  it("reports another rider's clip", async () => {
-    const { api } = await openTrick(createClipPhone([buildClip()]).phone);
-    await pressButton("Play Back roll by Noa");
-
-    await pressButton("More options");
-    fireEvent.press(screen.getByText("Report clip"));
-    fireEvent.press(screen.getByRole("radio", { name: /Spam/ }));
-    await pressButton("Report");
-
-    await waitFor(() =>
-      expect(api.listRequests("POST /reports")[0]?.body).toMatchObject({
-        targetType: "clip",
-        targetId: "clip-1",
-      }),
-    );
-  });
-
-  it("loads the gallery's next page", async () => {
-    const { phone } = createClipPhone();
-    phone.api.handle("GET /tricks/{trickId}/clips", ({ query }) =>
-      query.get("cursor") === "7"
-        ? { clips: [buildClip({ id: "older", displayName: "Kai" })], nextCursor: null }
-        : { clips: [buildClip()], nextCursor: 7 },
-    );
-    const app = await renderApp(phone);
-
-    await app.navigate("ClipGallery", { trickId: CLIP_TRICK_ID });
-
-    await screen.findByRole("button", { name: "Play Back roll by Kai" });
   });
 });

@@ -12,7 +12,7 @@ import { Button, type IconComponent, ListRow, Panel, Text } from "../../../compo
 import { useLocalWrite } from "../../../hooks/useLocalWrite";
 import type { Aggregate } from "../../../sync/operation";
 import { retryAggregate } from "../../../sync/outbox";
-import { describeRefusal, type SyncItem } from "./syncItems";
+import { describeRefusal, type OutboxItem } from "./syncItems";
 
 const ICONS: Record<Aggregate["kind"], IconComponent> = {
   profile: User,
@@ -23,14 +23,14 @@ const ICONS: Record<Aggregate["kind"], IconComponent> = {
   session: Route,
 };
 
-type SyncItemPanelProps = { item: SyncItem; onDiscard: () => void };
+type OutboxItemPanelProps = { item: OutboxItem; onDiscard: () => void };
 
-export function SyncItemPanel({ item, onDiscard }: SyncItemPanelProps): ReactElement {
+export function OutboxItemPanel({ item, onDiscard }: OutboxItemPanelProps): ReactElement {
   const { t } = useTranslation(["settings", "shared"]);
   const retry = useLocalWrite(retryAggregate);
   const { title, aggregate, errorCode } = item;
   return (
-    <Panel padding="rows" className="mb-2">
+    <Panel padding="rows">
       <ListRow
         icon={ICONS[aggregate.kind]}
         title={title}

@@ -5,10 +5,6 @@ import type { Schemas } from "../src/api/types";
 import { buildAttempt, buildSession, buildTrack } from "./builders";
 import { createTestPhone, type RiderData, type TestPhone } from "./phone";
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
-
 /** Picks from the open trick picker. */
 export async function chooseTrick(trickName: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText("Search tricks"), trickName);

@@ -11,6 +11,7 @@ import {
   buildTrack,
 } from "../../../test/builders";
 import { createForecastPhone, HOME_SPOT, serveForecast } from "../../../test/forecast";
+import { pressButton } from "../../../test/interactions";
 import { createNodeSqlite } from "../../../test/nodeSqlite";
 import { renderApp } from "../../../test/renderApp";
 import { openAccountDatabase } from "../../db/accountDatabase";
@@ -209,7 +210,7 @@ describe("a free rider", () => {
   it("is offered the upgrade", async () => {
     await openAnalytics(createForecastPhone());
 
-    fireEvent.press(await screen.findByRole("button", { name: "Unlock my analytics" }));
+    await pressButton("Unlock my analytics");
 
     expect(await screen.findByRole("button", { name: "See offers" })).toBeOnTheScreen();
   });

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { buildProfile } from "../../../test/builders";
 import { createErrorResponse } from "../../../test/fakeApi";
+import { pressButton } from "../../../test/interactions";
 import { createTestPhone } from "../../../test/phone";
 import { launchApp } from "../../../test/renderApp";
 import { authStrings } from "./strings";
@@ -17,18 +18,14 @@ async function openSignIn() {
   return phone;
 }
 
-function pressButton(name) {
-  fireEvent.press(screen.getByRole("button", { name }));
-}
-
-function submitEmail(text) {
+async function submitEmail(text) {
   fireEvent.changeText(screen.getByLabelText("Email"), text);
-  pressButton("Continue with email");
+  await pressButton("Continue with email");
 }
 
 async function openCodeStep() {
   const phone = await openSignIn();
-  submitEmail("rider@example.com");
+  await submitEmail("rider@example.com");
   await screen.findByLabelText("Sign-in code");
   return phone;
 }
@@ -40,7 +37,7 @@ function enterCode(text) {
 describe("email step", () => {
   it("sends the address without capitals or spaces", async () => {
     const { api } = await openSignIn();
-    submitEmail(" Rider@Example.com ");
+    await submitEmail(" Rider@Example.com ");
     await screen.findByText("Check your email");
     expect(api.listRequests("POST /auth/code").map(({ body }) => body)).toEqual([
       { email: "rider@example.com" },
@@ -49,7 +46,7 @@ describe("email step", () => {
 
   it("names a malformed address without asking the server", async () => {
     const { api } = await openSignIn();
-    submitEmail("rider@example");
+    await submitEmail("rider@example");
     expect(screen.getByText(authStrings.email.invalid)).toBeOnTheScreen();
     expect(api.listRequests("POST /auth/code")).toEqual([]);
   });
@@ -57,7 +54,7 @@ describe("email step", () => {
   it("explains a rate limit and keeps the address", async () => {
     const { api } = await openSignIn();
     api.handle("POST /auth/code", () => createErrorResponse(429, "rate_limited"));
-    submitEmail("rider@example.com");
+    await submitEmail("rider@example.com");
     await screen.findByText(authStrings.error.rate_limited);
     expect(screen.getByLabelText("Email")).toHaveDisplayValue("rider@example.com");
   });
@@ -91,7 +88,7 @@ describe("code step", () => {
   it("asks for all digits instead of using up a try", async () => {
     const { api } = await openCodeStep();
     enterCode("123");
-    pressButton("Sign in");
+    await pressButton("Sign in");
     expect(screen.getByText(authStrings.code.incomplete)).toBeOnTheScreen();
     expect(api.listRequests("POST /auth/verify")).toEqual([]);
   });
@@ -133,7 +130,7 @@ describe("code step", () => {
   it("sends a new code after 30 seconds", async () => {
     const { api, controls } = await openCodeStep();
     controls.clock.advance(30_000);
-    fireEvent.press(await screen.findByRole("button", { name: "Send a new code" }));
+    await pressButton("Send a new code");
     await screen.findByText("New code sent");
     expect(api.listRequests("POST /auth/code")).toHaveLength(2);
   });

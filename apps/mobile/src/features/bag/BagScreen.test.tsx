@@ -11,6 +11,7 @@ import {
   buildSession,
   buildSpot,
 } from "../../../test/builders";
+import { pressButton } from "../../../test/interactions";
 import type { RiderData } from "../../../test/phone";
 import { renderApp } from "../../../test/renderApp";
 
@@ -35,10 +36,6 @@ function listCardLabels() {
     .sort();
 }
 
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole("button", { name }));
-}
-
 describe("the bag", () => {
   it("offers a first step when it is empty", async () => {
     await openBag({});
@@ -49,7 +46,7 @@ describe("the bag", () => {
   it("filters by sport", async () => {
     await openBag({ profile, marks });
 
-    pressButton("Wake 1");
+    await pressButton("Wake 1");
 
     expect(listCardLabels()).toEqual(["Tantrum, Landed"]);
   });
@@ -57,20 +54,20 @@ describe("the bag", () => {
   it("filters by band", async () => {
     await openBag({ profile, marks });
 
-    pressButton("Filter and sort");
+    await pressButton("Filter and sort");
     fireEvent.press(screen.getByRole("checkbox", { name: "Grom" }));
-    pressButton("Show 1 card");
+    await pressButton("Show 1 card");
 
     expect(listCardLabels()).toEqual(["Water start, Landed"]);
   });
 
   it("returns to all cards from a filter without a match", async () => {
     await openBag({ profile, marks });
-    pressButton("Filter and sort");
+    await pressButton("Filter and sort");
     fireEvent(screen.getByLabelText("Gold cards only"), "valueChange", true);
-    pressButton("No cards");
+    await pressButton("No cards");
 
-    pressButton("Show all cards");
+    await pressButton("Show all cards");
 
     expect(listCardLabels()).toHaveLength(3);
   });
@@ -121,8 +118,8 @@ describe("the back of a card", () => {
       buildAttempt(session, { result, at: session.startedAt + index }),
     );
     await openBag({ spots: [spot], sessions: [session], attempts });
-    pressButton("Back roll, Landed");
-    pressButton("Flip card");
+    await pressButton("Back roll, Landed");
+    await pressButton("Flip card");
     await screen.findByLabelText(/^First landed/);
   }
 
@@ -151,8 +148,8 @@ describe("the back of a card", () => {
     const app = await openBag({ marks: [buildMark("kite-back-roll")] });
     await app.database.write((transaction) => transaction.run("DROP TABLE attempts"));
 
-    pressButton("Back roll, Landed");
-    pressButton("Flip card");
+    await pressButton("Back roll, Landed");
+    await pressButton("Flip card");
 
     expect(await screen.findByText("This card’s history couldn’t be read.")).toBeOnTheScreen();
   });

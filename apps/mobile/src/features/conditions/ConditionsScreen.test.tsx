@@ -3,6 +3,7 @@ import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/rea
 
 import { buildProfile, buildSpot } from "../../../test/builders";
 import { createForecastPhone, HOME_SPOT, serveForecast } from "../../../test/forecast";
+import { pressButton } from "../../../test/interactions";
 import { renderApp } from "../../../test/renderApp";
 
 const getPositionAtKm = (km) => offsetPosition(HOME_SPOT, 0, km * 1000);
@@ -125,7 +126,7 @@ describe("travel mode", () => {
   it("offers to save an unsaved position", async () => {
     const app = await openAtKm(200);
 
-    await userEvent.press(await screen.findByRole("button", { name: "Save this spot" }));
+    await pressButton("Save this spot");
 
     expect(app.navigation.getCurrentRoute()).toMatchObject({
       name: "SpotEditor",

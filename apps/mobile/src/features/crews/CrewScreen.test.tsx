@@ -5,6 +5,7 @@ import { DeviceEventEmitter } from "react-native";
 
 import { buildMessage, CREW_ID, createCrewPhone } from "../../../test/crews";
 import { createErrorResponse } from "../../../test/fakeApi";
+import { pressButton } from "../../../test/interactions";
 import { type RenderedApp, renderApp } from "../../../test/renderApp";
 import { countPendingMessages, savePendingMessage } from "./chat/pendingMessages";
 
@@ -49,7 +50,7 @@ it("retries a refused message with the same id", async () => {
     app.socketServer.sendEvent({ type: "error", crewId: CREW_ID, messageId, status: 400, error }),
   );
 
-  fireEvent.press(await screen.findByRole("button", { name: "Try again" }));
+  await pressButton("Try again");
 
   expect(await waitForSentIds(app, 2)).toEqual([messageId, messageId]);
 });

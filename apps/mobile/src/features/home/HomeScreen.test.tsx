@@ -1,10 +1,11 @@
 import { HOUR_MS } from "@spindrift/domain";
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
 
 import { buildPlan, buildProfile } from "../../../test/builders";
 import { createErrorResponse } from "../../../test/fakeApi";
 import { createForecastPhone, HOME_SPOT, serveForecast } from "../../../test/forecast";
+import { pressButton } from "../../../test/interactions";
 import { START_TIME } from "../../../test/phone";
 import { renderApp } from "../../../test/renderApp";
 
@@ -100,7 +101,7 @@ describe("HomeScreen", () => {
     await findVerdict("Unknown");
     serveForecast(phone);
 
-    await userEvent.press(screen.getByRole("button", { name: "Try again" }));
+    await pressButton("Try again");
 
     expect(await findVerdict("Go")).toBeOnTheScreen();
   });
@@ -125,7 +126,7 @@ describe("HomeScreen", () => {
   it("offers to add a spot when there is none", async () => {
     const app = await renderApp();
 
-    await userEvent.press(await screen.findByRole("button", { name: "Add a spot" }));
+    await pressButton("Add a spot");
 
     expect(app.navigation.getCurrentRoute().name).toBe("SpotEditor");
   });

@@ -4,6 +4,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { DEFAULT_POSITION } from "../../../../../dev/fakes/src/location";
 import { buildProfile } from "../../../test/builders";
+import { pressButton, toggleCheckbox } from "../../../test/interactions";
 import { renderApp } from "../../../test/renderApp";
 import { getBag } from "../../repositories/bag";
 import { findProfile } from "../../repositories/profile";
@@ -15,14 +16,6 @@ const profile = buildProfile({ displayName: "Rider", sports: [], isOnboarded: fa
 const firstKiteTrick = getTrick("kite-wind-window-control");
 const backRoll = getTrick("kite-back-roll");
 
-function pressButton(name) {
-  fireEvent.press(screen.getByRole("button", { name }));
-}
-
-async function toggleCheckbox(name) {
-  fireEvent.press(await screen.findByRole("checkbox", { name }));
-}
-
 async function openSportsStep() {
   const app = await renderApp({ profile });
   await screen.findByText("What do you ride?");
@@ -33,7 +26,7 @@ async function openTricksStep(sportNames = ["Kiteboarding"]) {
   const app = await openSportsStep();
   for (const name of sportNames) await toggleCheckbox(name);
   fireEvent.changeText(screen.getByLabelText("Your name"), "  Zoë  Marsh ");
-  pressButton("Continue");
+  await pressButton("Continue");
   await screen.findByText("What can you land?");
   return app;
 }
@@ -41,7 +34,7 @@ async function openTricksStep(sportNames = ["Kiteboarding"]) {
 async function openHomeSpotStep() {
   const app = await openTricksStep();
   await toggleCheckbox(firstKiteTrick.name);
-  pressButton("Continue");
+  await pressButton("Continue");
   await screen.findByText("Where do you ride?");
   return app;
 }
@@ -52,21 +45,21 @@ async function tickBackRoll() {
 }
 
 async function finishWith(buttonName) {
-  pressButton(buttonName);
+  await pressButton(buttonName);
   await screen.findByRole("button", { name: "Add to bag" });
 }
 
 describe("sports", () => {
   it("needs at least one sport", async () => {
     await openSportsStep();
-    pressButton("Continue");
+    await pressButton("Continue");
     expect(screen.getByText(onboardingStrings.sports.missing)).toBeOnTheScreen();
   });
 
   it("needs a name", async () => {
     await openSportsStep();
     await toggleCheckbox("Surfing");
-    pressButton("Continue");
+    await pressButton("Continue");
     expect(screen.getByText("Enter a name of 2 to 30 characters.")).toBeOnTheScreen();
   });
 });
@@ -74,7 +67,7 @@ describe("sports", () => {
 describe("landed tricks", () => {
   it("goes through each chosen sport", async () => {
     await openTricksStep(["Kiteboarding", "Surfing"]);
-    pressButton("Next: Surf");
+    await pressButton("Next: Surf");
     expect(
       await screen.findByRole("checkbox", { name: getTrick("surf-prone-paddle").name }),
     ).toBeOnTheScreen();
@@ -89,7 +82,7 @@ describe("landed tricks", () => {
   it("ticks the prerequisites on request", async () => {
     const { database } = await openTricksStep();
     await tickBackRoll();
-    pressButton("Tick them too");
+    await pressButton("Tick them too");
     await waitFor(async () => {
       const draft = await draftQuery.read(database);
       expect(draft!.trickIds).toEqual(
@@ -114,7 +107,7 @@ describe("landed tricks", () => {
 describe("home spot", () => {
   it("saves the current location as the home spot", async () => {
     const { database } = await openHomeSpotStep();
-    await act(async () => pressButton("Use my location"));
+    await pressButton("Use my location");
     fireEvent.changeText(screen.getByLabelText("Spot name"), " Los Lances ");
     await finishWith("Set home spot");
     const { homeSpotId } = (await findProfile(database))!;
@@ -126,9 +119,9 @@ describe("home spot", () => {
   it("asks for a pin when location is denied", async () => {
     const { controls } = await openHomeSpotStep();
     controls.location.setAccess("denied");
-    pressButton("Use my location");
+    await pressButton("Use my location");
     await screen.findByText(/Location is off/);
-    pressButton("Set home spot");
+    await pressButton("Set home spot");
     expect(screen.getByText(onboardingStrings.homeSpot.missingPosition)).toBeOnTheScreen();
   });
 

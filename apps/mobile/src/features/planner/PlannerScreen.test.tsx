@@ -11,6 +11,7 @@ import {
 } from "../../../test/builders";
 import { createErrorResponse } from "../../../test/fakeApi";
 import { createForecastPhone, serveForecast } from "../../../test/forecast";
+import { pressButton } from "../../../test/interactions";
 import { renderApp } from "../../../test/renderApp";
 import { listPlans, updatePlan } from "../../repositories/plans";
 
@@ -19,7 +20,6 @@ const GROM_MARKS = getSportTricks("kite")
   .map((trick) => buildMark(trick.id));
 const THREE_PLANS = ["One", "Two", "Three"].map((name) => buildPlan({ name }));
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole("button", { name }));
 const listHandles = () => screen.getAllByRole("button", { name: /^Reorder / });
 const listTrickLabels = () => listHandles().map((handle) => handle.props["aria-label"]);
 

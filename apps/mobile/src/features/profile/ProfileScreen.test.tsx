@@ -1,14 +1,11 @@
 import { expect, it, jest } from "@jest/globals";
-import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
+import { act, screen, waitFor, within } from "@testing-library/react-native";
 
 import { buildMark, buildPaidProfile, buildProfile } from "../../../test/builders";
 import { OTHER_RIDER_ID, serveClips } from "../../../test/clips";
+import { pressButton } from "../../../test/interactions";
 import { createTestPhone, type RiderData } from "../../../test/phone";
 import { renderApp } from "../../../test/renderApp";
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
 
 async function openOwnProfile(data: RiderData = {}) {
   const phone = createTestPhone(data);

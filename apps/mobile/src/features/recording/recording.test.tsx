@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildMark, buildPlan, buildProfile } from "../../../test/builders";
 import { createErrorResponse } from "../../../test/fakeApi";
+import { pressButton } from "../../../test/interactions";
 import { createTestPhone, type RiderData, START_TIME, type TestPhone } from "../../../test/phone";
 import { renderApp } from "../../../test/renderApp";
 import { getBag } from "../../repositories/bag";
@@ -20,11 +21,6 @@ async function openApp(source: RiderData | TestPhone = {}) {
   phone.controls.location.store.setState({ playbackRate: 0 });
   phones.push(phone);
   return renderApp(phone);
-}
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
 }
 
 async function openLiveSession(

@@ -3,9 +3,10 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildMark, buildPaidProfile, buildSession, buildSpot } from "../../../test/builders";
 import { createErrorResponse } from "../../../test/fakeApi";
+import { pressButton } from "../../../test/interactions";
 import { createTestPhone, type RiderData } from "../../../test/phone";
 import { launchApp, type RenderedApp, renderApp } from "../../../test/renderApp";
-import { createRidePhone, pressButton } from "../../../test/sessionScreens";
+import { createRidePhone } from "../../../test/sessionScreens";
 import { getBag } from "../../repositories/bag";
 import { importSession } from "../../repositories/sessions";
 import { listSpots, saveSpot } from "../../repositories/spots";

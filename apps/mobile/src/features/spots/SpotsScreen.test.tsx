@@ -3,12 +3,12 @@ import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/rea
 import { DEFAULT_POSITION } from "../../../../../dev/fakes/src/location";
 import { buildSession, buildSpot } from "../../../test/builders";
 import { createForecastPhone, HOME_SPOT } from "../../../test/forecast";
+import { pressButton } from "../../../test/interactions";
 import { renderApp } from "../../../test/renderApp";
 import { findProfile } from "../../repositories/profile";
 import { findSession } from "../../repositories/sessions";
 import { deleteSpot, listSpots } from "../../repositories/spots";
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole("button", { name }));
 const typeName = (name) => fireEvent.changeText(screen.getByLabelText("Spot name"), name);
 
 async function openSpots(riderData = {}) {

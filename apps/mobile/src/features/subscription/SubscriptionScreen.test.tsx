@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildPaidProfile, buildProfile } from "../../../test/builders";
 import { createErrorResponse } from "../../../test/fakeApi";
+import { pressButton } from "../../../test/interactions";
 import { createTestPhone, type TestPhone } from "../../../test/phone";
 import { renderApp } from "../../../test/renderApp";
 import { showUpgradePrompt } from "./UpgradePrompt";
@@ -22,7 +23,7 @@ async function openSubscription(phone = createTestPhone()) {
 }
 
 async function pressJoin(): Promise<void> {
-  fireEvent.press(await screen.findByRole("button", { name: /^Join for/ }));
+  await pressButton(/^Join for/);
 }
 
 it("names the supported watches before the purchase", async () => {

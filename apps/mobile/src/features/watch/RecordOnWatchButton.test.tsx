@@ -1,13 +1,14 @@
 import { expect, it } from "@jest/globals";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { buildPaidProfile } from "../../../test/builders";
+import { pressButton } from "../../../test/interactions";
 import { renderApp } from "../../../test/renderApp";
 import { renderAppWithWatch } from "../../../test/watch";
 
 async function recordOnWatch(app) {
   await app.navigate("StartSession");
-  fireEvent.press(await screen.findByRole("button", { name: "Record on watch" }));
+  await pressButton("Record on watch");
 }
 
 it("starts the session on the watch", async () => {

@@ -4,9 +4,9 @@ import { RefreshControl } from "react-native";
 
 import { buildAttempt, buildSession } from "../../../../test/builders";
 import { createErrorResponse } from "../../../../test/fakeApi";
+import { pressButton } from "../../../../test/interactions";
 import type { RiderData } from "../../../../test/phone";
 import { renderApp } from "../../../../test/renderApp";
-import { pressButton } from "../../../../test/sessionScreens";
 import { importSession } from "../../../repositories/sessions";
 import { FIRST_HISTORY_CURSOR, listHistoryPage } from "../queries";
 

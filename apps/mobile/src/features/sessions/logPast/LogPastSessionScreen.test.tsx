@@ -2,8 +2,9 @@ import { expect, it } from "@jest/globals";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildProfile, buildSpot } from "../../../../test/builders";
+import { pressButton } from "../../../../test/interactions";
 import { renderApp } from "../../../../test/renderApp";
-import { chooseTrick, pressButton } from "../../../../test/sessionScreens";
+import { chooseTrick } from "../../../../test/sessionScreens";
 
 const spot = buildSpot();
 

@@ -4,8 +4,9 @@ import { Modal } from "react-native";
 
 import { buildMark, buildProfile, buildSession } from "../../../../test/builders";
 import { createErrorResponse } from "../../../../test/fakeApi";
+import { pressButton } from "../../../../test/interactions";
 import { renderApp } from "../../../../test/renderApp";
-import { createRidePhone, pressButton } from "../../../../test/sessionScreens";
+import { createRidePhone } from "../../../../test/sessionScreens";
 import { findSession } from "../../../repositories/sessions";
 
 async function openReview({ phone, session } = createRidePhone()) {

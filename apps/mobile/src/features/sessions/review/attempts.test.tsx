@@ -2,8 +2,9 @@ import { expect, it } from "@jest/globals";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildAttempt, buildSession } from "../../../../test/builders";
+import { pressButton } from "../../../../test/interactions";
 import { renderApp } from "../../../../test/renderApp";
-import { chooseTrick, createRidePhone, pressButton } from "../../../../test/sessionScreens";
+import { chooseTrick, createRidePhone } from "../../../../test/sessionScreens";
 import { listSessionAttempts } from "../../../repositories/attempts";
 import { getBag } from "../../../repositories/bag";
 

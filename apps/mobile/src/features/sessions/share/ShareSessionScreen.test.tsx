@@ -2,8 +2,9 @@ import { expect, it } from "@jest/globals";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildSpot } from "../../../../test/builders";
+import { pressButton } from "../../../../test/interactions";
 import { renderApp } from "../../../../test/renderApp";
-import { createRidePhone, pressButton } from "../../../../test/sessionScreens";
+import { createRidePhone } from "../../../../test/sessionScreens";
 
 async function openShare() {
   const spot = buildSpot();

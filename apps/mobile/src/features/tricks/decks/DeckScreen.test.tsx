@@ -1,6 +1,7 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { buildMark, buildPaidProfile } from "../../../../test/builders";
+import { pressButton, toggleCheckbox } from "../../../../test/interactions";
 import { renderApp } from "../../../../test/renderApp";
 
 async function openDeck(deckId, riderData) {
@@ -8,13 +9,11 @@ async function openDeck(deckId, riderData) {
   await app.navigate("Deck", { deckId });
 }
 
-const pressFilter = (name) => userEvent.press(screen.getByRole("checkbox", { name }));
-
 describe("DeckScreen", () => {
   it("shows only the sets with a trick in the selected state", async () => {
     await openDeck("kite-hooked-freestyle", { marks: [buildMark("kite-back-roll")] });
 
-    await pressFilter("Landed");
+    await toggleCheckbox("Landed");
 
     expect(screen.getByRole("heading", { name: "Back rolls" })).toBeOnTheScreen();
     expect(screen.queryByRole("heading", { name: "Pops and jumps" })).toBeNull();
@@ -23,7 +22,7 @@ describe("DeckScreen", () => {
   it("shows only the tricks of the selected band", async () => {
     await openDeck("kite-hooked-freestyle");
 
-    await pressFilter("Advanced");
+    await toggleCheckbox("Advanced");
 
     expect(screen.getAllByText(/^Advanced · /).length).toBeGreaterThan(0);
     expect(screen.queryByText(/^(Grom|Am) · /)).toBeNull();
@@ -31,9 +30,9 @@ describe("DeckScreen", () => {
 
   it("offers to clear filters that match nothing", async () => {
     await openDeck("kite-hooked-freestyle");
-    await pressFilter("Mastered");
+    await toggleCheckbox("Mastered");
 
-    await userEvent.press(screen.getByRole("button", { name: "Clear filters" }));
+    await pressButton("Clear filters");
 
     expect(screen.getByRole("heading", { name: "Pops and jumps" })).toBeOnTheScreen();
   });
@@ -41,7 +40,7 @@ describe("DeckScreen", () => {
   it("offers a free rider the upgrade on an early-access deck", async () => {
     await openDeck("surf-foil-surfing");
 
-    await userEvent.press(screen.getByRole("button", { name: "Unlock" }));
+    await pressButton("Unlock");
 
     expect(await screen.findByText(/new decks before everyone else/)).toBeOnTheScreen();
   });

@@ -3,6 +3,7 @@ import { getTrick } from "@spindrift/catalog";
 import { fireEvent, screen, within } from "@testing-library/react-native";
 
 import { buildAttempt, buildMark, buildPaidProfile, buildSession } from "../../../../test/builders";
+import { pressButton } from "../../../../test/interactions";
 import type { RiderData } from "../../../../test/phone";
 import { renderApp } from "../../../../test/renderApp";
 import { findMark, getBag } from "../../../repositories/bag";
@@ -24,10 +25,6 @@ async function openTrick(data: RiderData = {}, trickId = "kite-back-roll") {
   const app = await renderApp(data);
   await app.navigate("TrickDetail", { trickId });
   return app;
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 describe("trick detail", () => {

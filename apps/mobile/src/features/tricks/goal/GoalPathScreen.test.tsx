@@ -1,6 +1,7 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
 
 import { buildMark } from "../../../../test/builders";
+import { pressButton } from "../../../../test/interactions";
 import { renderApp } from "../../../../test/renderApp";
 
 const BACK_ROLL_GOAL = { sport: "kite", trickId: "kite-back-roll" };
@@ -10,8 +11,6 @@ async function openGoalPath(riderData) {
   await app.navigate("GoalPath", { sport: "kite" });
   return app;
 }
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole("button", { name }));
 
 describe("GoalPathScreen", () => {
   it("shows the steps of a goal pinned without a connection", async () => {

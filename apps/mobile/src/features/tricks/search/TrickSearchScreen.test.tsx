@@ -1,6 +1,7 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
 import { buildProfile } from "../../../../test/builders";
+import { pressButton } from "../../../../test/interactions";
 import { renderApp } from "../../../../test/renderApp";
 
 async function searchKiteTricks(query) {
@@ -28,7 +29,7 @@ describe("TrickSearchScreen", () => {
   it("offers the rider's other sports when one has no match", async () => {
     await searchKiteTricks("hang ten");
 
-    await userEvent.press(await screen.findByRole("button", { name: "Search all your sports" }));
+    await pressButton("Search all your sports");
 
     expect(await screen.findByText("Hang ten")).toBeOnTheScreen();
   });

@@ -1,14 +1,10 @@
 import { expect, it } from "@jest/globals";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { buildPaidProfile } from "../../../../test/builders";
+import { pressButton } from "../../../../test/interactions";
 import { renderApp } from "../../../../test/renderApp";
 import { launchWatch, renderAppWithWatch } from "../../../../test/watch";
-
-async function pressButton(name) {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
-}
 
 async function openAsMember() {
   const app = await renderApp({ profile: buildPaidProfile() });

@@ -1,7 +1,8 @@
 import { expect, it } from "@jest/globals";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { buildPaidProfile, buildPlan } from "../../../../test/builders";
+import { pressButton } from "../../../../test/interactions";
 import { renderApp } from "../../../../test/renderApp";
 import { renderAppWithWatch } from "../../../../test/watch";
 
@@ -9,7 +10,7 @@ const plan = buildPlan();
 
 async function sendPlan(app) {
   await app.navigate("Planner", { planId: plan.id });
-  fireEvent.press(await screen.findByRole("button", { name: "Send to watch" }));
+  await pressButton("Send to watch");
 }
 
 it("shows the plan as waiting until the watch is in range", async () => {

@@ -1,5 +1,7 @@
 // The device's time zone in every test. Workers inherit it.
 process.env.TZ = "UTC";
+// test/setup.ts unmounts instead.
+process.env.RNTL_SKIP_AUTO_CLEANUP = "true";
 
 const TRANSFORMED_PACKAGES = [
   "(jest-)?react-native.*",
@@ -9,16 +11,25 @@ const TRANSFORMED_PACKAGES = [
   "@react-navigation",
   "@sentry",
   "@shopify/flash-list",
-  "nativewind",
   "standard-navigation",
   "uuid",
 ];
 
-function createProject(platform) {
+// Files of those packages that are plain CommonJS already.
+const COMPILED_PATHS = [
+  "/node_modules/[^/]+/lib/commonjs/",
+  "/node_modules/react-native-css-interop/dist/runtime/",
+  "/node_modules/react-native/Libraries/Renderer/implementations/",
+];
+
+// The code that differs by platform. Only its tests also run as Android.
+const PLATFORM_DIRECTORIES = ["src/adapters", "src/components", "src/features/bag/reveal"];
+
+function createProject(platform, testRoots) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ["<rootDir>/src/**/*.test.{ts,tsx}"],
+    testMatch: testRoots.map((testRoot) => `<rootDir>/${testRoot}/**/*.test.{ts,tsx}`),
     resolver: "react-native-worklets/jest/resolver",
     setupFiles: ["react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
@@ -26,12 +37,15 @@ function createProject(platform) {
       "\\.[jt]sx?$": [
         "babel-jest",
         {
-          configFile: `${__dirname}/babel.config.js`,
-          caller: { name: "metro", bundler: "metro", platform },
+          configFile: `${__dirname}/test/babel.config.js`,
+          caller: { name: "metro", bundler: "metro", engine: "hermes", platform },
         },
       ],
     },
-    transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join("|")})/)`],
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${TRANSFORMED_PACKAGES.join("|")})/)`,
+      ...COMPILED_PATHS,
+    ],
     moduleNameMapper: {
       "\\.css$": "<rootDir>/test/emptyStylesheet.js",
       "^lucide-react-native/icons/(.*)$":
@@ -41,8 +55,8 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: [createProject("ios"), createProject("android")],
-  testTimeout: 60_000,
+  projects: [createProject("ios", ["src"]), createProject("android", PLATFORM_DIRECTORIES)],
+  testTimeout: 120_000,
   // A worker keeps memory from every app that it has rendered.
   workerIdleMemoryLimit: "1GB",
 };

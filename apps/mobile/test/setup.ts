@@ -1,8 +1,8 @@
 import "../src/i18n/i18n";
 
-import { jest } from "@jest/globals";
+import { afterEach, jest } from "@jest/globals";
 import { notifyManager, timeoutManager } from "@tanstack/react-query";
-import { act, configure } from "@testing-library/react-native";
+import { act, cleanupAsync, configure } from "@testing-library/react-native";
 import fc from "fast-check";
 import { ScrollView } from "react-native";
 import { setUpTests } from "react-native-reanimated";
@@ -23,6 +23,14 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
 // The mocked ScrollView has no native tag, and Reanimated warns when an animated ref lacks one.
 jest.spyOn(ScrollView.prototype, "getScrollableNode").mockReturnValue(1);
 
+// React's development build reads the clock for each fiber, and the preset's mock records every call.
+performance.now = Date.now;
+// React also captures a stack trace for each element. Jest raises V8's default of 10 frames to 100.
+Error.stackTraceLimit = 10;
+
+// The library's own cleanup yields to the event loop first, so timers update the tree outside `act`.
+afterEach(cleanupAsync);
+
 setUpTests();
 // Query results arrive on a timer, outside the `act` of the event that caused them.
 notifyManager.setNotifyFunction((notify) => act(notify));
@@ -34,5 +42,5 @@ timeoutManager.setTimeoutProvider({
   clearInterval: (timer) => clearInterval(timer),
 });
 // A first render loads its modules lazily, which takes seconds with a cold transform cache.
-configure({ asyncUtilTimeout: 15_000 });
+configure({ asyncUtilTimeout: 30_000 });
 fc.configureGlobal({ seed: 20270110 });

@@ -11,7 +11,6 @@ import (
 	"github.com/golang-jwt/jwt/v5"
 	"github.com/google/uuid"
 	lru "github.com/hashicorp/golang-lru/v2"
-	"github.com/jackc/pgx/v5"
 	"gorm.io/gorm"
 
 	"spindrift/server/internal/apierror"
@@ -65,6 +64,7 @@ type Tokens struct {
 	parser *jwt.Parser
 	// claimsByToken holds the tokens whose signature has been verified. It says nothing about revocation.
 	claimsByToken *lru.Cache[string, authSession]
+	lookups       database.Batcher[tokenLookup]
 }
 
 // NewTokens returns Tokens that signs with key.
@@ -72,7 +72,9 @@ func NewTokens(db *gorm.DB, pool *sql.DB, users *user.Store, clock clock.Clock, 
 	// Authenticate checks the expiry itself, so that an expired token still reports account_deleted.
 	parser := jwt.NewParser(jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}), jwt.WithoutClaimsValidation())
 	claimsByToken, _ := lru.New[string, authSession](claimsCacheSize) // It fails only for a size below 1.
-	return &Tokens{db: db, pool: pool, users: users, clock: clock, key: key, parser: parser, claimsByToken: claimsByToken}
+	t := &Tokens{db: db, pool: pool, users: users, clock: clock, key: key, parser: parser, claimsByToken: claimsByToken}
+	t.lookups.LoadItems = t.loadLookups
+	return t
 }
 
 // IssueToken signs the user in on a new device.
@@ -90,37 +92,22 @@ func (t *Tokens) IssueToken(ctx context.Context, userID uuid.UUID) (SignInResult
 	return result, err
 }
 
-// Authenticate verifies token and loads its user in one query, so revocation is immediate.
+// Authenticate verifies token and reads its user and auth session, so revocation is immediate.
 func (t *Tokens) Authenticate(ctx context.Context, token string) (*Principal, error) {
 	claims, err := t.parseToken(token)
 	if err != nil {
 		return nil, errInvalidToken
 	}
-	principal := &Principal{User: user.User{ID: claims.UserID}, AuthSessionID: claims.ID, expiresAt: claims.ExpiresAt}
-
-	const query = `
-		SELECT email, display_name, avatar_key, sports, home_spot_id, travel_mode, units, is_onboarded,
-			notify_crew_messages, show_message_previews, is_moderator, paid_until, points, change_version,
-			created_at, EXISTS (SELECT FROM auth_sessions WHERE id = $2)
-		FROM users WHERE id = $1 AND deleted_at IS NULL`
-	var isFound, hasAuthSession bool
-	u := &principal.User
-	err = database.ForEachRow(ctx, t.pool, func(row pgx.Row) error {
-		isFound = true
-		return row.Scan(
-			&u.Email, &u.DisplayName, &u.AvatarKey, &u.Sports, &u.HomeSpotID, &u.TravelMode, &u.Units, &u.IsOnboarded,
-			&u.NotifyCrewMessages, &u.ShowMessagePreviews, &u.IsModerator, &u.PaidUntil, &u.Points, &u.ChangeVersion,
-			&u.CreatedAt, &hasAuthSession)
-	}, query, u.ID.String(), principal.AuthSessionID.String())
-	switch {
+	lookup := &tokenLookup{principal: Principal{User: user.User{ID: claims.UserID}, AuthSessionID: claims.ID, expiresAt: claims.ExpiresAt}}
+	switch err := t.lookups.LoadItem(ctx, lookup); {
 	case err != nil:
 		return nil, fmt.Errorf("load token user: %w", err)
-	case !isFound:
+	case !lookup.hasUser:
 		return nil, user.ErrDeleted
-	case !hasAuthSession || !t.clock.Now().Before(principal.expiresAt):
+	case !lookup.hasAuthSession || !t.clock.Now().Before(claims.ExpiresAt):
 		return nil, errInvalidToken
 	}
-	return principal, nil
+	return &lookup.principal, nil
 }
 
 // RevokeTokens revokes every token of one device.

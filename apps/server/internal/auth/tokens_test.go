@@ -1,6 +1,7 @@
 package auth_test
 
 import (
+	"slices"
 	"testing"
 	"time"
 
@@ -70,6 +71,24 @@ func TestSignOutKeepsOtherDevicesSignedIn(t *testing.T) {
 	rider.Post("/auth/sign-out", nil).RequireSuccess()
 
 	server.NewClient(otherDevice.Token).Get("/me").RequireSuccess()
+}
+
+func TestConcurrentRequestsAreEachCheckedWithTheirOwnToken(t *testing.T) {
+	t.Parallel()
+	server := test.NewServer(t)
+	first, second, signedOut, deleted := server.CreateRider(), server.CreateRider(), server.CreateRider(), server.CreateRider()
+	signedOut.Post("/auth/sign-out", nil).RequireSuccess()
+	deleted.Delete("/me").RequireSuccess()
+	riders := []*test.Client{first, deleted, second, signedOut}
+
+	responses := test.RunConcurrently(100, func(index int) test.Response { return riders[index%len(riders)].Get("/me") })
+
+	for round := range slices.Chunk(responses, len(riders)) {
+		assert.Equal(t, first.UserID, test.DecodeBody[user.Profile](round[0]).ID)
+		round[1].RequireError(apierror.AccountDeleted)
+		assert.Equal(t, second.UserID, test.DecodeBody[user.Profile](round[2]).ID)
+		round[3].RequireError(apierror.Unauthorized)
+	}
 }
 
 func TestTokenWithoutTheServersSignatureIsRefused(t *testing.T) {

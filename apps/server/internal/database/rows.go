@@ -9,6 +9,9 @@ import (
 	"github.com/jackc/pgx/v5/stdlib"
 )
 
+// initialRowCapacity holds a page of 20 rows and the row that shows whether another page exists.
+const initialRowCapacity = 21
+
 // ForEachRow calls scanRow for each row of query. It is for frequent reads, and uses the pgx
 // connection under pool: GORM's reflection costs more than such a query, and database/sql starts a
 // goroutine for each query with a deadline and converts each value twice. Pass a UUID as a string,
@@ -38,7 +41,7 @@ func ForEachRow(ctx context.Context, pool *sql.DB, scanRow func(row pgx.Row) err
 func QueryRows[T any](
 	ctx context.Context, pool *sql.DB, scanRow func(row pgx.Row) (T, error), query string, arguments ...any,
 ) ([]T, error) {
-	items := []T{}
+	items := make([]T, 0, initialRowCapacity)
 	err := ForEachRow(ctx, pool, func(row pgx.Row) error {
 		item, err := scanRow(row)
 		items = append(items, item)

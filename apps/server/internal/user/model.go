@@ -12,7 +12,7 @@ import (
 // DefaultDisplayName is the display name of a new account.
 const DefaultDisplayName = "Rider"
 
-// User is a row of the users table. auth.Tokens.Authenticate lists the columns too.
+// User is a row of the users table. auth.lookupQuery lists the columns too.
 type User struct {
 	ID uuid.UUID
 	// Email is nil after deletion, and for a social identity without a verified email.

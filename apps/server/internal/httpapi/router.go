@@ -5,10 +5,12 @@ import (
 	"bytes"
 	"encoding/json"
 	"errors"
+	"io"
 	"log/slog"
 	"regexp"
 	"time"
 
+	"github.com/bytedance/sonic"
 	"github.com/danielgtaylor/huma/v2"
 	"github.com/danielgtaylor/huma/v2/adapters/humafiber"
 	"github.com/gofiber/fiber/v3"
@@ -21,6 +23,9 @@ const (
 	// The transfer timeouts allow a 50 MB clip on a slow mobile connection.
 	transferTimeout = 10 * time.Minute
 	idleTimeout     = 2 * time.Minute
+
+	// writeBufferSize lets one system call send a page of a list.
+	writeBufferSize = 16 << 10
 )
 
 // Public is the Security value of an operation that needs no token.
@@ -37,6 +42,7 @@ func NewRouter(logger *slog.Logger, trustedProxies []string) *fiber.App {
 		Immutable:                    true,
 		StreamRequestBody:            true,
 		DisablePreParseMultipartForm: true,
+		WriteBufferSize:              writeBufferSize,
 		ReadTimeout:                  transferTimeout,
 		WriteTimeout:                 transferTimeout,
 		IdleTimeout:                  idleTimeout,
@@ -60,12 +66,19 @@ func NewAPI(router *fiber.App) huma.API {
 		bearerScheme: {Type: "http", Scheme: "bearer", BearerFormat: "JWT"},
 	}
 	config.Security = []map[string][]string{{bearerScheme: {}}}
-	format := huma.Format{Marshal: huma.DefaultJSONFormat.Marshal, Unmarshal: unmarshalJSON}
+	format := huma.Format{Marshal: marshalJSON, Unmarshal: unmarshalJSON}
 	config.Formats = map[string]huma.Format{"application/json": format, "json": format}
 
 	api := humafiber.New(router, config)
 	api.UseMiddleware(limitHandlerDuration, forbidCaching)
 	return api
+}
+
+// responseEncoder is about three times as fast as encoding/json. Like it, it replaces invalid UTF-8.
+var responseEncoder = sonic.Config{ValidateString: true}.Froze()
+
+func marshalJSON(writer io.Writer, value any) error {
+	return responseEncoder.NewEncoder(writer).Encode(value)
 }
 
 var (

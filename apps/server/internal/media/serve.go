@@ -3,8 +3,8 @@ package media
 import (
 	"context"
 	"crypto/hmac"
-	"crypto/sha256"
 	"encoding/base64"
+	"hash"
 	"net/http"
 	"strconv"
 	"time"
@@ -20,6 +20,7 @@ import (
 
 const (
 	signatureLength = 16
+	urlCapacity     = 128
 	lookupTimeout   = 10 * time.Second
 )
 
@@ -44,20 +45,28 @@ type FindFile func(ctx context.Context, id uuid.UUID) (string, error)
 // route.MinLifetime, so a refreshed list does not reload its images.
 func (s *Store) SignURL(route Route, id string) string {
 	expiresAt := s.clock.Now().Truncate(route.MinLifetime).Add(2 * route.MinLifetime)
-	unsignedURL := route.Prefix + id + "?expires=" + strconv.FormatInt(expiresAt.UnixMilli(), 10)
-	return unsignedURL + "&signature=" + s.computeSignature(unsignedURL)
+	return s.buildSignedURL(route, id, expiresAt.UnixMilli())
 }
 
-func (s *Store) computeSignature(unsignedURL string) string {
-	mac := hmac.New(sha256.New, s.signingKey)
-	mac.Write([]byte(unsignedURL))
-	return base64.RawURLEncoding.EncodeToString(mac.Sum(nil)[:signatureLength])
+// buildSignedURL appends to one buffer, because a list signs up to two URLs in each row.
+func (s *Store) buildSignedURL(route Route, id string, expiresAtMs int64) string {
+	url := append(make([]byte, 0, urlCapacity), route.Prefix...)
+	url = append(url, id...)
+	url = append(url, "?expires="...)
+	url = strconv.AppendInt(url, expiresAtMs, 10)
+
+	mac := s.macPool.Get().(hash.Hash)
+	defer s.macPool.Put(mac)
+	mac.Reset()
+	mac.Write(url)
+	url = append(url, "&signature="...)
+	return string(base64.RawURLEncoding.AppendEncode(url, mac.Sum(nil)[:signatureLength]))
 }
 
 func (s *Store) isValidURL(c fiber.Ctx, route Route) bool {
-	expected := s.computeSignature(route.Prefix + c.Params("id") + "?expires=" + c.Query("expires"))
-	return hmac.Equal([]byte(expected), []byte(c.Query("signature"))) &&
-		s.clock.Now().UnixMilli() < fiber.Query[int64](c, "expires")
+	expected := s.buildSignedURL(route, c.Params("id"), fiber.Query[int64](c, "expires"))
+	actual := route.Prefix + c.Params("id") + "?expires=" + c.Query("expires") + "&signature=" + c.Query("signature")
+	return hmac.Equal([]byte(expected), []byte(actual)) && s.clock.Now().UnixMilli() < fiber.Query[int64](c, "expires")
 }
 
 // RegisterRoute serves the files of route, with range requests.

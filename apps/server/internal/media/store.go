@@ -6,11 +6,14 @@ package media
 
 import (
 	"context"
+	"crypto/hmac"
+	"crypto/sha256"
 	"errors"
 	"fmt"
 	"io/fs"
 	"os"
 	"path/filepath"
+	"sync"
 	"time"
 
 	"github.com/google/uuid"
@@ -30,14 +33,17 @@ const (
 
 // Store is the media directory and the key that signs its URLs.
 type Store struct {
-	directory  string
-	signingKey []byte
-	clock      clock.Clock
+	directory string
+	// macPool holds keyed hashes. Creating one costs more than signing a URL.
+	macPool sync.Pool
+	clock   clock.Clock
 }
 
 // Register returns the store, and adds its sweep and its step of the account purge.
 func Register(p *platform.Platform) *Store {
-	store := &Store{directory: p.Config.MediaDirectory, signingKey: p.Config.DeriveKey("media-url"), clock: p.Clock}
+	store := &Store{directory: p.Config.MediaDirectory, clock: p.Clock}
+	signingKey := p.Config.DeriveKey("media-url")
+	store.macPool.New = func() any { return hmac.New(sha256.New, signingKey) }
 	p.Jobs.RegisterSweep(SweepName, time.Hour, store.removeStaleTemporaryFiles)
 	p.UserData.RegisterPurgeStep(func(_ context.Context, userID uuid.UUID) error {
 		return os.RemoveAll(store.GetPath(userID, ""))

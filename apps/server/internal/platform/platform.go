@@ -8,6 +8,8 @@ import (
 	"fmt"
 	"log/slog"
 	"net"
+	"os"
+	"runtime/debug"
 	"time"
 
 	"github.com/danielgtaylor/huma/v2"
@@ -27,7 +29,12 @@ import (
 	"spindrift/server/internal/userdata"
 )
 
-const shutdownTimeout = 20 * time.Second
+const (
+	shutdownTimeout = 20 * time.Second
+	// defaultGCPercent trades memory for speed. The heap is so small that at Go's default of 100 the
+	// collector takes a tenth of the time.
+	defaultGCPercent = 400
+)
 
 // Platform is what every feature can use.
 type Platform struct {
@@ -96,6 +103,9 @@ func (p *Platform) AddBackgroundTask(task func(ctx context.Context) error) {
 // Serve handles requests and runs the background tasks until ctx is cancelled. It then waits for
 // the requests in flight and the tasks.
 func (p *Platform) Serve(ctx context.Context, listener net.Listener) error {
+	if os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(defaultGCPercent)
+	}
 	group, ctx := errgroup.WithContext(ctx)
 	for _, task := range p.backgroundTasks {
 		group.Go(func() error { return task(ctx) })

@@ -3325,6 +3325,15 @@ paths:
             description: The id of the last report of the previous page.
             format: uuid
             type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 50
+            format: int64
+            maximum: 50
+            minimum: 1
+            type: integer
       responses:
         "200":
           content:

@@ -63,7 +63,7 @@ func Register(p *platform.Platform, pushSender push.Sender) moderation.Target {
 		message, err := s.sendMessage(ctx, auth.GetPrincipal(ctx), input.CrewID, input.MessageID, input.Body.Text)
 		return &httpapi.Response[Message]{Body: message}, err
 	})
-	return s
+	return s.createModerationTarget()
 }
 
 func registerUserData(registry *userdata.Registry) {

@@ -2,33 +2,23 @@ package chat
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
 
 	"spindrift/server/internal/crews"
 	"spindrift/server/internal/moderation"
 	"spindrift/server/internal/realtime"
-	"spindrift/server/internal/user"
 )
 
-// ListContent implements moderation.Target.
-func (s *service) ListContent(ctx context.Context, viewer *user.User, ids []uuid.UUID) (moderation.ContentByID, error) {
-	var rows []messageRow
-	err := s.DB.WithContext(ctx).Select("id", "user_id", "text").
-		Find(&rows, "id IN ? AND (? OR crew_id IN (SELECT crew_id FROM crew_members WHERE user_id = ?))", ids, viewer.IsModerator, viewer.ID).Error
-	if err != nil {
-		return nil, fmt.Errorf("list reported messages: %w", err)
+func (s *service) createModerationTarget() moderation.Target {
+	return moderation.Target{
+		ContentQuery:     "SELECT user_id AS author_id, text, NULL::text AS media_key FROM messages WHERE id = target_id",
+		VisibleCondition: "crew_id IN (SELECT crew_id FROM crew_members WHERE user_id = viewer_id)",
+		HideContent:      s.hideMessage,
 	}
-	contentByID := moderation.ContentByID{}
-	for _, row := range rows {
-		contentByID[row.ID] = moderation.ReportedContent{AuthorID: row.UserID, Text: row.Text}
-	}
-	return contentByID, nil
 }
 
-// HideContent implements moderation.Target.
-func (s *service) HideContent(ctx context.Context, id uuid.UUID) error {
+func (s *service) hideMessage(ctx context.Context, id uuid.UUID) error {
 	var row messageRow
 	db := s.DB.WithContext(ctx)
 	result := db.Raw("UPDATE messages SET is_hidden = true WHERE id = ? RETURNING crew_id", id).Find(&row)

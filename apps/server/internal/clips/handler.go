@@ -51,7 +51,7 @@ func Register(p *platform.Platform, files *media.Store) moderation.Target {
 		SELECT id, trick_id AS "trickId", status, duration_s AS "durationS", size_bytes AS "sizeBytes",
 			epoch_ms(created_at) AS "createdAt"
 		FROM clips WHERE user_id = $1 ORDER BY created_at, id`)
-	return s
+	return s.createModerationTarget()
 }
 
 func (s *service) registerWriteRoutes() {

@@ -30,7 +30,7 @@ func (s *service) blockRider(ctx context.Context, blocker *user.User, blockedID 
 	if blockedID == blocker.ID {
 		return apierror.New(apierror.InvalidRequest, "userId must not be the caller's id")
 	}
-	if _, err := s.targets.findContent(ctx, blocker, UserTarget, blockedID); err != nil {
+	if _, err := s.findAuthorID(ctx, blocker, UserTarget, blockedID); err != nil {
 		return err
 	}
 	return s.Users.RunWrite(ctx, blocker.ID, func(tx *user.Tx) error {
@@ -53,10 +53,10 @@ func (s *service) unblockRider(ctx context.Context, blockerID, blockedID uuid.UU
 func (s *service) listBlocks(ctx context.Context, blockerID uuid.UUID) (BlockList, error) {
 	const query = `
 		SELECT id, display_name, avatar_key FROM blocks JOIN users ON id = blocked_id
-		WHERE user_id = $1 AND deleted_at IS NULL ORDER BY blocks.created_at DESC, id`
+		WHERE user_id = $1 AND deleted_at IS NULL ORDER BY blocks.created_at DESC, blocked_id`
 	riders, err := database.QueryRows(ctx, s.Pool, func(row pgx.Row) (rider BlockedRider, err error) {
 		var avatarKey *string
-		err = row.Scan(&rider.UserID, &rider.DisplayName, &avatarKey)
+		err = row.Scan(database.ScanUUID(&rider.UserID), &rider.DisplayName, &avatarKey)
 		rider.AvatarURL = s.Users.BuildAvatarURL(avatarKey)
 		return rider, err
 	}, query, blockerID.String())

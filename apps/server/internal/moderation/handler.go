@@ -22,11 +22,6 @@ type createReportInput struct {
 	Body ReportFields
 }
 
-type listReportsInput struct {
-	Status string    `query:"status" enum:"open,hidden,dismissed" default:"open"`
-	After  uuid.UUID `query:"after" format:"uuid" doc:"The id of the last report of the previous page."`
-}
-
 type resolveReportInput struct {
 	ID   uuid.UUID `path:"id" format:"uuid"`
 	Body ReportResolution
@@ -38,8 +33,9 @@ type blockInput struct {
 
 // Register adds the report, block and staff routes.
 func Register(p *platform.Platform, targets Targets) {
-	s := &service{Platform: p, targets: Targets{UserTarget: userTarget{db: p.DB, users: p.Users}}}
+	s := &service{Platform: p, targets: Targets{UserTarget: createUserTarget(p.Users)}}
 	maps.Copy(s.targets, targets)
+	s.reportsQuery = buildReportsQuery(s.targets)
 	registerUserData(p)
 
 	huma.Register(p.API, huma.Operation{
@@ -52,8 +48,8 @@ func Register(p *platform.Platform, targets Targets) {
 	huma.Register(p.API, huma.Operation{
 		OperationID: "listReports", Method: http.MethodGet, Path: "/staff/reports",
 		Summary: "List reports with their content (moderators only)",
-	}, func(ctx context.Context, input *listReportsInput) (*httpapi.Response[ReportPage], error) {
-		page, err := s.listReports(ctx, &auth.GetPrincipal(ctx).User, input.Status, input.After)
+	}, func(ctx context.Context, input *ReportRange) (*httpapi.Response[ReportPage], error) {
+		page, err := s.listReports(ctx, &auth.GetPrincipal(ctx).User, *input)
 		return &httpapi.Response[ReportPage]{Body: page}, err
 	})
 

@@ -69,6 +69,27 @@ func TestReportsPageAfterAnID(t *testing.T) {
 	assert.Equal(t, reports[1:], f.listReports("?after="+reports[0].ID.String()))
 }
 
+func TestReportsBeyondTheLimitAreLeftForTheNextPage(t *testing.T) {
+	f := newFixture(t)
+	reportRider(f.reporter, f.reported.UserID).RequireSuccess()
+	reportRider(f.reported, f.reporter.UserID).RequireSuccess()
+
+	page := test.DecodeBody[moderation.ReportPage](f.moderator.Get("/staff/reports?limit=1"))
+
+	assert.Equal(t, moderation.ReportPage{Reports: f.listReports("")[:1], HasMore: true}, page)
+}
+
+func TestReportOfADeletedTargetHasNoContent(t *testing.T) {
+	f := newFixture(t)
+	crew := f.reported.CreateCrew(f.reporter)
+	message := f.reported.SendMessage(crew, "Buy my kite")
+	f.reporter.Post("/reports", test.JSON{"targetType": "message", "targetId": message.ID, "reason": "spam"}).RequireSuccess()
+
+	f.reported.Delete(crew.Path).RequireSuccess()
+
+	assert.Nil(t, f.listReports("")[0].Content)
+}
+
 func TestDismissingResolvesEveryReportOfTheTarget(t *testing.T) {
 	f := newFixture(t)
 	reportRider(f.reporter, f.reported.UserID).RequireSuccess()

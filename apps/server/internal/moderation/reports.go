@@ -19,7 +19,6 @@ import (
 
 const (
 	maxReasonLength = 500
-	reportPageSize  = 50
 
 	statusOpen   = "open"
 	statusHidden = "hidden"
@@ -37,21 +36,6 @@ type ReportFields struct {
 	Reason     string     `json:"reason" maxLength:"2000"`
 }
 
-// Report is a moderator's view of a report.
-type Report struct {
-	ID         uuid.UUID `json:"id" format:"uuid"`
-	ReporterID uuid.UUID `json:"reporterId" format:"uuid"`
-	ReportFields
-	CreatedAt int64            `json:"createdAt"`
-	Content   *ReportedContent `json:"content,omitempty" doc:"Absent when the target has been deleted."`
-}
-
-// ReportPage holds up to 50 reports, oldest first.
-type ReportPage struct {
-	Reports []Report `json:"reports"`
-	HasMore bool     `json:"hasMore"`
-}
-
 type report struct {
 	// ID is a UUIDv7, so it sorts by creation time.
 	ID       uuid.UUID
@@ -64,7 +48,8 @@ type report struct {
 
 type service struct {
 	*platform.Platform
-	targets Targets
+	targets      Targets
+	reportsQuery string
 }
 
 // createReport ignores a report of a target on which the reporter already has an open one.
@@ -75,60 +60,17 @@ func (s *service) createReport(ctx context.Context, reporter *user.User, fields 
 	if err := s.Limiter.CountRequest(ctx, reportRule, reporter.ID.String()); err != nil {
 		return err
 	}
-	content, err := s.targets.findContent(ctx, reporter, fields.TargetType, fields.TargetID)
+	authorID, err := s.findAuthorID(ctx, reporter, fields.TargetType, fields.TargetID)
 	if err != nil {
 		return err
 	}
 	row := report{
-		ID: uuid.Must(uuid.NewV7()), UserID: reporter.ID, AuthorID: content.AuthorID,
+		ID: uuid.Must(uuid.NewV7()), UserID: reporter.ID, AuthorID: authorID,
 		ReportFields: fields, Status: statusOpen, CreatedAt: s.Clock.Now(),
 	}
 	return s.Users.RunWrite(ctx, reporter.ID, func(tx *user.Tx) error {
 		return tx.DB.Clauses(clause.OnConflict{DoNothing: true}).Create(&row).Error
 	})
-}
-
-func (s *service) listReports(ctx context.Context, moderator *user.User, status string, afterID uuid.UUID) (ReportPage, error) {
-	if !moderator.IsModerator {
-		return ReportPage{}, errNotStaff
-	}
-	var rows []report
-	err := s.DB.WithContext(ctx).Where("status = ? AND id > ?", status, afterID).
-		Order("id").Limit(reportPageSize + 1).Find(&rows).Error
-	if err != nil {
-		return ReportPage{}, fmt.Errorf("list reports: %w", err)
-	}
-	page := ReportPage{Reports: []Report{}, HasMore: len(rows) > reportPageSize}
-	rows = rows[:min(len(rows), reportPageSize)]
-	contentByType, err := s.listReportedContent(ctx, moderator, rows)
-	if err != nil {
-		return ReportPage{}, err
-	}
-	for _, row := range rows {
-		entry := Report{ID: row.ID, ReporterID: row.UserID, ReportFields: row.ReportFields, CreatedAt: row.CreatedAt.UnixMilli()}
-		if content, isFound := contentByType[row.TargetType][row.TargetID]; isFound {
-			entry.Content = &content
-		}
-		page.Reports = append(page.Reports, entry)
-	}
-	return page, nil
-}
-
-// listReportedContent runs one query for each target type in rows.
-func (s *service) listReportedContent(ctx context.Context, moderator *user.User, rows []report) (map[TargetType]ContentByID, error) {
-	idsByType := map[TargetType][]uuid.UUID{}
-	for _, row := range rows {
-		idsByType[row.TargetType] = append(idsByType[row.TargetType], row.TargetID)
-	}
-	contentByType := map[TargetType]ContentByID{}
-	for targetType, ids := range idsByType {
-		contentByID, err := s.targets[targetType].ListContent(ctx, moderator, ids)
-		if err != nil {
-			return nil, err
-		}
-		contentByType[targetType] = contentByID
-	}
-	return contentByType, nil
 }
 
 // resolveReport gives status to the report and to every other open report of its target.

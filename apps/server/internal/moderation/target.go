@@ -6,7 +6,6 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"spindrift/server/internal/apierror"
 	"spindrift/server/internal/user"
@@ -24,58 +23,47 @@ const (
 
 var errTargetNotFound = apierror.New(apierror.NotFound, "report target does not exist")
 
-// ReportedContent is what a moderator needs to judge a report.
-type ReportedContent struct {
-	// AuthorID is nil after the author's account is deleted.
-	AuthorID *uuid.UUID `json:"authorId" format:"uuid" nullable:"true"`
-	Text     string     `json:"text"`
-	MediaURL *string    `json:"mediaUrl"`
-}
-
-// ContentByID maps a target's id to its content.
-type ContentByID map[uuid.UUID]ReportedContent
-
-// Target is implemented by each feature whose content can be reported.
-type Target interface {
-	// ListContent omits the ids whose content viewer cannot see. A moderator sees all of it.
-	ListContent(ctx context.Context, viewer *user.User, ids []uuid.UUID) (ContentByID, error)
+// Target is supplied by each feature whose content can be reported.
+type Target struct {
+	// ContentQuery selects author_id, text and media_key from the row with the id target_id.
+	// It ends in its WHERE clause.
+	ContentQuery string
+	// VisibleCondition is true for a row of ContentQuery that the rider viewer_id can see.
+	VisibleCondition string
+	// SignMediaURL is called for a media_key that is not NULL.
+	SignMediaURL func(mediaKey string) string
 	// HideContent removes the content from every rider's view. It is idempotent.
-	HideContent(ctx context.Context, id uuid.UUID) error
+	HideContent func(ctx context.Context, id uuid.UUID) error
 }
 
 // Targets maps each type but UserTarget, which is built in, to its feature.
 type Targets map[TargetType]Target
 
-// findContent returns not_found for a target that does not exist or that viewer cannot see.
-func (t Targets) findContent(ctx context.Context, viewer *user.User, targetType TargetType, id uuid.UUID) (ReportedContent, error) {
-	contentByID, err := t[targetType].ListContent(ctx, viewer, []uuid.UUID{id})
-	content, isFound := contentByID[id]
-	if err == nil && !isFound {
-		err = errTargetNotFound
+func createUserTarget(users *user.Store) Target {
+	return Target{
+		ContentQuery:     "SELECT id AS author_id, display_name AS text, avatar_key AS media_key FROM users WHERE id = target_id AND deleted_at IS NULL",
+		VisibleCondition: "true",
+		SignMediaURL:     users.SignAvatarURL,
+		HideContent: func(context.Context, uuid.UUID) error {
+			return apierror.New(apierror.InvalidRequest, "only a clip or a message can be hidden")
+		},
 	}
-	return content, err
 }
 
-type userTarget struct {
-	db    *gorm.DB
-	users *user.Store
-}
-
-func (t userTarget) ListContent(ctx context.Context, _ *user.User, ids []uuid.UUID) (ContentByID, error) {
-	var accounts []user.User
-	err := t.db.WithContext(ctx).Select("id", "display_name", "avatar_key").Find(&accounts, "id IN ? AND deleted_at IS NULL", ids).Error
-	if err != nil {
-		return nil, fmt.Errorf("list reported users: %w", err)
+// findAuthorID returns not_found for a target that does not exist or that viewer cannot see.
+// A moderator sees every target. The id is nil after the author's account is deleted.
+func (s *service) findAuthorID(ctx context.Context, viewer *user.User, targetType TargetType, id uuid.UUID) (*uuid.UUID, error) {
+	target := s.targets[targetType]
+	query := fmt.Sprintf(`
+		SELECT author_id FROM (VALUES (?::uuid, ?::uuid)) request (target_id, viewer_id), LATERAL (%s AND (? OR %s)) content`,
+		target.ContentQuery, target.VisibleCondition)
+	var content struct{ AuthorID *uuid.UUID }
+	result := s.DB.WithContext(ctx).Raw(query, id, viewer.ID, viewer.IsModerator).Find(&content)
+	if result.Error != nil {
+		return nil, fmt.Errorf("read reported %s: %w", targetType, result.Error)
 	}
-	contentByID := ContentByID{}
-	for _, account := range accounts {
-		contentByID[account.ID] = ReportedContent{
-			AuthorID: new(account.ID), Text: account.DisplayName, MediaURL: t.users.BuildAvatarURL(account.AvatarKey),
-		}
+	if result.RowsAffected == 0 {
+		return nil, errTargetNotFound
 	}
-	return contentByID, nil
-}
-
-func (userTarget) HideContent(context.Context, uuid.UUID) error {
-	return apierror.New(apierror.InvalidRequest, "only a clip or a message can be hidden")
+	return content.AuthorID, nil
 }

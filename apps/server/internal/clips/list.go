@@ -40,8 +40,8 @@ const (
 				SELECT blocked_id FROM blocks WHERE user_id = $1 UNION ALL SELECT user_id FROM blocks WHERE blocked_id = $1))
 			AND `
 	// The row after the page shows that another page exists.
-	queryEnd = " ORDER BY publish_order DESC LIMIT 13"
-	pageSize = 12
+	queryEnd = " ORDER BY publish_order DESC LIMIT 21"
+	pageSize = 20
 
 	byTrick listQuery = queryStart + "trick_id = (SELECT $3::text)" + queryEnd
 	byRider listQuery = queryStart + "user_id = (SELECT $3::uuid)" + queryEnd

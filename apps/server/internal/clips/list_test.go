@@ -65,7 +65,7 @@ func TestPagesAreNewestFirstAndUnaffectedByNewClips(t *testing.T) {
 		return id
 	}
 	var expected, actual []string
-	for range 15 {
+	for range 23 {
 		expected = append([]string{insertReadyClip()}, expected...)
 	}
 

@@ -27,7 +27,7 @@ func listEntries(ctx context.Context, pool *sql.DB, userID uuid.UUID) ([]BagEntr
 	}, query, userID.String())
 }
 
-// RecomputeEntries derives the entries of trickIDs again and updates the user's points.
+// RecomputeEntries derives the entries of trickIDs again and updates the user's points and recent landings.
 // Every write to trick_marks or attempts calls it in the same transaction.
 func RecomputeEntries(tx *user.Tx, trickIDs ...string) error {
 	if len(trickIDs) == 0 {
@@ -55,14 +55,14 @@ func RecomputeEntries(tx *user.Tx, trickIDs ...string) error {
 			return fmt.Errorf("store bag entries: %w", err)
 		}
 	}
-	return recomputePoints(tx)
+	return recomputeTotals(tx)
 }
 
-func recomputePoints(tx *user.Tx) error {
+func recomputeTotals(tx *user.Tx) error {
 	var entries []BagEntry
 	if err := tx.WhereOwned().Select("trick_id", "state").Find(&entries).Error; err != nil {
 		return fmt.Errorf("list bag states: %w", err)
 	}
 	tx.User.Points = ComputePoints(entries, catalog.GetBand)
-	return tx.SaveUser("points")
+	return tx.DB.Exec("UPDATE users SET points = ?, recent_landings = summarize_recent_landings(id) WHERE id = ?", tx.User.Points, tx.User.ID).Error
 }

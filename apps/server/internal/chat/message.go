@@ -89,7 +89,7 @@ func (s *service) buildMessage(row messageRow, senderName string, avatarKey *str
 
 const listMessagesQuery = `
 	SELECT messages.id, sequence_number, user_id, text, sent_at, is_hidden, coalesce(display_name, ''), avatar_key,
-		EXISTS (SELECT FROM blocks WHERE blocks.user_id = $2 AND blocked_id = messages.user_id)
+		(user_id = ANY (ARRAY(SELECT blocked_id FROM blocks WHERE user_id = $2))) IS TRUE
 	FROM messages LEFT JOIN users ON users.id = user_id
 	WHERE crew_id = $1 AND sequence_number > $3 AND sequence_number < $4
 		AND EXISTS (SELECT FROM crew_members WHERE crew_id = $1 AND crew_members.user_id = $2)
@@ -109,7 +109,8 @@ func (s *service) listMessages(ctx context.Context, userID, crewID uuid.UUID, pa
 		var senderName string
 		var avatarKey *string
 		var isBlocked bool
-		err := result.Scan(&row.ID, &row.SequenceNumber, &row.UserID, &row.Text, &row.SentAt, &row.IsHidden, &senderName, &avatarKey, &isBlocked)
+		err := result.Scan(database.ScanUUID(&row.ID), &row.SequenceNumber, database.ScanNullableUUID(&row.UserID),
+			&row.Text, &row.SentAt, &row.IsHidden, &senderName, &avatarKey, &isBlocked)
 		return s.buildMessage(row, senderName, avatarKey, isBlocked), err
 	}, query, crewID.String(), userID.String(), pageRange.After, pageRange.Before, pageRange.Limit+1)
 	if err == nil && len(messages) == 0 {

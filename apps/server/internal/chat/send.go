@@ -65,11 +65,8 @@ func (s *service) sendMessage(ctx context.Context, sender *auth.Principal, crewI
 		if row, isNew, err = s.storeMessage(tx, crewID, messageID, text); err != nil {
 			return err
 		}
-		return tx.DB.Raw(`
-			SELECT id AS auth_session_id,
-				EXISTS (SELECT FROM blocks WHERE blocks.user_id = auth_sessions.user_id AND blocked_id = ?) AS has_blocked_sender
-			FROM crew_members JOIN auth_sessions USING (user_id) WHERE crew_id = ? AND id <> ?`,
-			sender.User.ID, crewID, sender.AuthSessionID).Find(&recipients).Error
+		return crews.WhereMembersDevices(tx.DB, crewID).Where("id <> ?", sender.AuthSessionID).Select(`id AS auth_session_id,
+			user_id IN (SELECT user_id FROM blocks WHERE blocked_id = ?) AS has_blocked_sender`, sender.User.ID).Find(&recipients).Error
 	})
 	if err != nil {
 		return Message{}, err

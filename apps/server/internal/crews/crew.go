@@ -77,10 +77,16 @@ func LockCrew(tx *user.Tx, crewID uuid.UUID) (Crew, error) {
 	return crew, RequireMember(tx.DB, crewID, tx.User.ID)
 }
 
+// WhereMembersDevices starts a query on the auth sessions of the crew's members. With a join in
+// place of the array, PostgreSQL scans every rider's auth sessions.
+func WhereMembersDevices(db *gorm.DB, crewID uuid.UUID) *gorm.DB {
+	return db.Table("auth_sessions").Where("user_id = ANY (ARRAY(SELECT user_id FROM crew_members WHERE crew_id = ?))", crewID)
+}
+
 // ListAuthSessionIDs returns the signed-in devices of the crew's members.
 func ListAuthSessionIDs(db *gorm.DB, crewID uuid.UUID) ([]uuid.UUID, error) {
 	var ids []uuid.UUID
-	err := db.Table("auth_sessions").Joins("JOIN crew_members USING (user_id)").Where("crew_id = ?", crewID).Pluck("id", &ids).Error
+	err := WhereMembersDevices(db, crewID).Pluck("id", &ids).Error
 	if err != nil {
 		return nil, fmt.Errorf("list members' devices: %w", err)
 	}

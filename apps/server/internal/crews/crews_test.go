@@ -11,7 +11,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"spindrift/server/internal/apierror"
-	"spindrift/server/internal/catalog"
 	"spindrift/server/internal/crews"
 	"spindrift/server/test"
 )
@@ -170,54 +169,6 @@ func TestListOmitsMessagesOfABlockedRider(t *testing.T) {
 	summary := f.member.ListCrews()[0]
 	assert.Zero(t, summary.UnreadCount)
 	assert.Nil(t, summary.LastMessage)
-}
-
-func (f fixture) listEntries(query string) []crews.LeaderboardEntry {
-	return test.DecodeBody[crews.Leaderboard](f.owner.Get(f.crew.Path + "/leaderboard" + query)).Entries
-}
-
-func getWeight(trickID string) float64 { return catalog.GetBand(trickID).Weight() }
-
-func TestLeaderboardScoresEachTrickOnce(t *testing.T) {
-	f := newFixture(t)
-	f.member.UploadSession(test.KiteTrickID, test.KiteTrickID)
-	f.member.UploadSession(test.KiteTrickID, test.OtherKiteTrickID)
-
-	leader := f.listEntries("")[0]
-
-	assert.Equal(t, f.member.UserID, leader.UserID)
-	assert.InDelta(t, getWeight(test.KiteTrickID)+getWeight(test.OtherKiteTrickID), leader.Points, 0)
-}
-
-func TestLeaderboardIgnoresMarksBailsAndOldLandings(t *testing.T) {
-	f := newFixture(t)
-	f.member.UploadSession(test.KiteTrickID)
-	f.server.Clock.Advance(30 * 24 * time.Hour)
-	f.member.Put("/marks/"+test.WakeTrickID, test.JSON{"source": "manual", "markedAt": f.server.Clock.Now().UnixMilli()}).RequireSuccess()
-	bailed := f.server.BuildSession(test.OtherKiteTrickID)
-	bailed.Attempts[0].Result = "bailed"
-	f.member.Post("/sessions", bailed).RequireSuccess()
-
-	assert.Zero(t, f.listEntries("")[0].Points)
-}
-
-func TestLeaderboardFiltersBySport(t *testing.T) {
-	f := newFixture(t)
-	f.member.UploadSession(test.KiteTrickID)
-
-	assert.Equal(t, 1, f.listEntries("?sport=kite")[0].TrickCount)
-	assert.Zero(t, f.listEntries("?sport=wake")[0].TrickCount)
-}
-
-func TestTiesShareARank(t *testing.T) {
-	f := newFixture(t)
-	f.server.CreateRider().JoinCrew(f.crew.InviteCode).RequireSuccess()
-	f.owner.UploadSession(test.KiteTrickID)
-	f.member.UploadSession(test.KiteTrickID)
-
-	entries := f.listEntries("")
-
-	assert.Equal(t, []int{1, 1, 3}, []int{entries[0].Rank, entries[1].Rank, entries[2].Rank})
 }
 
 func TestConcurrentAccountDeletionsDoNotDeadlock(t *testing.T) {

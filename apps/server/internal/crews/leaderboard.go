@@ -3,7 +3,9 @@ package crews
 import (
 	"cmp"
 	"context"
+	"fmt"
 	"slices"
+	"strconv"
 	"strings"
 	"time"
 
@@ -14,11 +16,7 @@ import (
 	"spindrift/server/internal/database"
 )
 
-const (
-	scoringPeriod = 30 * 24 * time.Hour
-	// maxClockSkew admits landings from a phone whose clock is ahead, but not from a date far ahead.
-	maxClockSkew = 24 * time.Hour
-)
+const scoringPeriod = 30 * 24 * time.Hour
 
 // LeaderboardEntry is a member's result in the last 30 days.
 type LeaderboardEntry struct {
@@ -33,30 +31,44 @@ type Leaderboard struct {
 	Entries []LeaderboardEntry `json:"entries"`
 }
 
-const leaderboardQuery = "SELECT " + memberColumns + `, (
-	SELECT coalesce(string_agg(trick_id, ' '), '') FROM (
-		SELECT DISTINCT trick_id FROM attempts WHERE attempts.user_id = users.id AND result = 'landed' AND at BETWEEN $3 AND $4
-	) landed)` + memberSource
-
 // getLeaderboard scores each distinct trick landed in a session once. An empty sport means all sports.
 func (s *service) getLeaderboard(ctx context.Context, userID, crewID uuid.UUID, sport catalog.Sport) (Leaderboard, error) {
-	now := s.Clock.Now()
+	periodStartMs := s.Clock.Now().Add(-scoringPeriod).UnixMilli()
 	entries, err := database.QueryRows(ctx, s.Pool, func(row pgx.Row) (entry LeaderboardEntry, err error) {
-		var trickIDs string
-		entry.CrewMember, err = s.scanMember(row, &trickIDs)
-		for trickID := range strings.FieldsSeq(trickIDs) {
-			if trick, err := catalog.FindTrick(trickID); err == nil && (sport == "" || trick.Sport == sport) {
-				entry.Points += trick.Band.Weight()
-				entry.TrickCount++
-			}
+		var recentLandings string
+		if entry.CrewMember, err = s.scanMember(row, &recentLandings); err != nil {
+			return entry, err
 		}
+		err = entry.addLandings(recentLandings, periodStartMs, sport)
 		return entry, err
-	}, leaderboardQuery, crewID.String(), userID.String(), now.Add(-scoringPeriod).UnixMilli(), now.Add(maxClockSkew).UnixMilli())
+	}, "SELECT "+memberColumns+", recent_landings"+memberSource, crewID.String(), userID.String())
 	if err == nil && len(entries) == 0 {
 		err = errCrewNotFound
 	}
 	rankEntries(entries)
 	return Leaderboard{Entries: entries}, err
+}
+
+// addLandings reads the format of the SQL function summarize_recent_landings.
+func (e *LeaderboardEntry) addLandings(recentLandings string, periodStartMs int64, sport catalog.Sport) error {
+	if recentLandings == "" {
+		return nil
+	}
+	for landing := range strings.SplitSeq(recentLandings, " ") {
+		trickID, epochMs, _ := strings.Cut(landing, ":")
+		landedAtMs, err := strconv.ParseInt(epochMs, 10, 64)
+		if err != nil {
+			return fmt.Errorf("parse users.recent_landings: %w", err)
+		}
+		if landedAtMs < periodStartMs {
+			continue
+		}
+		if trick, err := catalog.FindTrick(trickID); err == nil && (sport == "" || trick.Sport == sport) {
+			e.Points += trick.Band.Weight()
+			e.TrickCount++
+		}
+	}
+	return nil
 }
 
 func rankEntries(entries []LeaderboardEntry) {

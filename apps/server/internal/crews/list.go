@@ -55,13 +55,14 @@ type MemberList struct {
 const listCrewsQuery = `
 	WITH visible AS NOT MATERIALIZED (
 		SELECT * FROM messages
-		WHERE NOT is_hidden AND NOT EXISTS (SELECT FROM blocks WHERE blocks.user_id = $1 AND blocked_id = messages.user_id)
+		WHERE NOT is_hidden AND (user_id = ANY (ARRAY(SELECT blocked_id FROM blocks WHERE user_id = $1))) IS NOT TRUE
 	)
 	SELECT crews.id, name, owner_id, CASE WHEN owner_id = $1 THEN invite_code END,
 		(SELECT count(*) FROM crew_members WHERE crew_id = crews.id), is_muted, joined_at, last_sequence_number,
 		(SELECT count(*) FROM (
 			SELECT FROM visible
-			WHERE crew_id = crews.id AND sequence_number > last_read_sequence_number AND user_id IS DISTINCT FROM $1 LIMIT 100
+			WHERE crew_id = crews.id AND sequence_number > last_read_sequence_number AND user_id IS DISTINCT FROM $1
+			ORDER BY sequence_number LIMIT 100
 		) unread),
 		latest.user_id, coalesce((SELECT display_name FROM users WHERE id = latest.user_id), ''),
 		coalesce(left(latest.text, 140), ''), latest.sent_at
@@ -77,8 +78,9 @@ func (s *service) listCrews(ctx context.Context, userID uuid.UUID) (CrewList, er
 		var preview MessagePreview
 		var joinedAt time.Time
 		var sentAt *time.Time
-		err = row.Scan(&crew.ID, &crew.Name, &crew.OwnerID, &crew.InviteCode, &crew.MemberCount, &crew.IsMuted, &joinedAt,
-			&crew.LastSequenceNumber, &crew.UnreadCount, &preview.SenderID, &preview.SenderName, &preview.Text, &sentAt)
+		err = row.Scan(database.ScanUUID(&crew.ID), &crew.Name, database.ScanUUID(&crew.OwnerID), &crew.InviteCode, &crew.MemberCount,
+			&crew.IsMuted, &joinedAt, &crew.LastSequenceNumber, &crew.UnreadCount,
+			database.ScanNullableUUID(&preview.SenderID), &preview.SenderName, &preview.Text, &sentAt)
 		crew.JoinedAt = joinedAt.UnixMilli()
 		if sentAt != nil {
 			preview.SentAt = sentAt.UnixMilli()
@@ -101,7 +103,7 @@ const (
 // scanMember scans memberColumns, and any further columns into otherColumns.
 func (s *service) scanMember(row pgx.Row, otherColumns ...any) (CrewMember, error) {
 	var account user.User
-	err := row.Scan(append([]any{&account.ID, &account.DisplayName, &account.AvatarKey, &account.Points}, otherColumns...)...)
+	err := row.Scan(append([]any{database.ScanUUID(&account.ID), &account.DisplayName, &account.AvatarKey, &account.Points}, otherColumns...)...)
 	return CrewMember{
 		UserID: account.ID, DisplayName: account.DisplayName, AvatarURL: s.Users.BuildAvatarURL(account.AvatarKey),
 		Level: bag.ComputeLevel(account.Points),

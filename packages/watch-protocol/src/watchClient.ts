@@ -1,6 +1,6 @@
 import { Channel } from "./channel";
 import type { WatchStatus } from "./documents";
-import { DecodeError, LinkError } from "./errors";
+import { LinkError } from "./errors";
 import { decodeMessage, encodeMessage } from "./messageCodec";
 import {
   type PhoneMessage,
@@ -26,10 +26,23 @@ type WatchClientListener = { onStatusChange?: (status: WatchStatus) => void; onC
 type RequestOptions = { onProgress?: (fraction: number) => void; idleTimeoutMs?: number };
 
 type PendingRequest = {
+  message: PhoneMessage;
+  expectedType: WatchResponse["type"];
   resolve: (response: WatchResponse) => void;
   reject: (error: unknown) => void;
   reportProgress: (fraction: number) => void;
 };
+
+/**
+ * False for the response to an earlier request: one that failed here, or one of the phone's
+ * previous process when the watch has not noticed the reconnection.
+ */
+function isResponseTo({ message, expectedType }: PendingRequest, response: WatchResponse): boolean {
+  if (response.type === "session" && message.type === "getSession") {
+    return response.session.id === message.sessionId;
+  }
+  return response.type === expectedType || response.type === "refused";
+}
 
 /** The phone's end of one connection. Requests run one at a time, so responses need no id. */
 export class WatchClient {
@@ -58,15 +71,14 @@ export class WatchClient {
     expectedType: Type,
     options: RequestOptions = {},
   ): Promise<Extract<WatchResponse, { type: Type }>> {
-    const response = await this.requestQueue.enqueue(() => this.exchange(message, options));
+    const response = await this.requestQueue.enqueue(() =>
+      this.exchange(message, expectedType, options),
+    );
     if (response.type === "refused") {
       if (response.reason !== "helloRequired") throw new RefusedError(response.reason);
       // The watch has dropped its end of the connection while the radio link stayed up.
       this.close();
       throw new LinkError("The watch has not authorized this connection.");
-    }
-    if (response.type !== expectedType) {
-      throw new DecodeError(`Expected a ${expectedType} response, got ${response.type}.`);
     }
     return response as Extract<WatchResponse, { type: Type }>;
   }
@@ -75,7 +87,11 @@ export class WatchClient {
     this.channel.close();
   }
 
-  private async exchange(message: PhoneMessage, options: RequestOptions): Promise<WatchResponse> {
+  private async exchange(
+    message: PhoneMessage,
+    expectedType: WatchResponse["type"],
+    options: RequestOptions,
+  ): Promise<WatchResponse> {
     let timer: ReturnType<typeof setTimeout> | undefined;
     const restartTimer = (): void => {
       clearTimeout(timer);
@@ -86,7 +102,7 @@ export class WatchClient {
       options.onProgress?.(fraction);
     };
     const response = new Promise<WatchResponse>((resolve, reject) => {
-      this.pending = { resolve, reject, reportProgress };
+      this.pending = { message, expectedType, resolve, reject, reportProgress };
     });
     const delivery = this.channel.send(encodeMessage(message)).then(restartTimer);
 
@@ -109,6 +125,6 @@ export class WatchClient {
       return;
     }
     if (message.type === "statusChanged") this.listener.onStatusChange?.(message.status);
-    else this.pending?.resolve(message);
+    else if (this.pending && isResponseTo(this.pending, message)) this.pending.resolve(message);
   }
 }

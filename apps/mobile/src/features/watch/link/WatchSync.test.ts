@@ -70,6 +70,22 @@ it("reconnects, still paired, when the watch has lost the connection's hello", a
   expect(connect).toHaveBeenCalledTimes(2);
 });
 
+it("requests the other sessions first after one has ended the connection", async () => {
+  const status = { ...STATUS, pendingSessionIds: ["first", "second"] };
+  const requestedIds = [];
+  await startSync(() =>
+    connectToWatch(({ type, sessionId }) => {
+      if (type === "hello") return { type: "status", status };
+      requestedIds.push(sessionId);
+      return new Promise(() => {});
+    }),
+  );
+
+  await jest.advanceTimersByTimeAsync(65_000);
+
+  expect(requestedIds).toEqual(["first", "second", "first"]);
+});
+
 it("renews a lasting connection without a timer", async () => {
   const transport = connectToWatch();
   const connect = await startSync(() => transport);

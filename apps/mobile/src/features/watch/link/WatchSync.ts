@@ -30,6 +30,8 @@ export class WatchSync {
   private readonly reassembler = new Reassembler();
   private readonly lifetime = new AbortController();
   private documents: WatchDocuments | null = null;
+  /** Least recent first. They go last, so that a session that ends each connection blocks no other. */
+  private interruptedSessionIds: string[] = [];
   private requestPass: () => void = () => undefined;
 
   constructor(
@@ -88,7 +90,11 @@ export class WatchSync {
 
   private async downloadSessions(client: WatchClient, status: WatchStatus): Promise<void> {
     const failedSessionIds = [...useLinkState.getState().failedSessionIds];
-    const sessionIds = status.pendingSessionIds.filter((id) => !failedSessionIds.includes(id));
+    const sessionIds = status.pendingSessionIds
+      .filter((id) => !failedSessionIds.includes(id))
+      .sort(
+        (a, b) => this.interruptedSessionIds.indexOf(a) - this.interruptedSessionIds.indexOf(b),
+      );
 
     for (const [index, sessionId] of sessionIds.entries()) {
       const onProgress = (fraction: number): void =>
@@ -97,7 +103,11 @@ export class WatchSync {
       try {
         await downloadSession(client, sessionId, { ...this.delegate, onProgress });
       } catch (error) {
-        if (error instanceof LinkError) throw error;
+        if (error instanceof LinkError) {
+          const otherIds = this.interruptedSessionIds.filter((id) => id !== sessionId);
+          this.interruptedSessionIds = [...otherIds, sessionId];
+          throw error;
+        }
         this.services.crashReporter.reportError(error);
         failedSessionIds.push(sessionId);
       }

@@ -59,11 +59,11 @@ jest.mock("expo-file-system", () => {
       return mockSizes.get(this.uri) ?? 0;
     }
     get exists() {
-      return this.list().length > 0;
+      return mockSizes.has(this.uri) || this.list().length > 0;
     }
     list() {
       return [...mockSizes.keys()]
-        .filter((uri) => uri.startsWith(this.uri))
+        .filter((uri) => uri.startsWith(`${this.uri}/`))
         .map((uri) => new Entry(uri));
     }
     create() {}
@@ -198,6 +198,14 @@ it("deletes only one account's staged files that are not kept", async () => {
     "file:///documents/staged/sam/other.mp4",
   ]);
   expect(await stagingService.findUri("maya", "old.mp4")).toBeNull();
+});
+
+it("deletes a rider's staging directory with its last file", async () => {
+  mockSizes.set("file:///documents/staged/maya", 0).set("file:///documents/staged/maya/old.mp4", 1);
+
+  await stagingService.deleteFilesExcept("maya", []);
+
+  expect([...mockSizes.keys()]).toEqual([]);
 });
 
 it("plays in a loop and reports a playback error", () => {

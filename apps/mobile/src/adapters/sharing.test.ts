@@ -20,6 +20,11 @@ jest.mock("expo-file-system", () => {
       destination.write(JSON.stringify({ url, ...options }));
     }
     create() {}
+    list() {
+      return [...mockFiles.keys()]
+        .filter((uri) => uri.startsWith(this.uri))
+        .map((uri) => new Entry(uri));
+    }
     write(content: string) {
       mockFiles.set(this.uri, content);
     }
@@ -82,6 +87,14 @@ it("clears only its own files, also when there are none", async () => {
   await sharingService.clearTemporaryFiles();
 
   expect([...mockFiles.keys()]).toEqual(["file:///cache/clip.mp4"]);
+});
+
+it("clears the output of an interrupted compression", async () => {
+  mockFiles.set("file:///cache/0b9d1c2e-5f1a-4c57-9a53-2f6f0c1d7e44.mp4", "clip");
+
+  await sharingService.clearTemporaryFiles();
+
+  expect([...mockFiles.keys()]).toEqual([]);
 });
 
 it("shares text as a message", async () => {

@@ -23,5 +23,7 @@ export const stagingService: StagingService = {
     const directory = getDirectory(userId);
     if (!directory.exists) return;
     for (const entry of directory.list()) if (!keptFileNames.includes(entry.name)) entry.delete();
+    // Its name is the user id, which must not outlive a deleted account.
+    if (keptFileNames.length === 0) directory.delete();
   },
 };

@@ -1,5 +1,8 @@
 import { Directory, File, Paths } from "expo-file-system";
 
+/** On Android, an interrupted compression leaves its output, named by a UUID, in the cache root. */
+const COMPRESSOR_OUTPUT_PATTERN = /\/[0-9a-f-]{36}\.mp4$/;
+
 /** Holds the rider's shared and picked files, so that a sign-out or a deletion can remove them all. */
 function getTemporaryDirectory(): Directory {
   return new Directory(Paths.cache, "temporary");
@@ -25,4 +28,7 @@ export async function moveToTemporaryDirectory(uri: string): Promise<string> {
 export async function clearTemporaryFiles(): Promise<void> {
   const directory = getTemporaryDirectory();
   if (directory.exists) directory.delete();
+  for (const entry of new Directory(Paths.cache).list()) {
+    if (COMPRESSOR_OUTPUT_PATTERN.test(entry.uri)) entry.delete();
+  }
 }

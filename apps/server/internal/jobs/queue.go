@@ -97,13 +97,25 @@ func (q *Queue) RunWorkers(ctx context.Context) error {
 			q.logger.ErrorContext(ctx, "job failed", "job", task.Type(), "error", err)
 		}),
 	})
-	if err := workers.Start(q.mux); err != nil {
+	if err := workers.Start(asynq.HandlerFunc(q.processTask)); err != nil {
 		return fmt.Errorf("start workers: %w", err)
 	}
 	defer workers.Shutdown()
 
 	<-ctx.Done()
 	return nil
+}
+
+// processTask discards a task whose last attempt fails, and leaves its work to the sweep. asynq's
+// archive would keep the payload and the error, which can hold a deleted user's id, for 90 days.
+func (q *Queue) processTask(ctx context.Context, task *asynq.Task) error {
+	err := q.mux.ProcessTask(ctx, task)
+	retryCount, _ := asynq.GetRetryCount(ctx)
+	retryLimit, _ := asynq.GetMaxRetry(ctx)
+	if err != nil && retryCount >= retryLimit {
+		return fmt.Errorf("%w: %w", err, asynq.RevokeTask)
+	}
+	return err
 }
 
 // Close releases the connection that EnqueueJob uses.

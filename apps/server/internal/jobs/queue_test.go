@@ -2,9 +2,11 @@ package jobs_test
 
 import (
 	"context"
+	"errors"
 	"testing"
 	"time"
 
+	"github.com/hibiken/asynq"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -53,4 +55,21 @@ func TestSchedulerRunsASweep(t *testing.T) {
 	_, handledIDs := newRecordingServer(t, time.Second)
 
 	assert.Equal(t, "sweep", receiveID(handledIDs))
+}
+
+func TestJobWhoseLastAttemptFailsLeavesRedis(t *testing.T) {
+	t.Parallel()
+	server := test.NewServer(t, func(options *test.Options) {
+		options.BeforeServe = func(p *platform.Platform) {
+			p.Jobs.RegisterJob("test:job", func(context.Context, string) error { return errors.New("job failed") })
+		}
+	})
+
+	require.NoError(t, server.Jobs.EnqueueJob(t.Context(), "test:job", "42", asynq.MaxRetry(0), asynq.TaskID("task")))
+
+	inspector := asynq.NewInspectorFromRedisClient(server.Redis)
+	assert.Eventually(t, func() bool {
+		_, err := inspector.GetTaskInfo(server.Config.RedisNamespace, "task")
+		return errors.Is(err, asynq.ErrTaskNotFound)
+	}, time.Minute, 20*time.Millisecond)
 }

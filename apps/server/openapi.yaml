@@ -1738,6 +1738,10 @@ components:
     SocialSignIn:
       additionalProperties: false
       properties:
+        authorizationCode:
+          description: Apple's code from the same sign-in. Account deletion needs it to revoke the authorization.
+          maxLength: 2048
+          type: string
         idToken:
           maxLength: 8192
           minLength: 1

@@ -44,12 +44,21 @@ func (providers identityProviders) serveIDToken(c fiber.Ctx) error {
 	}
 	for _, provider := range providers {
 		if provider.Name == request.Provider {
-			idToken, err := provider.SignIDToken(request.Claims)
-			if err != nil {
-				return err
-			}
-			return c.JSON(fiber.Map{"idToken": idToken})
+			return sendAuthorization(c, provider, request.Claims)
 		}
 	}
 	return apierror.New(apierror.NotFound, "provider %s has no stand-in", request.Provider)
+}
+
+func sendAuthorization(c fiber.Ctx, provider *fakes.IdentityProvider, claims map[string]any) error {
+	idToken, err := provider.SignIDToken(claims)
+	if err != nil {
+		return err
+	}
+	authorization := fiber.Map{"idToken": idToken}
+	if provider.AppleAPI != nil {
+		subject, _ := claims["sub"].(string)
+		authorization["authorizationCode"] = provider.AppleAPI.IssueCode(subject, provider.ClientIDs[0])
+	}
+	return c.JSON(authorization)
 }

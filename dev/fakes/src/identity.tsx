@@ -34,7 +34,7 @@ export function createFakeIdentity({
     store,
     AppleButton,
     listProviders: async () => store.getState().providers,
-    requestIdToken: async (provider, nonce) => {
+    requestAuthorization: async (provider, nonce) => {
       const { email, isEmailVerified, outcome } = store.getState();
       if (outcome === "cancelled") return null;
       if (outcome === "failed")
@@ -51,7 +51,7 @@ export function createFakeIdentity({
         body: JSON.stringify({ provider, claims }),
       });
       const response = await network.fetch(request, { signal: AbortSignal.timeout(20_000) });
-      return (await response.json()).idToken;
+      return response.json();
     },
   };
 }

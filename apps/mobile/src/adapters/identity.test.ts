@@ -45,14 +45,25 @@ describe("Apple", () => {
   it("receives the nonce unhashed", async () => {
     jest.mocked(signInAsync).mockResolvedValue({ identityToken: "apple-token" } as never);
 
-    expect(await identity.requestIdToken("apple", "nonce-1")).toBe("apple-token");
+    expect(await identity.requestAuthorization("apple", "nonce-1")).toEqual({
+      idToken: "apple-token",
+    });
     expect(signInAsync).toHaveBeenLastCalledWith({ nonce: "nonce-1", requestedScopes: [1] });
+  });
+
+  it("passes on the authorization code", async () => {
+    const credential = { identityToken: "apple-token", authorizationCode: "code-1" };
+    jest.mocked(signInAsync).mockResolvedValue(credential as never);
+
+    expect(await identity.requestAuthorization("apple", "nonce-1")).toMatchObject({
+      authorizationCode: "code-1",
+    });
   });
 
   it("resolves with null on cancel", async () => {
     jest.mocked(signInAsync).mockRejectedValue({ code: "ERR_REQUEST_CANCELED" });
 
-    expect(await identity.requestIdToken("apple", "nonce-1")).toBeNull();
+    expect(await identity.requestAuthorization("apple", "nonce-1")).toBeNull();
   });
 });
 
@@ -60,7 +71,7 @@ describe("Google", () => {
   it("receives the nonce and a PKCE challenge", async () => {
     redirectWith("code=code-1");
 
-    await identity.requestIdToken("google", "nonce-1");
+    await identity.requestAuthorization("google", "nonce-1");
 
     const url = new URL(jest.mocked(openAuthSessionAsync).mock.lastCall![0]);
     expect(Object.fromEntries(url.searchParams)).toMatchObject({
@@ -74,7 +85,9 @@ describe("Google", () => {
   it("exchanges the code and its verifier for the ID token", async () => {
     redirectWith("code=code-1");
 
-    expect(await identity.requestIdToken("google", "nonce-1")).toBe("google-token");
+    expect(await identity.requestAuthorization("google", "nonce-1")).toEqual({
+      idToken: "google-token",
+    });
     expect(jest.mocked(exchangeCodeAsync).mock.lastCall![0]).toMatchObject({
       code: "code-1",
       extraParams: { code_verifier: expect.stringMatching(/^\w{43,}$/) },
@@ -84,13 +97,13 @@ describe("Google", () => {
   it("resolves with null when consent is denied", async () => {
     redirectWith("error=access_denied");
 
-    expect(await identity.requestIdToken("google", "nonce-1")).toBeNull();
+    expect(await identity.requestAuthorization("google", "nonce-1")).toBeNull();
   });
 
   it("rejects for any other error", async () => {
     redirectWith("error=invalid_request");
 
-    await expect(identity.requestIdToken("google", "nonce-1")).rejects.toMatchObject({
+    await expect(identity.requestAuthorization("google", "nonce-1")).rejects.toMatchObject({
       code: "invalid_request",
     });
   });

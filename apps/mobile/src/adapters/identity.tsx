@@ -10,7 +10,7 @@ import { AuthRequest, exchangeCodeAsync, Prompt } from "expo-auth-session";
 import type { ReactElement } from "react";
 import { useColorScheme } from "react-native";
 
-import type { IdentityProvider, IdentityService } from "../services/identity";
+import type { Authorization, IdentityProvider, IdentityService } from "../services/identity";
 
 const BUTTON_HEIGHT = 54;
 const GOOGLE_DISCOVERY = {
@@ -36,10 +36,12 @@ function AppleButton({ onPress }: { onPress: () => void }): ReactElement {
   );
 }
 
-async function requestAppleToken(nonce: string): Promise<string | null> {
+async function requestAppleAuthorization(nonce: string): Promise<Authorization | null> {
   try {
     const requestedScopes = [AppleAuthenticationScope.EMAIL];
-    return (await signInAsync({ nonce, requestedScopes })).identityToken;
+    const { identityToken, authorizationCode } = await signInAsync({ nonce, requestedScopes });
+    if (!identityToken) throw new Error("Apple's credential has no identityToken.");
+    return { idToken: identityToken, authorizationCode: authorizationCode ?? undefined };
   } catch (error) {
     if ((error as { code?: string }).code === "ERR_REQUEST_CANCELED") return null;
     throw error;
@@ -47,7 +49,10 @@ async function requestAppleToken(nonce: string): Promise<string | null> {
 }
 
 /** The authorization code flow with PKCE. The library adds no nonce to it by itself. */
-async function requestGoogleToken(clientId: string, nonce: string): Promise<string | null> {
+async function requestGoogleAuthorization(
+  clientId: string,
+  nonce: string,
+): Promise<Authorization | null> {
   const client = { clientId, redirectUri: GOOGLE_REDIRECT_URI };
   const request = new AuthRequest({
     ...client,
@@ -68,7 +73,7 @@ async function requestGoogleToken(clientId: string, nonce: string): Promise<stri
     GOOGLE_DISCOVERY,
   );
   if (!idToken) throw new Error("Google's token response has no id_token.");
-  return idToken;
+  return { idToken };
 }
 
 export function createIdentityService(googleClientId: string | undefined): IdentityService {
@@ -78,10 +83,10 @@ export function createIdentityService(googleClientId: string | undefined): Ident
       const providers: IdentityProvider[] = (await isAvailableAsync()) ? ["apple"] : [];
       return googleClientId ? [...providers, "google"] : providers;
     },
-    requestIdToken: async (provider, nonce) => {
-      if (provider === "apple") return requestAppleToken(nonce);
+    requestAuthorization: async (provider, nonce) => {
+      if (provider === "apple") return requestAppleAuthorization(nonce);
       if (!googleClientId) throw new Error("This build has no Google client id.");
-      return requestGoogleToken(googleClientId, nonce);
+      return requestGoogleAuthorization(googleClientId, nonce);
     },
   };
 }

@@ -50,6 +50,13 @@ func runServer(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
+	identityProviders, err := socialsignin.ListProviders(settings, clock.System{})
+	if err != nil {
+		return err
+	}
+	if len(settings.AppleClientIDs) > 0 && settings.Apple.PrivateKey == "" {
+		logger.WarnContext(ctx, "APPLE_PRIVATE_KEY_FILE is not set, so account deletion revokes no Sign in with Apple token")
+	}
 
 	p, err := app.New(settings, clock.System{}, logger, app.Adapters{
 		Mailer:   mailer,
@@ -57,7 +64,7 @@ func runServer(ctx context.Context) error {
 		Receipts: subscription.RefusingVerifier{},
 		Push:     pushGateway,
 
-		IdentityProviders: socialsignin.ListProviders(settings),
+		IdentityProviders: identityProviders,
 	})
 	if err != nil {
 		return err

@@ -38,9 +38,18 @@ type Config struct {
 	AppleClientIDs  []string `env:"APPLE_CLIENT_IDS"`
 	GoogleClientIDs []string `env:"GOOGLE_CLIENT_IDS"`
 
+	Apple       Apple       `envPrefix:"APPLE_"`
 	SMTP        SMTP        `envPrefix:"SMTP_"`
 	Forecast    Forecast    `envPrefix:"FORECAST_"`
 	PushGateway PushGateway `envPrefix:"PUSH_GATEWAY_"`
+}
+
+// Apple holds the key for the Sign in with Apple REST API. socialsignin.NewAppleClient validates it.
+type Apple struct {
+	TeamID string `env:"TEAM_ID"`
+	KeyID  string `env:"KEY_ID"`
+	// PrivateKey is the content of the file.
+	PrivateKey string `env:"PRIVATE_KEY_FILE,file"`
 }
 
 // SMTP holds the settings of the mail relay. mail.NewSMTPSender validates them.

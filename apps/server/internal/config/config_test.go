@@ -1,6 +1,8 @@
 package config_test
 
 import (
+	"os"
+	"path/filepath"
 	"strings"
 	"testing"
 
@@ -28,6 +30,7 @@ func TestInvalidSettingIsNamedInTheError(t *testing.T) {
 		{"SECRET_KEY", "0123456789abcdef"},
 		{"SECRET_KEY", strings.Repeat("secret", 10)},
 		{"DATABASE_POOL_SIZE", "0"},
+		{"APPLE_PRIVATE_KEY_FILE", filepath.Join(t.TempDir(), "missing.p8")},
 	} {
 		_, err := parseWith(setting[0], setting[1])
 		assert.ErrorContains(t, err, setting[0])
@@ -39,4 +42,14 @@ func TestEachPurposeHasItsOwnKey(t *testing.T) {
 
 	require.NoError(t, err)
 	assert.NotEqual(t, settings.DeriveKey("a"), settings.DeriveKey("b"))
+}
+
+func TestApplePrivateKeyIsReadFromItsFile(t *testing.T) {
+	path := filepath.Join(t.TempDir(), "AuthKey.p8")
+	require.NoError(t, os.WriteFile(path, []byte("key"), 0o600))
+
+	settings, err := parseWith("APPLE_PRIVATE_KEY_FILE", path)
+
+	require.NoError(t, err)
+	assert.Equal(t, "key", settings.Apple.PrivateKey)
 }

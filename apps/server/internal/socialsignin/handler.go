@@ -26,8 +26,9 @@ type SignInNonce struct {
 
 // SocialSignIn is an ID token whose nonce came from POST /auth/nonce.
 type SocialSignIn struct {
-	Provider ProviderName `json:"provider" enum:"apple,google"`
-	IDToken  string       `json:"idToken" minLength:"1" maxLength:"8192"`
+	Provider          ProviderName `json:"provider" enum:"apple,google"`
+	IDToken           string       `json:"idToken" minLength:"1" maxLength:"8192"`
+	AuthorizationCode string       `json:"authorizationCode,omitempty" maxLength:"2048" doc:"Apple's code from the same sign-in. Account deletion needs it to revoke the authorization."`
 }
 
 type createNonceInput struct {
@@ -41,7 +42,7 @@ type signInInput struct {
 
 // Register adds the social sign-in routes for the providers that have a client id.
 func Register(p *platform.Platform, providers []Provider) {
-	s := &service{Platform: p, verifiers: map[ProviderName]*providerVerifier{}}
+	s := &service{Platform: p, verifiers: map[ProviderName]*providerVerifier{}, appleGrants: registerAppleGrants(p, providers)}
 	configured := IdentityProviders{Providers: []ProviderName{}}
 	for _, provider := range providers {
 		if len(provider.ClientIDs) > 0 {
@@ -50,7 +51,7 @@ func Register(p *platform.Platform, providers []Provider) {
 		}
 	}
 	p.Jobs.RegisterSweep(ExpireNoncesSweep, nonceLifetime, s.deleteExpiredNonces)
-	p.UserData.RegisterDeletionStep(detachIdentities)
+	p.UserData.RegisterDeletionStep(s.detachIdentities)
 	p.UserData.RegisterExportQuery("socialIdentities",
 		"SELECT issuer, subject FROM social_identities WHERE user_id = $1 ORDER BY issuer, subject")
 

@@ -14,7 +14,10 @@ import (
 	"spindrift/server/internal/signin"
 )
 
-const keyFetchTimeout = 10 * time.Second
+const (
+	keyFetchTimeout = 10 * time.Second
+	appleURL        = "https://appleid.apple.com"
+)
 
 // ProviderName identifies a provider in the API.
 type ProviderName string
@@ -31,19 +34,25 @@ type Provider struct {
 	Issuer    string
 	KeysURL   string
 	ClientIDs []string
+	// AppleClient is nil for Google, and for Apple without a private key.
+	AppleClient *AppleClient
 }
 
 // ListProviders returns Google and Apple with the client ids of settings.
-func ListProviders(settings config.Config) []Provider {
-	return []Provider{
-		{Name: Apple, Issuer: "https://appleid.apple.com", KeysURL: "https://appleid.apple.com/auth/keys", ClientIDs: settings.AppleClientIDs},
-		{Name: Google, Issuer: "https://accounts.google.com", KeysURL: "https://www.googleapis.com/oauth2/v3/certs", ClientIDs: settings.GoogleClientIDs},
+func ListProviders(settings config.Config, clock clock.Clock) ([]Provider, error) {
+	appleClient, err := NewAppleClient(appleURL, settings.Apple, clock)
+	if err != nil {
+		return nil, err
 	}
+	return []Provider{
+		{Name: Apple, Issuer: appleURL, KeysURL: appleURL + "/auth/keys", ClientIDs: settings.AppleClientIDs, AppleClient: appleClient},
+		{Name: Google, Issuer: "https://accounts.google.com", KeysURL: "https://www.googleapis.com/oauth2/v3/certs", ClientIDs: settings.GoogleClientIDs},
+	}, nil
 }
 
 // identity is the verified content of an ID token.
 type identity struct {
-	issuer, subject, nonce string
+	issuer, subject, clientID, nonce string
 	// email is nil unless the provider has verified it.
 	email *string
 }
@@ -92,7 +101,7 @@ func (v *providerVerifier) readIdentity(token *oidc.IDToken) (identity, error) {
 		return identity{}, errors.New("claim sub is empty")
 	}
 	// Google has two spellings of its issuer, so the configured one is the key.
-	result := identity{issuer: v.issuer, subject: token.Subject, nonce: token.Nonce}
+	result := identity{issuer: v.issuer, subject: token.Subject, clientID: token.Audience[0], nonce: token.Nonce}
 	email, err := signin.NormalizeEmail(claims.Email)
 	if err == nil && (claims.EmailVerified == true || claims.EmailVerified == "true") {
 		result.email = &email

@@ -36,7 +36,8 @@ type socialIdentity struct {
 
 type service struct {
 	*platform.Platform
-	verifiers map[ProviderName]*providerVerifier
+	verifiers   map[ProviderName]*providerVerifier
+	appleGrants *appleGrants
 }
 
 func (s *service) createNonce(ctx context.Context, network string) (string, error) {
@@ -70,6 +71,9 @@ func (s *service) signIn(ctx context.Context, request SocialSignIn, network stri
 	if err != nil {
 		return auth.SignInResult{}, err
 	}
+	if err := s.appleGrants.storeCode(ctx, userID, verified, request.AuthorizationCode); err != nil {
+		s.Logger.WarnContext(ctx, "Apple authorization code was not stored", "error", err)
+	}
 	return s.Tokens.IssueToken(ctx, userID)
 }
 
@@ -100,6 +104,9 @@ func (s *service) findOrLinkUser(ctx context.Context, verified identity) (uuid.U
 		if row.UserID, err = user.NewStore(tx, s.Clock).FindOrCreateUser(ctx, verified.email); err != nil {
 			return err
 		}
+		if err := s.appleGrants.cancelRevocation(tx, verified); err != nil {
+			return err
+		}
 		return tx.Create(&row).Error
 	})
 	if err != nil {
@@ -108,7 +115,10 @@ func (s *service) findOrLinkUser(ctx context.Context, verified identity) (uuid.U
 	return row.UserID, nil
 }
 
-func detachIdentities(tx *user.Tx) error {
+func (s *service) detachIdentities(tx *user.Tx) error {
+	if err := s.appleGrants.requestRevocation(tx); err != nil {
+		return err
+	}
 	if err := tx.WhereOwned().Delete(&socialIdentity{}).Error; err != nil {
 		return fmt.Errorf("detach social identities: %w", err)
 	}

@@ -5,6 +5,7 @@ import (
 	"crypto/rsa"
 	"encoding/json"
 	"maps"
+	"net/http"
 	"net/http/httptest"
 	"time"
 
@@ -23,6 +24,8 @@ const (
 // IdentityProvider is an OpenID Connect provider on loopback that signs any claims.
 type IdentityProvider struct {
 	socialsignin.Provider
+	// AppleAPI is nil for another provider.
+	AppleAPI *AppleAPI
 	// Close stops its HTTP server.
 	Close func()
 
@@ -36,14 +39,31 @@ func StartIdentityProvider(name socialsignin.ProviderName, clock clock.Clock) (*
 	if err != nil {
 		return nil, err
 	}
-	handler := &oidctest.Server{PublicKeys: []oidctest.PublicKey{{PublicKey: key.Public(), KeyID: keyID, Algorithm: oidc.RS256}}}
-	server := httptest.NewServer(handler)
-	provider := socialsignin.Provider{
+	mux := http.NewServeMux()
+	mux.Handle("/keys", &oidctest.Server{PublicKeys: []oidctest.PublicKey{{PublicKey: key.Public(), KeyID: keyID, Algorithm: oidc.RS256}}})
+	server := httptest.NewServer(mux)
+	settings := socialsignin.Provider{
 		// The issuer omits the port, so that stored identities still match after a restart.
 		Name: name, Issuer: "https://" + string(name) + ".spindrift.test",
 		KeysURL: server.URL + "/keys", ClientIDs: []string{"ios-client", "android-client"},
 	}
-	return &IdentityProvider{Provider: provider, Close: server.Close, key: key, clock: clock}, nil
+	provider := &IdentityProvider{Provider: settings, Close: server.Close, key: key, clock: clock}
+	if name == socialsignin.Apple {
+		if err := provider.addAppleAPI(mux, server.URL); err != nil {
+			server.Close()
+			return nil, err
+		}
+	}
+	return provider, nil
+}
+
+func (p *IdentityProvider) addAppleAPI(mux *http.ServeMux, baseURL string) (err error) {
+	if p.AppleAPI, err = NewAppleAPI(p.clock); err != nil {
+		return err
+	}
+	mux.Handle("POST /auth/", p.AppleAPI)
+	p.AppleClient, err = socialsignin.NewAppleClient(baseURL, p.AppleAPI.Settings, p.clock)
+	return err
 }
 
 // SignIDToken returns a token for the first client id that is valid for an hour. claims override that.

@@ -31,10 +31,10 @@ export function useSocialSignIn(): UseMutationResult<void, Error, IdentityProvid
     mutationFn: async (provider: IdentityProvider) => {
       const api = createApiClient(services);
       const { nonce } = await callApi(api.POST("/auth/nonce"));
-      const idToken = await services.identity.requestIdToken(provider, nonce);
-      if (idToken === null) return;
+      const authorization = await services.identity.requestAuthorization(provider, nonce);
+      if (authorization === null) return;
       const { token, profile } = await callApi(
-        api.POST("/auth/social", { body: { provider, idToken } }),
+        api.POST("/auth/social", { body: { provider, ...authorization } }),
       );
       await signIn({ userId: profile.id, token });
     },

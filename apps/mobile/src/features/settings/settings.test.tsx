@@ -214,8 +214,8 @@ describe("social sign-in", () => {
     phone.api.handle("POST /auth/nonce", () => ({ nonce: "nonce-1" }));
     phone.api.handle("POST /auth/social", () => ({ token: "t", profile: { id: phone.userId } }));
     const request = jest
-      .spyOn(phone.services.identity, "requestIdToken")
-      .mockResolvedValue(idToken);
+      .spyOn(phone.services.identity, "requestAuthorization")
+      .mockResolvedValue(idToken === null ? null : { idToken });
     return { ...phone, request, navigation: launchApp(phone) };
   }
 
@@ -233,6 +233,17 @@ describe("social sign-in", () => {
     expect(request).toHaveBeenCalledWith("google", "nonce-1");
     expect(api.listRequests("POST /auth/social")).toMatchObject([
       { body: { idToken: "id-token" } },
+    ]);
+  });
+
+  it("sends the provider's authorization code", async () => {
+    const { api, request, navigation } = launchSignIn("id-token");
+    request.mockResolvedValue({ idToken: "id-token", authorizationCode: "code-1" });
+    await pressButton("Continue with Google");
+
+    await waitFor(() => expect(navigation.isReady()).toBe(true));
+    expect(api.listRequests("POST /auth/social")).toMatchObject([
+      { body: { authorizationCode: "code-1" } },
     ]);
   });
 

@@ -56,7 +56,12 @@ test("a Go day, then offline and stale", async ({ openPhone }) => {
 test("a marginal day without swell or tide, in another time zone", async ({ openPhone }) => {
   const rider = await createRider({ preset: "beginner" });
   const name = "Jericoacoara Main Beach Lagoon";
-  const spot = await createHomeSpot(rider, { name, lat: -2.79, lon: -40.52 });
+  const spot = await createHomeSpot(rider, {
+    name,
+    lat: -2.79,
+    lon: -40.52,
+    sportRanges: [{ sport: "kite", minKt: 15, maxKt: 25, goodDirs: [225, 270, 315] }],
+  });
   const hours = createHours(17, 1.7).map((hour) => ({
     ...hour,
     waveM: null,
@@ -67,6 +72,9 @@ test("a marginal day without swell or tide, in another time zone", async ({ open
   const page = await openPhone(rider);
   await waitForVerdict(page, "Marginal");
   await captureBothScreens(page, "marginal");
+  await navigateTo(page, "Spots");
+  await expect(page.getByRole("img", { name: /knots from/ })).toHaveCount(2);
+  await captureScreen(page, "spots", "long-name");
 });
 
 test("a No go day, then travel mode", async ({ openPhone }) => {
@@ -105,6 +113,13 @@ test("no forecast, then loading", async ({ openPhone }) => {
   await navigateTo(page, "Conditions");
   await expect(page.getByRole("heading", { name: "No forecast" })).toBeVisible();
   await captureScreen(page, "conditions", "error");
+  await setConnected(page, false);
+  await page.getByRole("button", { name: "Try again" }).last().waitFor();
+  await captureScreen(page, "conditions", "offline");
+  await navigateTo(page, "Spots");
+  await expect(page.getByText("Changes sync later")).toBeVisible();
+  await captureScreen(page, "spots", "offline");
+  await setConnected(page, true);
 
   await page.route("**/conditions", () => undefined);
   await page.reload();
@@ -112,12 +127,30 @@ test("no forecast, then loading", async ({ openPhone }) => {
   await captureBothScreens(page, "loading");
   await navigateTo(page, "Planner");
   await captureScreen(page, "planner", "loading");
+  await navigateTo(page, "Spots");
+  await captureScreen(page, "spots", "loading");
 });
 
 test("spots", async ({ openPhone }) => {
-  const page = await openPhone(await createRider({ preset: "expert" }));
+  const rider = await createRider({ preset: "expert" });
+  await rider.api.PUT("/me", { body: { sports: ["kite", "wing"] } });
+  const sportRanges = (["kite", "wing"] as const).map((sport) => ({
+    sport,
+    minKt: 15,
+    maxKt: 25,
+    goodDirs: [225, 270, 315],
+  }));
+  const spot = await createHomeSpot(rider, {
+    name: "Bolonia",
+    lat: 36.08,
+    lon: -5.77,
+    sportRanges,
+  });
+  await fixForecast(spot, { hours: createHours(18) });
+  const page = await openPhone(rider);
   await navigateTo(page, "Spots");
   await expect(page.getByText(/^Home · /)).toBeVisible();
+  await expect(page.getByRole("img", { name: "Wind unknown" })).toHaveCount(0);
   await captureScreen(page, "spots", "default");
 
   await page

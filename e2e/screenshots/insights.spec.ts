@@ -6,7 +6,7 @@ import { navigateTo, openTab, setConnected } from "../support/phone";
 import { createEmptyRider } from "../support/recording";
 import { createRider } from "../support/riders";
 import { captureScreen } from "../support/screenshots";
-import { breakTable } from "../support/sqlite";
+import { breakTable, lockDatabase } from "../support/sqlite";
 
 const BRIEFING_SECTIONS = { bails: "Recent bails", goal: "Your goal" };
 const ANALYTICS_SECTIONS = {
@@ -119,6 +119,20 @@ test("an unreadable history, then a loading forecast", async ({ openPhone }) => 
   await navigateTo(page, "Analytics");
   await scrollToHeading(page, "Ahead");
   await captureScreen(page, "analytics", "loading");
+});
+
+test("a loading history", async ({ openPhone }) => {
+  const rider = await createRider({ preset: "beginner", isPaid: true });
+  const page = await openPhone(rider);
+  await expect(page.getByRole("button", { name: "Briefing" })).toBeVisible();
+  await lockDatabase(page, rider);
+  const skeleton = page.getByRole("progressbar", { name: "Loading" }).filter({ visible: true });
+  for (const screenName of ["Briefing", "Analytics"] as const) {
+    await navigateTo(page, screenName);
+    await expect(page.getByRole("heading", { name: screenName })).toBeVisible();
+    await expect(skeleton.last()).toBeVisible();
+    await captureScreen(page, screenName.toLowerCase(), "loading-history");
+  }
 });
 
 test("a free rider", async ({ openPhone }) => {

@@ -38,6 +38,15 @@ test("a calm day", async ({ openPhone }) => {
   await captureScreen(page, "planner", "filled-up");
   await page.getByRole("button", { name: "Saved plans" }).click();
   await captureScreen(page, "saved-plans", "empty");
+
+  await page.getByRole("button", { name: "Plan a session" }).click();
+  const removeButtons = page.getByRole("button", { name: /^Remove / });
+  for (const count of [3, 2, 1]) {
+    await expect(removeButtons).toHaveCount(count);
+    await removeButtons.first().click();
+  }
+  await expect(removeButtons).toHaveCount(0);
+  await captureScreen(page, "planner", "empty");
 });
 
 test("unknown conditions and a draft", async ({ openPhone }) => {
@@ -57,4 +66,12 @@ test("unknown conditions and a draft", async ({ openPhone }) => {
   await expect(page.getByText("Draft", { exact: true })).toBeVisible();
   await expect(page.getByText("Plan saved")).toBeHidden();
   await captureScreen(page, "saved-plans", "draft");
+
+  await setConnected(page, false);
+  await captureScreen(page, "saved-plans", "offline");
+  await page
+    .getByRole("button", { name: /^Delete / })
+    .first()
+    .click();
+  await captureScreen(page, "saved-plans", "delete");
 });

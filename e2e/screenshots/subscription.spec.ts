@@ -17,7 +17,16 @@ test("subscription", async ({ openPhone }) => {
   await page.getByRole("button", { name: "Try again" }).click();
   await joinButton.waitFor();
   await captureScreen(page, "subscription", "default");
+  await page
+    .getByRole("heading", { name: "What members get" })
+    .evaluate((heading) => heading.scrollIntoView({ block: "start" }));
+  await captureScreen(page, "subscription", "benefits");
+  await page.getByRole("button", { name: "Privacy" }).scrollIntoViewIfNeeded();
+  await captureScreen(page, "subscription", "terms");
 
+  await navigateTo(page, "Tabs");
+  await navigateTo(page, "Subscription");
+  await joinButton.waitFor();
   await setConnected(page, false);
   await captureScreen(page, "subscription", "offline");
   await setConnected(page, true);
@@ -38,4 +47,15 @@ test("subscription", async ({ openPhone }) => {
   await navigateTo(page, "Subscription");
   await page.getByText(/Your membership ended on/).waitFor();
   await captureScreen(page, "subscription", "lapsed");
+});
+
+test("loading offers", async ({ openPhone }) => {
+  const page = await openPhone(await createRider({ preset: "beginner" }));
+  await navigateTo(page, "Tabs");
+  await page.evaluate(() => {
+    window.spindrift.subscription.getOffers = () => new Promise(() => undefined);
+  });
+  await navigateTo(page, "Subscription");
+  await page.getByRole("progressbar", { name: "Loading" }).last().waitFor();
+  await captureScreen(page, "subscription", "loading");
 });

@@ -1,6 +1,6 @@
 export { type AxisLabel, AxisLabels } from "./AxisLabels";
 export { type Bar, BarSeries } from "./BarSeries";
 export { ChartFrame } from "./ChartFrame";
-export type { ChartScale } from "./chartScale";
+export { type ChartScale, createChartScale } from "./chartScale";
 export { GridLines } from "./GridLines";
 export { LineSeries } from "./LineSeries";

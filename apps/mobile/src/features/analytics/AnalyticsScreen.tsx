@@ -5,7 +5,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAccount } from "../../account/AccountContext";
-import { Banner, EmptyState, ErrorState, Screen, SkeletonList } from "../../components";
+import { Banner, EmptyState, ErrorState, Screen } from "../../components";
 import { useBag, useProfile, useSpots } from "../../hooks/riderData";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useIsPaid } from "../../hooks/useIsPaid";
@@ -13,6 +13,7 @@ import { useLocalQuery } from "../../hooks/useLocalQuery";
 import { useNow } from "../../hooks/useNow";
 import { useSpotSnapshots } from "../conditions";
 import { AnalyticsReport } from "./AnalyticsReport";
+import { AnalyticsSkeleton } from "./AnalyticsSkeleton";
 import { ExampleScreen } from "./example/ExampleScreen";
 import { createExampleHeatSamples } from "./example/exampleHeat";
 import { useExampleRider } from "./example/exampleRider";
@@ -59,7 +60,7 @@ function MemberContent(): ReactElement {
   const isOffline = useIsOffline();
   const { data: history, isError, refetch } = useLocalQuery(historyQuery);
   if (isError) return <ErrorState message={t("loadFailed")} onRetry={refetch} />;
-  if (!history) return <SkeletonList rowCount={3} rowHeight={200} />;
+  if (!history) return <AnalyticsSkeleton />;
   if (history.length === 0) {
     const onPress = (): void => navigation.navigate("LogPastSession");
     return (

@@ -149,6 +149,7 @@ export const analyticsStrings = {
   },
   windows: {
     title: "Best windows",
+    windFrom: "{{direction}}\u00a0wind",
     detail: "Next 48 h · all-time rates",
     bestWind: "Your wind",
     record: "You land {{rate}} in {{wind}} · {{attempts}}",

@@ -2,7 +2,7 @@ import { formatLocalTime, getDeviceTimeZone } from "@spindrift/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Badge, Text } from "../../components";
+import { Text } from "../../components";
 import { InsightPanel, WithheldNote } from "../analytics";
 import { BriefingTrickRow } from "./BriefingTrickRow";
 import type { BriefingView } from "./briefingView";
@@ -26,7 +26,9 @@ export function BailsPanel({ view: { briefing, bag } }: { view: BriefingView }):
             day: formatLocalTime(lastAttemptAt, getDeviceTimeZone(), "D MMM"),
           })}
           trailing={
-            <Badge kind="bailed" label={t("bails.count", { count: attemptCount - landedCount })} />
+            <Text variant="numberSmall" tone="danger">
+              {t("bails.count", { count: attemptCount - landedCount })}
+            </Text>
           }
         >
           <CoachingCue trick={trick} />

@@ -4,13 +4,14 @@ import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Button, ErrorState, Screen, Skeleton, SkeletonList, SportTabs } from "../../components";
+import { Button, ErrorState, Screen, SportTabs } from "../../components";
 import { useIsPaid } from "../../hooks/useIsPaid";
 import { ExampleScreen, useExampleRider } from "../analytics";
 import { RefreshNotice } from "../conditions";
 import { StartSessionButton } from "../recording";
 import { SendToWatchButton } from "../watch";
 import { BailsPanel } from "./BailsPanel";
+import { BriefingSkeleton, ConditionsHeroSkeleton } from "./BriefingSkeleton";
 import type { BriefingView } from "./briefingView";
 import { ConditionsHero } from "./ConditionsHero";
 import { createExampleBriefing } from "./exampleBriefing";
@@ -72,14 +73,10 @@ function MemberBriefing(): ReactElement {
       <SportTabs sports={sports} value={sport} onChange={setSport} />
       {conditions && <RefreshNotice conditions={conditions} />}
       {!view && isError && <ErrorState message={t("loadFailed")} onRetry={retry} />}
-      {!view && !isError && <SkeletonList rowCount={3} rowHeight={200} />}
+      {!view && !isError && <BriefingSkeleton />}
       {view && (
         <>
-          {conditions?.isLoading ? (
-            <Skeleton height={260} radius={20} />
-          ) : (
-            <ConditionsHero view={view} />
-          )}
+          {conditions?.isLoading ? <ConditionsHeroSkeleton /> : <ConditionsHero view={view} />}
           <TrickSections view={view} />
         </>
       )}

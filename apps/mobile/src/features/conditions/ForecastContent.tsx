@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ErrorState, SectionHeader, SkeletonList } from "../../components";
+import { ErrorState, SectionHeader } from "../../components";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { ForecastCharts } from "./charts/ForecastCharts";
+import { ForecastSkeleton } from "./ForecastSkeleton";
 import { formatSnapshotAge } from "./forecastTime";
 import { RefreshNotice } from "./RefreshNotice";
 import type { SpotConditions } from "./useSpotConditions";
@@ -14,7 +15,7 @@ export function ForecastContent({ conditions }: { conditions: SpotConditions }):
   const isOffline = useIsOffline();
   const { snapshot, summary, clock, isLoading, isFetching, refresh } = conditions;
 
-  if (isLoading) return <SkeletonList rowCount={3} rowHeight={160} />;
+  if (isLoading) return <ForecastSkeleton />;
   if (!snapshot) {
     return (
       <ErrorState

@@ -1,17 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
-import MapPin from "lucide-react-native/icons/map-pin";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EmptyState } from "../../components";
+import { SpotArt } from "./SpotArt";
 
 export function NoSpotState(): ReactElement {
   const { t } = useTranslation("conditions");
   const navigation = useNavigation();
   return (
     <EmptyState
-      icon={MapPin}
+      artwork={<SpotArt />}
       title={t("empty.title")}
       message={t("empty.message")}
       action={{

@@ -29,10 +29,16 @@ export function VerdictPanel({ outlooks, clock }: VerdictPanelProps): ReactEleme
             className={`gap-0.5 py-2.5 ${index > 0 ? "border-t border-border" : ""}`}
           >
             <View className="flex-row items-center gap-2">
-              <Text variant="bodyStrong">{sport}</Text>
-              <Text variant="captionStrong" className="flex-1">
-                {window}
-              </Text>
+              <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
+                <Text variant="bodyStrong" className="min-w-11">
+                  {sport}
+                </Text>
+                {window && (
+                  <Text variant="captionStrong" className="shrink">
+                    {window}
+                  </Text>
+                )}
+              </View>
               <Badge kind={outlook.verdict} />
             </View>
             <Text variant="caption" tone="muted">

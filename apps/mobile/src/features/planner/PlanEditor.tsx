@@ -3,7 +3,7 @@ import Bookmark from "lucide-react-native/icons/bookmark";
 import Shuffle from "lucide-react-native/icons/shuffle";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import type { ScrollView } from "react-native";
+import { type ScrollView, View } from "react-native";
 import { useAnimatedRef } from "react-native-reanimated";
 
 import {
@@ -109,10 +109,10 @@ export function PlanEditor({
       }
       footer={
         savedPlan && !form.hasChanges ? (
-          <>
-            <TodayButton plan={savedPlan} />
-            <SendToWatchButton planId={savedPlan.id} size="small" />
-          </>
+          <View className="flex-row flex-wrap gap-2">
+            <SendToWatchButton planId={savedPlan.id} size="small" className="grow" />
+            <TodayButton plan={savedPlan} className="grow" />
+          </View>
         ) : (
           <Button
             label={t("save")}

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { findTrick } from "@spindrift/catalog";
 import { explainPlan, MAX_PLAN_TRICK_COUNT, type PlanInput } from "@spindrift/domain";
+import ListChecks from "lucide-react-native/icons/list-checks";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,7 +9,7 @@ import type { ScrollView } from "react-native";
 import type { AnimatedRef } from "react-native-reanimated";
 import Sortable from "react-native-sortables";
 
-import { Button, Text } from "../../components";
+import { Button, EmptyState, Text } from "../../components";
 import { TrickPickerDialog } from "../tricks";
 import { PlanTrickRow } from "./PlanTrickRow";
 import type { PlanForm } from "./usePlanForm";
@@ -40,9 +41,7 @@ export function PlanTrickList({ form, input, scrollRef }: PlanTrickListProps): R
   return (
     <>
       {items.length === 0 && (
-        <Text tone="muted" className="py-6 text-center">
-          {t("noTricks")}
-        </Text>
+        <EmptyState icon={ListChecks} title={t("noTricksTitle")} message={t("noTricks")} />
       )}
       <Sortable.Grid
         data={items}

@@ -1,20 +1,15 @@
-import {
-  formatHeight,
-  getTrickState,
-  joinMeasurement,
-  type PlanItem,
-  type Trick,
-} from "@spindrift/domain";
+import { getTrickState, type PlanItem } from "@spindrift/domain";
 import GripVertical from "lucide-react-native/icons/grip-vertical";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
 import Sortable from "react-native-sortables";
 
-import { IconButton, Panel, TrickRow } from "../../components";
-import { useBag, useProfile } from "../../hooks/riderData";
+import { IconButton, Panel, Text, TrickCard } from "../../components";
+import { useBag } from "../../hooks/riderData";
 import { useThemeColors } from "../../theme";
+import { PlanReasonLine } from "./PlanReasonLine";
 
 type PlanTrickRowProps = {
   item: PlanItem;
@@ -30,26 +25,15 @@ export function PlanTrickRow(props: PlanTrickRowProps): ReactElement {
   const { item, position, trickCount, onMove, onOpen, onRemove } = props;
   const { t } = useTranslation(["planner", "shared"]);
   const colors = useThemeColors();
-  const { units } = useProfile();
   const bag = useBag();
-  const { trick, reason } = item;
+  const { trick } = item;
 
-  function describeLimits({ minWindKt = 0, maxWindKt, minWaveM }: Trick): string {
-    const limits = [
-      maxWindKt && t("limit.windRange", { min: minWindKt, max: maxWindKt }),
-      !maxWindKt && minWindKt && t("limit.minWind", { min: minWindKt }),
-      minWaveM && t("limit.minWave", { height: joinMeasurement(formatHeight(minWaveM, units)) }),
-    ];
-    return limits.filter(Boolean).join(", ");
-  }
-
-  const reasonText = t(`reason.${reason}`, { limits: describeLimits(trick) });
   const moveActions = [
     ...(position > 1 ? [{ name: "moveUp", label: t("moveUp") }] : []),
     ...(position < trickCount ? [{ name: "moveDown", label: t("moveDown") }] : []),
   ];
   return (
-    <Panel padding="none" className="flex-row items-center pr-1">
+    <Panel padding="none" className="flex-row items-center">
       <Sortable.Handle>
         <View
           accessible
@@ -64,22 +48,28 @@ export function PlanTrickRow(props: PlanTrickRowProps): ReactElement {
           <GripVertical size={20} color={colors.textMuted} />
         </View>
       </Sortable.Handle>
-      <View className="flex-1">
-        <TrickRow
-          trick={trick}
-          state={getTrickState(trick, bag)}
-          subtitle={`${t(`shared:band.${trick.band}`)} · ${reasonText}`}
-          onPress={onOpen}
-          actions={
-            <IconButton
-              icon={X}
-              variant="plain"
-              label={t("remove", { name: trick.name })}
-              onPress={onRemove}
-            />
-          }
-        />
-      </View>
+      <Pressable
+        role="button"
+        onPress={() => onOpen()}
+        className="flex-1 flex-row items-center gap-3 py-2 active:opacity-60"
+      >
+        <TrickCard trick={trick} state={getTrickState(trick, bag)} width={46} />
+        <View className="flex-1">
+          <Text variant="overline" tone="muted">
+            {t(`shared:band.${trick.band}`)}
+          </Text>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {trick.name}
+          </Text>
+          <PlanReasonLine {...item} />
+        </View>
+      </Pressable>
+      <IconButton
+        icon={X}
+        variant="plain"
+        label={t("remove", { name: trick.name })}
+        onPress={onRemove}
+      />
     </Panel>
   );
 }

@@ -78,6 +78,16 @@ describe("a new plan", () => {
     expect(screen.getByText(/^Fewer than three of your next tricks fit/)).toBeOnTheScreen();
   });
 
+  it("drops the fill-up notice once the rider edits the list", async () => {
+    const phone = createForecastPhone({ marks: GROM_MARKS });
+    serveForecast(phone, { windKt: 2, gustKt: 3 });
+    await openPlanner(phone);
+
+    await userEvent.press(screen.getAllByRole("button", { name: /^Remove / })[0]);
+
+    expect(screen.queryByText(/^Fewer than three/)).toBeNull();
+  });
+
   it("gets other tricks on New picks", async () => {
     await openPlanner(createForecastPhone({ marks: GROM_MARKS }));
     const firstLabels = listTrickLabels();
@@ -145,6 +155,15 @@ describe("a saved plan", () => {
     await pressButton("Ride it today: Rolls");
 
     expect(await screen.findByText("Today")).toBeOnTheScreen();
+  });
+
+  it("opens in the planner from the list", async () => {
+    const app = await renderApp({ plans: [plan] });
+    await app.navigate("SavedPlans");
+
+    await pressButton("Edit Rolls");
+
+    expect(await screen.findByLabelText("Plan name")).toHaveDisplayValue("Rolls");
   });
 
   it("is deleted after a confirmation", async () => {

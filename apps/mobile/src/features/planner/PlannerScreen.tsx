@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Screen, SkeletonList } from "../../components";
+import { Screen, Skeleton, SkeletonList } from "../../components";
 import { useProfile } from "../../hooks/riderData";
 import type { RootScreenProps } from "../../navigation/params";
 import { PlanEditor } from "./PlanEditor";
@@ -19,7 +19,10 @@ export function PlannerScreen({ navigation, route }: RootScreenProps<"Planner">)
   if (!isReady) {
     return (
       <Screen title={t("title")} onBack={navigation.goBack}>
-        <SkeletonList rowCount={6} rowHeight={76} />
+        <Skeleton height={72} />
+        <Skeleton height={54} radius={16} />
+        <Skeleton height={24} width={96} />
+        <SkeletonList rowCount={5} rowHeight={82} />
       </Screen>
     );
   }

@@ -1,11 +1,12 @@
 import { findTrick } from "@spindrift/catalog";
 import type { Plan } from "@spindrift/domain";
+import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash-2";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
 
-import { Badge, IconButton, ListRow, Panel } from "../../components";
+import { Badge, Button, Hero, IconButton, Panel, Text } from "../../components";
 import { useBag } from "../../hooks/riderData";
 import { useTodaysPlan } from "../../hooks/useTodaysPlan";
 import { TrickCardStrip } from "../tricks";
@@ -23,32 +24,54 @@ export function SavedPlanCard({ plan, onOpen, onDelete }: SavedPlanCardProps): R
   const isToday = useTodaysPlan()?.id === plan.id;
   const isDraft = usePlanLimit().isDraft(plan.id);
   const tricks = plan.trickIds.flatMap((id) => findTrick(id) ?? []);
-  return (
-    <Panel padding="rows" className="mb-3">
-      <ListRow
-        title={plan.name}
-        subtitle={`${t(`shared:sport.${plan.sport}`)} · ${t("trickCount", { count: tricks.length })}`}
-        trailing={
-          <View className="gap-1">
-            {isDraft && <Badge kind="neutral" label={t("draft.badge")} />}
+  const content = (
+    <>
+      <View className="-mr-2 -mt-1 flex-row items-start">
+        <Pressable
+          role="button"
+          onPress={() => onOpen()}
+          className="flex-1 gap-1 active:opacity-60"
+        >
+          <Text variant="titleSmall" numberOfLines={2}>
+            {plan.name}
+          </Text>
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
             {isToday && <Badge kind="upNext" label={t("savedPlans.today")} />}
+            {isDraft && <Badge kind="neutral" label={t("draft.badge")} />}
+            <Text variant="caption" tone="muted">
+              {`${t(`shared:sport.${plan.sport}`)} · ${t("trickCount", { count: tricks.length })}`}
+            </Text>
           </View>
-        }
-        onPress={onOpen}
-        actions={
-          <IconButton
-            icon={Trash}
-            variant="plain"
-            label={t("deletion.open", { name: plan.name })}
-            onPress={onDelete}
-          />
-        }
-      />
-      <View className="gap-3 pb-3">
-        <TrickCardStrip key={plan.id} tricks={tricks} bag={bag} cardWidth={CARD_WIDTH} />
-        <DraftNotice plan={plan} />
-        <TodayButton plan={plan} size="small" />
+        </Pressable>
+        <IconButton
+          icon={Trash}
+          variant="plain"
+          label={t("deletion.open", { name: plan.name })}
+          onPress={onDelete}
+        />
       </View>
-    </Panel>
+      <TrickCardStrip key={plan.id} tricks={tricks} bag={bag} cardWidth={CARD_WIDTH} />
+      <DraftNotice plan={plan} />
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          variant="outline"
+          size="small"
+          icon={Pencil}
+          label={t("savedPlans.edit")}
+          accessibilityLabel={t("savedPlans.editLabel", { name: plan.name })}
+          className="grow"
+          onPress={onOpen}
+        />
+        <TodayButton plan={plan} className="grow" />
+      </View>
+    </>
+  );
+  // A draft's notice lacks contrast on the gradient.
+  return isToday && !isDraft ? (
+    <Hero shape="panel" className="mb-3 gap-3">
+      {content}
+    </Hero>
+  ) : (
+    <Panel className="mb-3 gap-3">{content}</Panel>
   );
 }

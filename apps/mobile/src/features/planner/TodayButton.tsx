@@ -8,18 +8,19 @@ import { useTodaysPlan } from "../../hooks/useTodaysPlan";
 import { StartSessionButton } from "../recording";
 import { usePlanActions } from "./usePlanActions";
 
-type TodayButtonProps = { plan: Plan; size?: "small" };
+type TodayButtonProps = { plan: Plan; className?: string };
 
 /** Makes `plan` today's, or starts a session when it already is. */
-export function TodayButton({ plan, size }: TodayButtonProps): ReactElement {
+export function TodayButton({ plan, className }: TodayButtonProps): ReactElement {
   const { t } = useTranslation("planner");
   const { setTodaysPlan } = usePlanActions();
   if (useTodaysPlan()?.id === plan.id)
-    return <StartSessionButton size={size} params={{ sport: plan.sport }} />;
+    return <StartSessionButton size="small" className={className} params={{ sport: plan.sport }} />;
   return (
     <Button
-      size={size}
-      variant={size ? "outline" : "primary"}
+      size="small"
+      variant="outline"
+      className={className}
       icon={CalendarCheck}
       label={t("rideToday")}
       accessibilityLabel={t("rideTodayLabel", { name: plan.name })}

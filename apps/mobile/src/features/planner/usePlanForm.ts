@@ -69,7 +69,7 @@ export function usePlanForm({ savedPlan, initialSport, getInput }: PlanFormOptio
     name,
     hasChanges: savedPlan ? isDifferentFrom(savedPlan) : name !== "" || list.isEdited,
     setName,
-    setTrickIds: (trickIds) => setList({ ...list, trickIds, isEdited: true }),
+    setTrickIds: (trickIds) => setList({ ...list, trickIds, isFilledUp: false, isEdited: true }),
     selectSport: (sport) => sport !== list.sport && setList(suggestTricks(sport)),
     regenerateTricks,
   };

@@ -7,34 +7,17 @@ import Svg, { Path } from "react-native-svg";
 
 import { Text } from "../../components";
 import { useThemeColors } from "../../theme";
+import {
+  type CompassRing,
+  createSectorPath,
+  getRingPoint,
+  getSector,
+  SECTOR_DIRECTIONS,
+} from "./compassGeometry";
 
 const SIZE = 228;
-const OUTER_RADIUS = SIZE / 2 - 2;
-const INNER_RADIUS = 46;
+const RING: CompassRing = { size: SIZE, outerRadius: SIZE / 2 - 2, innerRadius: 46 };
 const TARGET_SIZE = 56;
-
-/** A verdict accepts wind within 22.5 degrees of a direction, which is exactly one sector. */
-const SECTOR_DEG = 45;
-const SECTOR_DIRECTIONS = [0, 45, 90, 135, 180, 225, 270, 315];
-
-function getPoint(direction: number, radius: number): [x: number, y: number] {
-  const angle = (direction * Math.PI) / 180;
-  return [SIZE / 2 + radius * Math.sin(angle), SIZE / 2 - radius * Math.cos(angle)];
-}
-
-function createSectorPath(direction: number): string {
-  const [start, end] = [direction - SECTOR_DEG / 2, direction + SECTOR_DEG / 2];
-  return [
-    `M${getPoint(start, OUTER_RADIUS)}`,
-    `A${OUTER_RADIUS},${OUTER_RADIUS} 0 0 1 ${getPoint(end, OUTER_RADIUS)}`,
-    `L${getPoint(end, INNER_RADIUS)}`,
-    `A${INNER_RADIUS},${INNER_RADIUS} 0 0 0 ${getPoint(start, INNER_RADIUS)}Z`,
-  ].join("");
-}
-
-function getSector(direction: number): number {
-  return (Math.round(direction / SECTOR_DEG) * SECTOR_DEG) % 360;
-}
 
 type CompassControlProps = { directions: number[]; onChange: (directions: number[]) => void };
 
@@ -59,7 +42,7 @@ export function CompassControl({ directions, onChange }: CompassControlProps): R
           {SECTOR_DIRECTIONS.map((sector) => (
             <Path
               key={sector}
-              d={createSectorPath(sector)}
+              d={createSectorPath(RING, sector)}
               fill={selectedSectors.has(sector) ? colors.primary : colors.text}
               fillOpacity={selectedSectors.has(sector) ? 1 : 0.08}
               stroke={colors.surface}
@@ -70,7 +53,7 @@ export function CompassControl({ directions, onChange }: CompassControlProps): R
       </View>
       <Wind size={28} color={colors.link} />
       {SECTOR_DIRECTIONS.map((sector) => {
-        const [x, y] = getPoint(sector, (OUTER_RADIUS + INNER_RADIUS) / 2);
+        const [x, y] = getRingPoint(RING, sector, (RING.outerRadius + RING.innerRadius) / 2);
         const isSelected = selectedSectors.has(sector);
         return (
           <Pressable

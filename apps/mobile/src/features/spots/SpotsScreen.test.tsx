@@ -2,7 +2,7 @@ import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/rea
 
 import { DEFAULT_POSITION } from "../../../../../dev/fakes/src/location";
 import { buildSession, buildSpot } from "../../../test/builders";
-import { createForecastPhone, HOME_SPOT } from "../../../test/forecast";
+import { createForecastPhone, HOME_SPOT, serveForecast } from "../../../test/forecast";
 import { pressButton } from "../../../test/interactions";
 import { renderApp } from "../../../test/renderApp";
 import { findProfile } from "../../repositories/profile";
@@ -38,6 +38,25 @@ describe("SpotsScreen", () => {
 
     expect(await screen.findByRole("button", { name: "Edit Punta Paloma" })).toBeOnTheScreen();
     expect((await listSpots(app.database))[1]).toMatchObject(DEFAULT_POSITION);
+  });
+
+  it("shows a spot's current wind", async () => {
+    const phone = createForecastPhone();
+    serveForecast(phone, { windKt: 21.4, windDir: 90 });
+    const app = await renderApp(phone);
+
+    await app.navigate("Spots");
+
+    expect(await screen.findByLabelText("21 knots from E")).toBeOnTheScreen();
+  });
+
+  it("shows no wind for a spot without a forecast", async () => {
+    const app = await renderApp({ spots: [HOME_SPOT] });
+
+    await app.navigate("Spots");
+
+    await screen.findByText(/No forecast yet/);
+    expect(screen.getByLabelText("Wind unknown")).toBeOnTheScreen();
   });
 
   it("points to the map pin when location is denied", async () => {

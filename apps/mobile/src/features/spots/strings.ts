@@ -7,6 +7,11 @@ export const spotsStrings = {
   map: "Map of your spots",
   pin: "Pin for {{name}}",
   offline: "You’re offline. Changes sync later.",
+  dial: {
+    unit: "kt",
+    label: "{{speed}} knots from {{direction}}",
+    unknown: "Wind unknown",
+  },
   picker: {
     title: "Drop the pin",
     map: "Map with the spot’s pin",

@@ -1,21 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
-import { getTrick } from "@spindrift/catalog";
 import { formatLocalTime, getDeviceTimeZone } from "@spindrift/domain";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Hero, IconButton, Text, TrickCard } from "../../components";
+import { Badge, Hero, IconButton, Text } from "../../components";
 import { useProfile } from "../../hooks/riderData";
 import { useIsPaid } from "../../hooks/useIsPaid";
 import type { Entitlement } from "../../services/subscription";
+import { CardHand } from "./CardHand";
 
-const HERO_CARDS = [
-  { trickId: "wing-frontside-360", angle: "-10deg" },
-  { trickId: "surf-frontside-air-reverse", angle: "0deg" },
-  { trickId: "kite-back-roll", angle: "10deg" },
-];
+const HERO_TRICK_IDS = ["wing-frontside-360", "surf-frontside-air-reverse", "kite-back-roll"];
 
 function getStatusKey(
   isPaid: boolean,
@@ -46,17 +42,17 @@ export function MembershipHero({
           label={t("shared:action.back")}
           onPress={navigation.goBack}
         />
-        <View aria-hidden className="flex-row pb-2 pr-2 pt-1">
-          {HERO_CARDS.map(({ trickId, angle }) => (
-            <View key={trickId} className="-ml-4" style={{ transform: [{ rotate: angle }] }}>
-              <TrickCard trick={getTrick(trickId)} state="landed" width={64} />
-            </View>
-          ))}
+        <View className="pb-3 pr-2">
+          <CardHand trickIds={HERO_TRICK_IDS} cardWidth={64} />
         </View>
       </View>
-      <Text variant="overline" tone="link">
-        {t("overline")}
-      </Text>
+      {isPaid ? (
+        <Badge kind="member" className="self-start" />
+      ) : (
+        <Text variant="overline" tone="link">
+          {t("overline")}
+        </Text>
+      )}
       <Text variant="title" role="heading">
         {isPaid ? t("title.member") : unpaidTitle}
       </Text>

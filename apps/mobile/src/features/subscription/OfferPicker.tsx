@@ -1,3 +1,4 @@
+import Circle from "lucide-react-native/icons/circle";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -34,7 +35,11 @@ export function OfferPicker({ offers, planId, onSelect }: OfferPickerProps): Rea
           >
             <View className="min-h-6 flex-row items-center justify-between">
               <Text variant="bodyStrong">{t(`plan.${offer.planId}`)}</Text>
-              {isSelected && <CircleCheck size={22} color={colors.link} />}
+              {isSelected ? (
+                <CircleCheck size={22} color={colors.link} />
+              ) : (
+                <Circle size={22} color={colors.borderStrong} />
+              )}
             </View>
             <Text variant="number">{offer.priceText}</Text>
             <View className="flex-row flex-wrap items-center justify-between gap-1">

@@ -32,6 +32,14 @@ it("names the supported watches before the purchase", async () => {
   expect(await screen.findByText(/Wear OS 4 or later/)).toBeOnTheScreen();
 });
 
+it("links to the privacy page", async () => {
+  await openSubscription();
+
+  await pressButton("Privacy");
+
+  expect(await screen.findByText("Your rides are yours")).toBeOnTheScreen();
+});
+
 it("buys the selected offer", async () => {
   const app = await openSubscription();
   acceptReceipts(app);

@@ -1,19 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
-import {
-  Banner,
-  Button,
-  ListRow,
-  Panel,
-  Screen,
-  SectionHeader,
-  Skeleton,
-  Text,
-} from "../../components";
+import { Banner, Button, Panel, Screen, SectionHeader, Skeleton, Text } from "../../components";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useIsPaid } from "../../hooks/useIsPaid";
-import { FEATURE_ICONS, PAID_FEATURES } from "./benefits";
+import type { RootScreenProps } from "../../navigation/params";
+import { BenefitGrid } from "./BenefitGrid";
 import { MembershipHero } from "./MembershipHero";
 import { OfferPicker } from "./OfferPicker";
 import { getFailureNotice, type Notice, useSubscriptionScreen } from "./useSubscriptionScreen";
@@ -26,7 +19,7 @@ const INFORMATIVE_NOTICES: readonly Notice[] = [
   "unconfirmed",
 ];
 
-export function SubscriptionScreen(): ReactElement {
+export function SubscriptionScreen({ navigation }: RootScreenProps<"Subscription">): ReactElement {
   const { t } = useTranslation(["subscription", "watch", "shared"]);
   const isPaid = useIsPaid();
   const isOffline = useIsOffline();
@@ -65,13 +58,25 @@ export function SubscriptionScreen(): ReactElement {
 
   return (
     <Screen
+      title={t("barTitle")}
+      onBack={navigation.goBack}
       hero={<MembershipHero entitlement={entitlement} />}
       footer={(isPaid || offer || notice) && footer}
     >
       {!isPaid && (
         <>
           {isOffline && <Banner kind="offline" message={t("offline")} />}
-          {offers.isPending && <Skeleton height={116} radius={20} />}
+          {offers.isPending && (
+            <View
+              accessible
+              role="progressbar"
+              aria-label={t("shared:loading")}
+              className="flex-row justify-between"
+            >
+              <Skeleton height={116} width="48%" />
+              <Skeleton height={116} width="48%" />
+            </View>
+          )}
           {offers.isError && (
             <Banner
               kind="warning"
@@ -89,33 +94,30 @@ export function SubscriptionScreen(): ReactElement {
         </>
       )}
       <SectionHeader title={t("benefitsTitle")} />
-      <Panel padding="rows">
-        {PAID_FEATURES.map((feature) => (
-          <ListRow
-            key={feature}
-            icon={FEATURE_ICONS[feature]}
-            title={t(`benefits.${feature}.title`)}
-            subtitle={
-              feature === "watch"
-                ? `${t("benefits.watch.message")} ${t("watch:supported.wearOs")}`
-                : t(`benefits.${feature}.message`)
-            }
-          />
-        ))}
+      <BenefitGrid />
+      <Panel className="gap-1">
+        <Text variant="bodyStrong">{t("watch:supported.title")}</Text>
+        <Text variant="caption" tone="muted">
+          {`${t("watch:supported.wearOs")} ${t("watch:supported.others")}`}
+        </Text>
       </Panel>
-      <Text variant="caption" tone="muted">
-        {t("watch:supported.others")}
-      </Text>
       <Text variant="caption" tone="muted">
         {t("terms")}
       </Text>
-      <Button
-        variant="text"
-        label={t("restore")}
-        isBusy={runningAction === "restore"}
-        isDisabled={isBlocked}
-        onPress={() => runAction("restore")}
-      />
+      <View className="flex-row flex-wrap justify-center gap-x-4">
+        <Button
+          variant="text"
+          label={t("restore")}
+          isBusy={runningAction === "restore"}
+          isDisabled={isBlocked}
+          onPress={() => runAction("restore")}
+        />
+        <Button
+          variant="text"
+          label={t("privacy")}
+          onPress={() => navigation.navigate("Privacy")}
+        />
+      </View>
     </Screen>
   );
 }

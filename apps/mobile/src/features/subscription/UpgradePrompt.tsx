@@ -1,12 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { create } from "zustand";
 
 import { Dialog, Hero, Text } from "../../components";
-import { FIXED_COLORS } from "../../theme";
-import { FEATURE_ICONS, type PaidFeature } from "./benefits";
+import { FeatureArt } from "./FeatureArt";
+import type { PaidFeature } from "./paidFeatures";
 
 const usePromptedFeature = create<PaidFeature | null>(() => null);
 
@@ -25,7 +24,6 @@ export function UpgradePromptHost(): ReactElement | null {
   // A sign-out unmounts the host, and the next rider must not see the prompt.
   useEffect(() => closeUpgradePrompt, []);
   if (!feature) return null;
-  const Icon = FEATURE_ICONS[feature];
 
   function openOffers(): void {
     closeUpgradePrompt();
@@ -41,9 +39,7 @@ export function UpgradePromptHost(): ReactElement | null {
       onClose={closeUpgradePrompt}
     >
       <Hero shape="panel" className="items-center gap-2">
-        <View className="h-20 w-20 items-center justify-center rounded-full bg-white/10">
-          <Icon size={40} color={FIXED_COLORS.accent} />
-        </View>
+        <FeatureArt feature={feature} />
         <Text variant="titleSmall" className="text-center">
           {t(`benefits.${feature}.title`)}
         </Text>

@@ -12,6 +12,7 @@ export const subscriptionStrings = {
       earlyAccess: "Members ride new decks before everyone else.",
     },
   },
+  barTitle: "Membership",
   overline: "Spindrift membership",
   title: { free: "Ride with more", member: "You’re a member", lapsed: "Come back in" },
   status: {
@@ -26,20 +27,23 @@ export const subscriptionStrings = {
   benefits: {
     watch: {
       title: "Watch sessions",
-      message: "Log tricks from your wrist, with a suggestion after each one.",
+      message: "Log tricks on a Wear OS watch, and get the next one suggested.",
     },
     briefing: {
-      title: "A briefing before you ride",
+      title: "Ride briefing",
       message: "The best window, your plan and what to try first.",
     },
     analytics: {
       title: "Analytics",
       message: "Trends, heatmaps, spot insights and cross-training.",
     },
-    plans: { title: "Unlimited plans", message: "Free riders keep 3." },
-    clips: { title: "Unlimited clips", message: "Free riders keep 10." },
+    plans: {
+      title: "Unlimited plans",
+      message: "One for every wind and spot. Free riders keep 3.",
+    },
+    clips: { title: "Unlimited clips", message: "Every landing on video. Free riders keep 10." },
     earlyAccess: {
-      title: "Early access and a badge",
+      title: "Early access",
       message: "New decks first, and the member badge on your profile.",
     },
   },
@@ -49,6 +53,7 @@ export const subscriptionStrings = {
   purchase: "Join for {{price}} {{period}}",
   renewal: "Renews until you cancel.",
   restore: "Restore purchases",
+  privacy: "Privacy",
   manage: "Manage in the store",
   terms:
     "Payment goes through your app store account. The membership renews automatically at the same price unless you cancel it in the store at least 24 hours before the period ends.",

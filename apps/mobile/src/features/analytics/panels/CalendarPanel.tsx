@@ -39,7 +39,7 @@ export function CalendarPanel({ analytics }: { analytics: Analytics }): ReactEle
       title={t("calendar.title")}
       sample={describeSessionCount(analytics.totals.sessionCount)}
     >
-      <View className="flex-row flex-wrap justify-between gap-x-4">
+      <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-2">
         <Stat label={t("calendar.days")} value={ridingDayCount} />
         <Stat label={t("calendar.streak")} value={currentStreakWeekCount} />
         <Stat

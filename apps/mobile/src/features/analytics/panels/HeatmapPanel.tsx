@@ -7,7 +7,7 @@ import {
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Banner, Chip, ChipRow, SegmentedControl, Skeleton } from "../../../components";
+import { Banner, Chip, ChipRow, SegmentedControl, Skeleton, Text } from "../../../components";
 import { useIsOffline } from "../../../hooks/useIsOffline";
 import { useLocalQuery } from "../../../hooks/useLocalQuery";
 import type { AnalyticsSource } from "../analyticsSource";
@@ -45,19 +45,25 @@ function SpotHeatmapPanel({
       title={t("heatmap.title")}
       sample={data?.sourceCount ? t(`heatmap.sample.${layer}`, { count: data.sourceCount }) : ""}
     >
-      <ChipRow>
-        {spots.map(({ id, name }) => (
-          <Chip
-            key={id}
-            label={name}
-            isSelected={id === spot.id}
-            onPress={() => onSpotChange(id)}
-          />
-        ))}
-      </ChipRow>
+      {spots.length === 1 ? (
+        <Text variant="label" tone="muted" className="-mt-2">
+          {spot.name}
+        </Text>
+      ) : (
+        <ChipRow>
+          {spots.map(({ id, name }) => (
+            <Chip
+              key={id}
+              label={name}
+              isSelected={id === spot.id}
+              onPress={() => onSpotChange(id)}
+            />
+          ))}
+        </ChipRow>
+      )}
       <SegmentedControl
         options={LAYERS.map((value) => ({ value, label: t(`heatmap.layer.${value}`) }))}
-        className="flex-wrap"
+        isDense
         value={layer}
         onChange={setLayer}
       />

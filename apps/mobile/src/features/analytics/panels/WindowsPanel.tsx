@@ -33,7 +33,8 @@ function WindowRow({ window, source: { now, isExample } }: WindowRowProps): Reac
     sport === "surf"
       ? formatHeight(mean.waveM ?? 0, units)
       : { value: String(Math.round(mean.windKt)), unit: t("unit.knots") };
-  const details = [spot.name, t(`shared:sport.${sport}`), getCompassPoint(mean.windDir)];
+  const windDirection = t("windows.windFrom", { direction: getCompassPoint(mean.windDir) });
+  const details = [spot.name, t(`shared:sport.${sport}`), windDirection];
   return (
     <Pressable
       role={isExample ? undefined : "button"}

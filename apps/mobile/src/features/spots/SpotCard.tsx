@@ -1,0 +1,62 @@
+import type { Spot } from "@spindrift/domain";
+import Pencil from "lucide-react-native/icons/pencil";
+import { type ReactElement, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+
+import { Badge, Hero, IconButton, Panel, Skeleton, Text } from "../../components";
+import { useProfile } from "../../hooks/riderData";
+import { describeSummary, useSpotConditions, VerdictBars } from "../conditions";
+import { WindDial } from "./WindDial";
+
+type SpotCardProps = { spot: Spot; onOpen: () => void; onEdit: () => void };
+
+/** A spot's wind, its best sport's verdict and the next 24 hours. The home spot stands out. */
+export function SpotCard({ spot, onOpen, onEdit }: SpotCardProps): ReactElement | null {
+  const { t } = useTranslation("spots");
+  const isHome = useProfile().homeSpotId === spot.id;
+  const conditions = useSpotConditions(useMemo(() => ({ ...spot, isTravel: false }), [spot]));
+  if (!conditions) return null;
+
+  const { summary, clock, isLoading } = conditions;
+  const { best } = summary;
+  const currentHour = best.verdict === "unknown" ? undefined : best.hours[0];
+  const headline = !isLoading && describeSummary(summary, clock).headline;
+  const content = (
+    <>
+      <Pressable role="button" onPress={() => onOpen()} className="gap-2 active:opacity-60">
+        <View className="flex-row items-center gap-3">
+          <WindDial wind={currentHour ?? null} goodDirs={best.windRange?.goodDirs ?? []} />
+          <View className="flex-1 gap-1">
+            <Text variant="heading" numberOfLines={2} className="pr-8">
+              {spot.name}
+            </Text>
+            <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+              {isLoading ? <Skeleton height={22} width={52} /> : <Badge kind={best.verdict} />}
+              <Text variant="caption" tone="muted" className="shrink">
+                {[isHome && t("home"), headline].filter(Boolean).join(" · ")}
+              </Text>
+            </View>
+          </View>
+        </View>
+        {isLoading && <Skeleton height={64} radius={12} />}
+        {currentHour && <VerdictBars outlook={best} clock={clock} />}
+      </Pressable>
+      <View className="absolute right-2 top-3">
+        <IconButton
+          icon={Pencil}
+          variant="plain"
+          label={t("edit", { name: spot.name })}
+          onPress={onEdit}
+        />
+      </View>
+    </>
+  );
+  return isHome ? (
+    <Hero shape="panel" className="mb-3">
+      {content}
+    </Hero>
+  ) : (
+    <Panel className="mb-3">{content}</Panel>
+  );
+}

@@ -27,7 +27,7 @@ test("changing the only landing of a trick to bailed removes its card from the b
   await page.getByRole("button", { name: "Edit attempt: Back roll, Landed" }).click();
   await page.getByRole("radio", { name: "Bailed" }).click();
   await page.getByRole("button", { name: "Save", exact: true }).click();
-  await expect(page.getByText("0 of 1 landed")).toBeVisible();
+  await expect(page.getByText("0 of 1 landed").filter({ visible: true })).toBeVisible();
 
   await openTab(page, "Bag");
   await expect(page.getByTestId("bag-card").first()).toBeVisible();

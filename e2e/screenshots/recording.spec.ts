@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { expect, test } from "../support/fixtures";
-import { navigateTo, setConnected } from "../support/phone";
+import { navigateTo, openTab, setConnected } from "../support/phone";
 import {
   holdButton,
   logAttempt,
@@ -22,7 +22,10 @@ test("start session", async ({ openPhone }) => {
   await expect(page.getByText("We’ll ask when you start")).toBeVisible();
   await captureScreen(page, "start-session", "default");
 
-  await page.getByRole("button", { name: "Start kite session" }).click();
+  await page.getByRole("radio", { name: "Surf" }).click();
+  await captureScreen(page, "start-session", "other-sport");
+
+  await page.getByRole("button", { name: "Start surf session" }).click();
   await expect(page.getByText("Record your route")).toBeVisible();
   await captureScreen(page, "start-session", "location-explanation");
   await page.getByRole("button", { name: "Continue" }).click();
@@ -82,6 +85,11 @@ test("recording failures", async ({ openPhone }) => {
   await navigateTo(page, "StartSession", { sport: "kite" });
   await expect(page.getByText("Location is switched off")).toBeVisible();
   await captureScreen(page, "start-session", "location-off");
+
+  await breakTable(page, rider, "sessions");
+  await page.getByRole("button", { name: "Start kite session" }).click();
+  await expect(page.getByText("The session didn’t start")).toBeVisible();
+  await captureScreen(page, "start-session", "failed");
 });
 
 test("heart-rate sensor", async ({ openPhone }) => {
@@ -133,9 +141,19 @@ test("live session", async ({ openPhone }) => {
     },
   });
   const page = await openPhone(rider);
+  await navigateTo(page, "LiveSession");
+  await expect(page.getByText("No session running")).toBeVisible();
+  await captureScreen(page, "live-session", "empty");
+
+  await openTab(page, "Home");
   await navigateTo(page, "HeartRateSensor");
   await page.getByRole("button", { name: "Find my sensor" }).click();
   await page.getByRole("button", { name: "Pair Chest strap" }).click();
+  await setLocationAccess(page, "always");
+  await navigateTo(page, "StartSession", { sport: "kite" });
+  await expect(page.getByText(/Chest strap .* bpm/)).toBeAttached();
+  await captureScreen(page, "start-session", "ready");
+
   await startSession(page);
   await captureScreen(page, "live-session", "started");
 

@@ -8,7 +8,7 @@ import { navigateTo, openTab, setConnected } from "../support/phone";
 import { createRider } from "../support/riders";
 import { captureScreen } from "../support/screenshots";
 import { chooseTrick, logPastLandings, uploadRide, waitForSharedItem } from "../support/sessions";
-import { breakTable } from "../support/sqlite";
+import { breakTable, lockDatabase } from "../support/sqlite";
 
 const LONG_NAME = "Downwinder to Valdevaqueros with the whole Wednesday crew";
 const PAST_LANDINGS = { date: "2025-06-01", trickName: "Pop", landCount: 2 };
@@ -19,14 +19,38 @@ function pressButton(page: Page, name: string | RegExp): Promise<void> {
 
 test("history", async ({ openPhone }) => {
   const rider = await createRider({ preset: "expert" });
-  await uploadRide(rider);
+  await uploadRide(rider, { name: LONG_NAME });
   const page = await openPhone(rider);
   await openTab(page, "Sessions");
   await expect(page.getByTestId("route-thumbnail").first()).toBeVisible();
   await captureScreen(page, "sessions", "default");
 
+  await page.getByTestId("route-thumbnail").nth(3).scrollIntoViewIfNeeded();
+  await captureScreen(page, "sessions", "scrolled");
+
   await page.getByRole("radio", { name: "Surf" }).click();
   await captureScreen(page, "sessions", "filtered");
+});
+
+test("history and review while loading", async ({ openPhone }) => {
+  const rider = await createRider({ preset: "beginner" });
+  const page = await openPhone(rider);
+  await openTab(page, "Home");
+  await lockDatabase(page, rider);
+  await openTab(page, "Sessions");
+  await captureScreen(page, "sessions", "loading");
+  await navigateTo(page, "SessionReview", { sessionId: "loading" });
+  await captureScreen(page, "session-review", "loading");
+});
+
+test("history that cannot be read", async ({ openPhone }) => {
+  const rider = await createRider({ preset: "beginner" });
+  const page = await openPhone(rider);
+  await openTab(page, "Home");
+  await breakTable(page, rider, "sessions");
+  await openTab(page, "Sessions");
+  await expect(page.getByText("couldn’t read your sessions")).toBeVisible();
+  await captureScreen(page, "sessions", "error");
 });
 
 test("history without sessions, then with a pending and a refused one", async ({ openPhone }) => {
@@ -71,6 +95,10 @@ test("review", async ({ openPhone }) => {
   await pressButton(page, "Edit attempt: Front roll, Landed");
   await captureScreen(page, "session-review", "edit-attempt");
   await pressButton(page, "Cancel");
+  await pressButton(page, "Add attempt");
+  await pressButton(page, "Save");
+  await captureScreen(page, "session-review", "add-attempt");
+  await pressButton(page, "Cancel");
 
   await page.getByRole("tab", { name: "Ride" }).click();
   await page.getByRole("slider", { name: "Heart rate" }).click();
@@ -112,6 +140,9 @@ test("review without a track", async ({ openPhone }) => {
   await setConnected(page, true);
   await expect(page.getByText("Loading your route…")).toBeVisible();
   await captureScreen(page, "session-review", "track-loading");
+  await pressButton(page, "Share");
+  await captureScreen(page, "share", "loading");
+  await pressButton(page, "Back");
 
   await page.route(`${apiUrl}/sessions/*/track`, (route) =>
     route.fulfill({ status: 404, json: { code: "not_found", message: "no track" } }),

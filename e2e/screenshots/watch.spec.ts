@@ -155,7 +155,7 @@ test("the watch before a ride", async ({ openPhone }) => {
   await setBluetooth("off");
   await captureWatch(watch, "bluetooth-off", "Bluetooth off");
   await setBluetooth("denied");
-  await captureWatch(watch, "bluetooth-denied", "Not allowed");
+  await captureWatch(watch, "bluetooth-denied", "Allow Bluetooth");
   await setBluetooth("advertising");
   await captureWatch(watch, "pairing", "Ready to pair");
   await requestPairing(phone);

@@ -81,7 +81,9 @@ export async function logPastLandings(
     await page.getByRole("button", { name: `Increase Landed ${trickName}` }).click();
   }
   await page.getByRole("button", { name: "Save session" }).click();
-  await expect(page.getByText(`${landCount} of ${landCount} landed`)).toBeVisible();
+  // The history, hidden below the review, can show the same tally.
+  const tally = page.getByText(`${landCount} of ${landCount} landed`).filter({ visible: true });
+  await expect(tally).toBeVisible();
 }
 
 export async function waitForSharedItem(page: Page): Promise<SharedItem> {

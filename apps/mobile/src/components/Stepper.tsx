@@ -11,6 +11,8 @@ type StepperProps = {
   /** Names the value for screen readers: "Increase <label>". */
   label: string;
   value: number;
+  /** Shown in place of `value`, such as "1:30 h". */
+  valueText?: string;
   onChange: (value: number) => void;
   min?: number;
   max?: number;
@@ -20,6 +22,7 @@ type StepperProps = {
 export function Stepper({
   label,
   value,
+  valueText,
   onChange,
   min = 0,
   max = Infinity,
@@ -35,12 +38,12 @@ export function Stepper({
         onPress={() => onChange(Math.max(min, value - step))}
       />
       <Text
-        variant="number"
-        aria-label={`${label} ${value}`}
+        variant={valueText ? "numberSmall" : "number"}
+        aria-label={`${label} ${valueText ?? value}`}
         aria-live="polite"
-        className="min-w-9 text-center"
+        className={`text-center ${valueText ? "min-w-16" : "min-w-9"}`}
       >
-        {value}
+        {valueText ?? value}
       </Text>
       <IconButton
         icon={Plus}

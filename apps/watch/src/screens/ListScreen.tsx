@@ -11,10 +11,12 @@ import type { NavigationState, Option } from "../navigation/screen";
 import { COLORS } from "../theme/theme";
 import { useSelection } from "../WatchContext";
 
-function getHint({ action }: Option, { screen, inputMode }: NavigationState): string {
+function getHint({ id, action }: Option, { screen, inputMode }: NavigationState): string {
   if (action.type === "requestStart") return translate(`hint.${inputMode}.start`);
   if (action.type === "select") return translate(`hint.${inputMode}.pick`);
-  return translate(screen.name === "home" ? `hint.${inputMode}.open` : `hint.${inputMode}.confirm`);
+  if (screen.name === "home") return translate(`hint.${inputMode}.open`);
+  const isGroup = action.type === "show" && id !== "back" && id !== "end";
+  return translate(isGroup ? `hint.${inputMode}.browse` : `hint.${inputMode}.confirm`);
 }
 
 /** One option at a time, with the next one below it. */

@@ -13,6 +13,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Column, Row } from "../components/Layout";
+import { Gauge } from "../components/Rim";
 import { Text } from "../components/Text";
 import { translate } from "../i18n/i18n";
 import { COLORS } from "../theme/theme";
@@ -20,6 +21,8 @@ import { useNavigationState, useWatchData } from "../WatchContext";
 import { useLiveValues } from "./useLiveValues";
 
 const LONG_NAME_LENGTH = 22;
+/** The gauge is full at the session's top speed, or at this speed while the top speed is lower. */
+const MIN_GAUGE_SPEED_KMH = 20;
 
 const GPS_COLORS: Record<GpsQuality, string> = {
   good: COLORS.go,
@@ -76,7 +79,7 @@ function KeyHint(): ReactElement {
 export function LiveScreen(): ReactElement {
   const data = useWatchData();
   const { inputMode } = useNavigationState();
-  const { speedKmh, distanceM, durationMs, gpsQuality, hr } = useLiveValues();
+  const { speedKmh, maxSpeedKmh, distanceM, durationMs, gpsQuality, hr } = useLiveValues();
   const units = data.library.getRider()?.units ?? "metric";
   const trick = data.findTrick(data.sessions.findRecording()?.selectedTrickId);
   const trickName = trick?.name ?? translate("live.noTrick");
@@ -84,42 +87,50 @@ export function LiveScreen(): ReactElement {
   const distance = formatDistance(distanceM, units);
 
   return (
-    <Column gap={0}>
-      <SensorStatus gpsQuality={gpsQuality} hr={hr} />
-      {speed ? (
-        <>
-          <View style={styles.measurement}>
-            <Text variant="numberHuge">{speed.value}</Text>
-            <Text variant="caption">{speed.unit}</Text>
-          </View>
-          <View style={styles.measurement}>
-            <Text variant="number">{`${formatDuration(durationMs)} · ${distance.value}`}</Text>
-            <Text variant="caption">{distance.unit}</Text>
-          </View>
-        </>
-      ) : (
-        <>
-          <Text variant={durationMs < HOUR_MS ? "numberHuge" : "numberLarge"}>
-            {formatDuration(durationMs)}
-          </Text>
-          <Text variant="body" style={styles.noGps}>
-            {translate("live.withoutGps")}
-          </Text>
-        </>
+    <>
+      <Column gap={0}>
+        <SensorStatus gpsQuality={gpsQuality} hr={hr} />
+        {speed ? (
+          <>
+            <View style={styles.measurement}>
+              <Text variant="numberHuge">{speed.value}</Text>
+              <Text variant="caption">{speed.unit}</Text>
+            </View>
+            <View style={styles.measurement}>
+              <Text variant="number">{`${formatDuration(durationMs)} · ${distance.value}`}</Text>
+              <Text variant="caption">{distance.unit}</Text>
+            </View>
+          </>
+        ) : (
+          <>
+            <Text variant={durationMs < HOUR_MS ? "numberHuge" : "numberLarge"}>
+              {formatDuration(durationMs)}
+            </Text>
+            <Text variant="body" style={styles.noGps}>
+              {translate("live.withoutGps")}
+            </Text>
+          </>
+        )}
+        <Text
+          variant="title"
+          color={COLORS.accent}
+          style={{ ...styles.trick, fontSize: trickName.length < LONG_NAME_LENGTH ? 17 : 13 }}
+        >
+          {trickName}
+        </Text>
+        {inputMode === "key" ? (
+          <KeyHint />
+        ) : (
+          <Text variant="caption">{translate("hint.rotary.log")}</Text>
+        )}
+      </Column>
+      {speedKmh !== null && (
+        <Gauge
+          fraction={speedKmh / Math.max(MIN_GAUGE_SPEED_KMH, maxSpeedKmh, speedKmh)}
+          color={COLORS.accent}
+        />
       )}
-      <Text
-        variant="title"
-        color={COLORS.accent}
-        style={{ ...styles.trick, fontSize: trickName.length < LONG_NAME_LENGTH ? 17 : 13 }}
-      >
-        {trickName}
-      </Text>
-      {inputMode === "key" ? (
-        <KeyHint />
-      ) : (
-        <Text variant="caption">{translate("hint.rotary.log")}</Text>
-      )}
-    </Column>
+    </>
   );
 }
 

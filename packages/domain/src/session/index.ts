@@ -4,6 +4,7 @@ export * from "./gpx";
 export * from "./history";
 export * from "./limits";
 export * from "./pastSession";
+export * from "./recentActivity";
 export * from "./series";
 export * from "./sessionCards";
 export * from "./sessionName";

@@ -1,5 +1,6 @@
 import { findTrick } from "@spindrift/catalog";
 import {
+  type ActivitySession,
   type Attempt,
   type BagAttempt,
   type CardAward,
@@ -51,6 +52,15 @@ export async function listHistoryPage(
     landedCount: 0,
     ...countsById.get(session.id),
   }));
+}
+
+/** The ended sessions that started at or after `time`. */
+export function listSessionsSince(reader: Reader, time: number): Promise<ActivitySession[]> {
+  return reader.query<ActivitySession>(
+    `SELECT sport, startedAt, endedAt, timeZone, distanceM FROM sessions
+     WHERE startedAt >= ? AND state != 'recording'`,
+    [time],
+  );
 }
 
 /** The sports that have at least one session. */

@@ -5,13 +5,20 @@ import { ScrollView, View } from "react-native";
 
 import { TrickCard } from "../../components";
 
-type TrickCardStripProps = { tricks: readonly Trick[]; bag: Bag; cardWidth?: number };
+type TrickCardStripProps = {
+  tricks: readonly Trick[];
+  bag: Bag;
+  cardWidth?: number;
+  /** Replaces opening the trick. */
+  onPick?: (trick: Trick) => void;
+};
 
 /** A row of cards that scrolls across its parent's padding of 16. A card opens its trick. */
 export function TrickCardStrip({
   tricks,
   bag,
   cardWidth = 104,
+  onPick,
 }: TrickCardStripProps): ReactElement {
   const navigation = useNavigation();
   return (
@@ -27,7 +34,9 @@ export function TrickCardStrip({
             trick={trick}
             state={getTrickState(trick, bag)}
             width={cardWidth}
-            onPress={() => navigation.navigate("TrickDetail", { trickId: trick.id })}
+            onPress={() =>
+              onPick ? onPick(trick) : navigation.navigate("TrickDetail", { trickId: trick.id })
+            }
           />
         ))}
       </ScrollView>

@@ -40,7 +40,7 @@ export function RecordOnWatchButton(props: RecordOnWatchButtonProps): ReactEleme
   return (
     <>
       <Button
-        variant="outline"
+        variant="text"
         icon={Watch}
         label={t("record.start")}
         isBusy={start.isPending}

@@ -2,7 +2,7 @@ export const watchStrings = {
   title: "Watch",
   unnamedWatch: "Wear OS watch",
   tryAgain: "Try again",
-  openSettings: "Open settings",
+  openSettings: "Open Settings",
   sessionArrived: "A session came in from your watch",
   review: "Review",
   link: {
@@ -32,8 +32,8 @@ export const watchStrings = {
   },
   keys: {
     title: "One key on the water",
-    click: { gesture: "1×", meaning: "Landed" },
-    doubleClick: { gesture: "2×", meaning: "Bailed" },
+    click: { gesture: "Press", meaning: "Landed" },
+    doubleClick: { gesture: "Twice", meaning: "Bailed" },
     hold: { gesture: "Hold", meaning: "Tricks, undo, end" },
     rotary: "No spare key? Turn the crown to choose, then touch and hold the screen.",
   },

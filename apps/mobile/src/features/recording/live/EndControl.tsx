@@ -1,8 +1,9 @@
 import Square from "lucide-react-native/icons/square";
+import Trash from "lucide-react-native/icons/trash";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, Dialog, ErrorText, Text } from "../../../components";
+import { Dialog, ErrorText, ListRow, Panel, Text } from "../../../components";
 import { useServices } from "../../../services/ServicesContext";
 import { useThemeColors } from "../../../theme";
 import { RecordingSummary } from "../RecordingSummary";
@@ -59,7 +60,14 @@ export function EndControl({ recording, onFinished }: EndControlProps): ReactEle
         <RecordingSummary recording={recording} until={clock.getTime()} />
         {finish.hasFailed && <ErrorText message={t("end.failed")} />}
         {!isDiscarding && (
-          <Button variant="text" label={t("end.discard")} onPress={() => setQuestion("discard")} />
+          <Panel padding="rows">
+            <ListRow
+              icon={Trash}
+              title={t("end.discard")}
+              isDestructive
+              onPress={() => setQuestion("discard")}
+            />
+          </Panel>
         )}
       </Dialog>
     </>

@@ -97,10 +97,14 @@ export function LiveControls({
             )}
           </View>
           <LiveWarning isCompact={isCompact} />
-          <TrickSelector sport={sport} selection={selection} isCompact={isCompact} />
-          {(!isCompact || attempts.length > 0) && (
-            <LastAttemptBar attempts={attempts} onUndo={undoAttempt} />
-          )}
+          <View
+            className={`grow ${isCompact ? "gap-1" : "gap-2"} ${isLocked ? "opacity-50" : "opacity-100"}`}
+          >
+            <TrickSelector sport={sport} selection={selection} isCompact={isCompact} />
+            {(!isCompact || attempts.length > 0) && (
+              <LastAttemptBar attempts={attempts} onUndo={undoAttempt} />
+            )}
+          </View>
         </ScrollView>
       </View>
       <View className={`px-4 ${isCompact ? "mt-2 h-[120px]" : "mt-3 h-[148px]"}`}>

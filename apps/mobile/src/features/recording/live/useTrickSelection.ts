@@ -1,10 +1,8 @@
 import type { Attempt, Sport } from "@spindrift/domain";
 import { useState } from "react";
 
-import { useBag } from "../../../hooks/riderData";
-import { useTodaysPlan } from "../../../hooks/useTodaysPlan";
-import { useUpNext } from "../../tricks";
-import { addPickedTricks, type LiveTrick, listLiveTricks } from "./liveTricks";
+import { addPickedTricks, type LiveTrick } from "./liveTricks";
+import { useLiveTricks } from "./useLiveTricks";
 
 export type TrickSelection = {
   entries: LiveTrick[];
@@ -18,14 +16,11 @@ export function useTrickSelection(
   attempts: readonly Attempt[],
   firstTrickId: string | undefined,
 ): TrickSelection {
-  const bag = useBag();
-  const upNext = useUpNext(sport);
-  const planTrickIds = useTodaysPlan(sport)?.trickIds ?? [];
-
+  const liveTricks = useLiveTricks(sport);
   const [selectedId, setSelectedId] = useState(firstTrickId ?? attempts.at(-1)?.trickId);
   const [entries, setEntries] = useState(() =>
     addPickedTricks(
-      listLiveTricks({ sport, planTrickIds, bag, upNext }),
+      liveTricks,
       [...attempts.map(({ trickId }) => trickId), ...(firstTrickId ? [firstTrickId] : [])],
       sport,
     ),

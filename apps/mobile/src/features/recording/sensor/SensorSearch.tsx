@@ -15,6 +15,7 @@ import {
 } from "../../../components";
 import type { BluetoothDevice } from "../../../services/bluetooth";
 import { useThemeColors } from "../../../theme";
+import { PulseArt } from "./PulseArt";
 import { type SensorProblem, useSensorSearch } from "./useSensorSearch";
 
 function ProblemState({
@@ -61,7 +62,7 @@ export function SensorSearch({
   if (status === "idle" || status === "requesting") {
     return (
       <EmptyState
-        icon={HeartPulse}
+        artwork={<PulseArt />}
         title={t("sensor.introTitle")}
         message={t("sensor.introMessage")}
         action={{

@@ -1,14 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
-import type { Sport } from "@spindrift/domain";
+import CircleCheck from "lucide-react-native/icons/circle-check";
 import Heart from "lucide-react-native/icons/heart";
-import ListChecks from "lucide-react-native/icons/list-checks";
 import Satellite from "lucide-react-native/icons/satellite";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Divider, ListRow, Panel } from "../../../components";
-import { useTodaysPlan } from "../../../hooks/useTodaysPlan";
 import type { LocationPermission } from "../../../services/location";
+import { useThemeColors } from "../../../theme";
 import { LocationWarning } from "../LocationWarning";
 import { findLocationProblem } from "../locationProblem";
 import { useLocationPermission } from "../useLocationPermission";
@@ -48,10 +47,9 @@ export function ReadinessWarning(): ReactElement | null {
 }
 
 /** What the session will record, and what is missing. */
-export function ReadinessPanel({ sport }: { sport: Sport }): ReactElement {
+export function ReadinessPanel(): ReactElement {
   const { t } = useTranslation("recording");
-  const navigation = useNavigation();
-  const plan = useTodaysPlan(sport);
+  const colors = useThemeColors();
   const { permission } = useLocationPermission();
   const locationState = permission && getLocationState(permission);
   return (
@@ -60,20 +58,10 @@ export function ReadinessPanel({ sport }: { sport: Sport }): ReactElement {
         icon={Satellite}
         title={t("start.location")}
         subtitle={locationState && t(`start.locationState.${locationState}`)}
+        trailing={locationState === "ready" && <CircleCheck size={20} color={colors.success} />}
       />
       <Divider />
       <HeartRateRow />
-      <Divider />
-      <ListRow
-        icon={ListChecks}
-        title={t("start.plan")}
-        subtitle={
-          plan
-            ? t("start.planDetail", { name: plan.name, count: plan.trickIds.length })
-            : t("start.noPlan")
-        }
-        onPress={() => navigation.navigate("Planner", plan ? { planId: plan.id } : { sport })}
-      />
     </Panel>
   );
 }

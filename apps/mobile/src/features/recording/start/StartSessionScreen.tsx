@@ -8,11 +8,13 @@ import { useProfile } from "../../../hooks/riderData";
 import { useIsOffline } from "../../../hooks/useIsOffline";
 import { useTodaysPlan } from "../../../hooks/useTodaysPlan";
 import type { RootScreenProps } from "../../../navigation/params";
+import { SPORT_COLORS } from "../../../theme";
 import { RecordOnWatchButton } from "../../watch";
 import { useRecorderState } from "../useRecorder";
 import { PermissionDialog } from "./PermissionDialog";
 import { ReadinessPanel, ReadinessWarning } from "./ReadinessPanel";
-import { SportPicker } from "./SportPicker";
+import { StartHero } from "./StartHero";
+import { TrickLineup } from "./TrickLineup";
 import { useStartSession } from "./useStartSession";
 
 export function StartSessionScreen({
@@ -40,6 +42,8 @@ export function StartSessionScreen({
     <Screen
       title={t("start.title")}
       onBack={navigation.goBack}
+      hero={<StartHero sports={sports} sport={sport} onChange={setSport} />}
+      heroColor={SPORT_COLORS[sport].deep}
       footer={
         <>
           {flow.hasFailed && <Banner kind="error" message={t("start.failed")} />}
@@ -58,9 +62,9 @@ export function StartSessionScreen({
       }
     >
       <ReadinessWarning />
-      <SportPicker sports={sports} value={sport} onChange={setSport} />
       {isOffline && <Banner kind="offline" message={t("start.offline")} />}
-      <ReadinessPanel sport={sport} />
+      <TrickLineup sport={sport} />
+      <ReadinessPanel />
       {flow.permissionStep && (
         <PermissionDialog
           step={flow.permissionStep}

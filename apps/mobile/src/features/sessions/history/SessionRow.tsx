@@ -3,11 +3,11 @@ import {
   formatDistance,
   formatLocalTime,
   formatSessionDuration,
+  formatSpeed,
   joinMeasurement,
   type Measurement,
 } from "@spindrift/domain";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
-import CircleCheck from "lucide-react-native/icons/circle-check";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -17,16 +17,30 @@ import { Badge, Panel, Text } from "../../../components";
 import { useProfile } from "../../../hooks/riderData";
 import type { AggregateSyncState } from "../../../hooks/useOutbox";
 import { useThemeColors } from "../../../theme";
+import { LandingBar } from "../LandingBar";
 import type { HistorySession } from "../queries";
 import { getSessionTitle, joinDetails } from "../sessionText";
 import { useSpotName } from "../useSpotName";
 import { RouteThumbnail } from "./RouteThumbnail";
 
-const SYNC_STYLES = {
-  synced: { icon: CircleCheck, color: "textMuted" },
-  pending: { icon: CloudUpload, color: "warning" },
-  failed: { icon: CircleAlert, color: "danger" },
+const UNSYNCED_STYLES = {
+  pending: { icon: CloudUpload, tone: "warning" },
+  failed: { icon: CircleAlert, tone: "danger" },
 } as const;
+
+function UnsyncedLabel({ state }: { state: keyof typeof UNSYNCED_STYLES }): ReactElement {
+  const { t } = useTranslation("sessions");
+  const colors = useThemeColors();
+  const { icon: Icon, tone } = UNSYNCED_STYLES[state];
+  return (
+    <View className="flex-row items-center gap-1">
+      <Icon size={14} color={colors[tone]} />
+      <Text variant="captionStrong" tone={tone}>
+        {t(`history.${state}`)}
+      </Text>
+    </View>
+  );
+}
 
 type SessionRowProps = { session: HistorySession; syncState: AggregateSyncState["state"] };
 
@@ -36,9 +50,7 @@ export const SessionRow = memo(function SessionRow({
 }: SessionRowProps): ReactElement {
   const { t } = useTranslation(["sessions", "shared"]);
   const navigation = useNavigation();
-  const colors = useThemeColors();
   const { units } = useProfile();
-  const { icon: SyncIcon, color: syncColor } = SYNC_STYLES[syncState];
 
   const title = getSessionTitle(session);
   const details = joinDetails([
@@ -48,14 +60,14 @@ export const SessionRow = memo(function SessionRow({
   ]);
   const figures: Measurement[] = [formatSessionDuration(session.endedAt - session.startedAt)];
   if (session.distanceM > 0) figures.push(formatDistance(session.distanceM, units));
-  if (session.attemptCount > 0) {
-    figures.push({ value: String(session.landedCount), unit: t("history.landedUnit") });
-  }
+  if (session.maxSpeedKmh > 0) figures.push(formatSpeed(session.maxSpeedKmh, units));
+  const { landedCount, attemptCount } = session;
   const isUnreviewed = session.state === "ended";
   const label = joinDetails([
     title,
     details,
     ...figures.map(joinMeasurement),
+    attemptCount > 0 && t("landedOfTotal", { landedCount, attemptCount }),
     t(`history.${syncState}`),
     isUnreviewed && t("history.unreviewed"),
   ]);
@@ -73,16 +85,13 @@ export const SessionRow = memo(function SessionRow({
         source={session.source}
       />
       <View className="flex-1 pr-1">
-        <View className="flex-row items-center gap-2">
-          <Text variant="bodyStrong" numberOfLines={1} className="flex-1">
-            {title}
-          </Text>
-          <SyncIcon size={16} color={colors[syncColor]} />
-        </View>
+        <Text variant="bodyStrong" numberOfLines={1}>
+          {title}
+        </Text>
         <Text variant="caption" tone="muted" numberOfLines={1}>
           {details}
         </Text>
-        <View className="mt-1 flex-row flex-wrap gap-x-3">
+        <View className="mt-0.5 flex-row flex-wrap gap-x-3">
           {figures.map(({ value, unit }) => (
             <View key={unit} className="flex-row items-baseline gap-x-0.5">
               <Text variant="numberSmall">{value}</Text>
@@ -92,14 +101,11 @@ export const SessionRow = memo(function SessionRow({
             </View>
           ))}
         </View>
+        {attemptCount > 0 && <LandingBar landedCount={landedCount} attemptCount={attemptCount} />}
         {(isUnreviewed || syncState !== "synced") && (
-          <View className="mt-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <View className="mt-1.5 flex-row flex-wrap items-center gap-x-2 gap-y-1">
             {isUnreviewed && <Badge kind="upNext" label={t("history.unreviewed")} />}
-            {syncState !== "synced" && (
-              <Text variant="captionStrong" tone={syncState === "failed" ? "danger" : "warning"}>
-                {t(`history.${syncState}`)}
-              </Text>
-            )}
+            {syncState !== "synced" && <UnsyncedLabel state={syncState} />}
           </View>
         )}
       </View>

@@ -1,16 +1,22 @@
 import { expect, it } from "@jest/globals";
+import { DAY_MS } from "@spindrift/domain";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
 
 import { buildAttempt, buildSession } from "../../../../test/builders";
 import { createErrorResponse } from "../../../../test/fakeApi";
 import { pressButton } from "../../../../test/interactions";
-import type { RiderData } from "../../../../test/phone";
+import {
+  createTestPhone,
+  type RiderData,
+  START_TIME,
+  type TestPhone,
+} from "../../../../test/phone";
 import { renderApp } from "../../../../test/renderApp";
 import { importSession } from "../../../repositories/sessions";
 import { FIRST_HISTORY_CURSOR, listHistoryPage } from "../queries";
 
-async function openHistory(data: RiderData = {}) {
+async function openHistory(data: RiderData | TestPhone = {}) {
   const app = await renderApp(data);
   await app.navigate("Tabs", { screen: "Sessions" });
   return app;
@@ -40,7 +46,7 @@ it("counts the landings of a session", async () => {
   const session = buildSession();
   const attempts = [buildAttempt(session), buildAttempt(session, { result: "bailed" })];
   await openHistory({ sessions: [session], attempts });
-  expect(await screen.findByRole("button", { name: /· 1\slanded/ })).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: /· 1 of 2 landed/ })).toBeOnTheScreen();
 });
 
 it("filters by sport", async () => {
@@ -55,6 +61,23 @@ it("filters by sport", async () => {
   await screen.findByText(/^1 session/);
   expect(screen.getByText("Glassy")).toBeOnTheScreen();
   expect(screen.queryByText("Poniente")).toBeNull();
+});
+
+it("totals the last four weeks of the chosen sport", async () => {
+  const phone = createTestPhone({
+    sessions: [
+      buildSession({ startedAt: START_TIME - DAY_MS }),
+      buildSession({ startedAt: START_TIME - 2 * DAY_MS, sport: "surf" }),
+      buildSession({ startedAt: START_TIME - 40 * DAY_MS, sport: "surf" }),
+    ],
+  });
+  phone.controls.clock.setTime(START_TIME);
+  await openHistory(phone);
+  await screen.findByLabelText("Sessions 2");
+
+  fireEvent.press(await screen.findByRole("radio", { name: "Surf" }));
+
+  expect(await screen.findByLabelText("Sessions 1")).toBeOnTheScreen();
 });
 
 it("opens the review of a session", async () => {

@@ -1,18 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import ChartColumn from "lucide-react-native/icons/chart-column";
-import NotebookPen from "lucide-react-native/icons/notebook-pen";
+import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { RefreshControl, View } from "react-native";
 
-import { Banner, Button, Chip, ChipRow, IconButton, Screen } from "../../../components";
+import { Banner, Chip, ChipRow, IconButton, Screen } from "../../../components";
 import { useIsOffline } from "../../../hooks/useIsOffline";
 import { getAggregateSyncState, useOutboxEntries } from "../../../hooks/useOutbox";
 import { useThemeColors } from "../../../theme";
-import { StartSessionButton } from "../../recording";
 import { HistoryPlaceholder } from "./HistoryPlaceholder";
 import { MonthHeader } from "./MonthHeader";
+import { RecentActivityHero } from "./RecentActivityHero";
 import { SessionRow } from "./SessionRow";
 import { type HistoryItem, useSessionHistory } from "./useSessionHistory";
 import { useSyncRefresh } from "./useSyncRefresh";
@@ -33,29 +33,25 @@ export function SessionsScreen(): ReactElement {
   );
 
   const actions = (
-    <IconButton
-      icon={ChartColumn}
-      label={t("history.analytics")}
-      onPress={() => navigation.navigate("Analytics")}
-    />
+    <>
+      {hasHistory && (
+        <IconButton
+          icon={Plus}
+          label={t("history.logPast")}
+          onPress={() => navigation.navigate("LogPastSession")}
+        />
+      )}
+      <IconButton
+        icon={ChartColumn}
+        label={t("history.analytics")}
+        onPress={() => navigation.navigate("Analytics")}
+      />
+    </>
   );
 
   const listHeader = (
     <>
       {isOffline && <Banner kind="offline" message={t("history.offline")} />}
-      {hasHistory && (
-        <View className="flex-row flex-wrap gap-2">
-          <StartSessionButton className="grow" />
-          <Button
-            variant="outline"
-            icon={NotebookPen}
-            label={t("history.logPastShort")}
-            accessibilityLabel={t("history.logPast")}
-            onPress={() => navigation.navigate("LogPastSession")}
-            className="grow"
-          />
-        </View>
-      )}
       {hasHistory && history.sports.length > 1 && (
         <ChipRow>
           {[null, ...history.sports].map((sport) => (
@@ -69,6 +65,7 @@ export function SessionsScreen(): ReactElement {
           ))}
         </ChipRow>
       )}
+      {hasItems && <RecentActivityHero sport={history.sport} />}
     </>
   );
 

@@ -1,7 +1,7 @@
 import { expect, it } from "@jest/globals";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { buildProfile, buildSpot } from "../../../../test/builders";
+import { buildMark, buildProfile, buildSpot } from "../../../../test/builders";
 import { pressButton } from "../../../../test/interactions";
 import { renderApp } from "../../../../test/renderApp";
 import { chooseTrick } from "../../../../test/sessionScreens";
@@ -21,7 +21,7 @@ it("uploads a manual session with one attempt for each count", async () => {
   const app = await openFormWithBackRoll();
   fireEvent.changeText(screen.getByLabelText("Start time"), "10:30");
   await pressButton("Increase Bailed Back roll");
-  await pressButton("Decrease Minutes");
+  await pressButton("Decrease Duration");
   fireEvent.changeText(screen.getByLabelText("Date"), "2025-01-12");
   const startedAt = new Date(2025, 0, 12, 10, 30).getTime();
 
@@ -48,6 +48,15 @@ it("reveals the new card over the review", async () => {
 
   expect(await screen.findByRole("button", { name: "Add to bag" })).toBeOnTheScreen();
   expect(app.navigation.getCurrentRoute()?.name).toBe("SessionReview");
+});
+
+it("adds a landing of a suggested trick on a press", async () => {
+  const app = await renderApp({ marks: [buildMark("kite-back-roll")] });
+  await app.navigate("LogPastSession");
+
+  await pressButton(/^Back roll, /);
+
+  expect(screen.getByLabelText("Landed Back roll 1")).toBeOnTheScreen();
 });
 
 it("refuses a session that ends in the future", async () => {

@@ -1,4 +1,10 @@
-import { formatNumber, MAX_ATTEMPT_COUNT } from "@spindrift/domain";
+import {
+  formatNumber,
+  formatSessionDuration,
+  joinMeasurement,
+  MAX_ATTEMPT_COUNT,
+  MINUTE_MS,
+} from "@spindrift/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -96,11 +102,12 @@ export function LogPastSessionScreen({
         />
         <Divider />
         <ListRow
-          title={t("logPast.duration")}
+          title={t("logPast.howLong")}
           actions={
             <Stepper
               label={t("logPast.duration")}
               value={form.durationMin}
+              valueText={joinMeasurement(formatSessionDuration(form.durationMin * MINUTE_MS))}
               min={DURATION_STEP_MIN}
               max={MAX_DURATION_MIN}
               step={DURATION_STEP_MIN}

@@ -1,11 +1,16 @@
 import type { Sport, Trick, TrickTally } from "@spindrift/domain";
-import Plus from "lucide-react-native/icons/plus";
+import Search from "lucide-react-native/icons/search";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, SectionHeader, Text } from "../../../components";
-import { TrickPickerDialog } from "../../tricks";
+import { useBag } from "../../../hooks/riderData";
+import { useLiveTricks } from "../../recording";
+import { TrickCardStrip, TrickPickerDialog } from "../../tricks";
 import { TallyPanel } from "./TallyPanel";
+
+const SUGGESTION_COUNT = 12;
+const SUGGESTION_CARD_WIDTH = 96;
 
 type TallyListProps = {
   sport: Sport;
@@ -16,6 +21,12 @@ type TallyListProps = {
 export function TallyList({ sport, tallies, onChange }: TallyListProps): ReactElement {
   const { t } = useTranslation("sessions");
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const bag = useBag();
+  const talliedIds = tallies.map(({ trickId }) => trickId);
+  const suggestions = useLiveTricks(sport)
+    .map(({ trick }) => trick)
+    .filter(({ id }) => !talliedIds.includes(id))
+    .slice(0, SUGGESTION_COUNT);
 
   function addTrick({ id }: Trick): void {
     onChange([...tallies, { trickId: id, landed: 1, bailed: 0 }]);
@@ -24,7 +35,11 @@ export function TallyList({ sport, tallies, onChange }: TallyListProps): ReactEl
   return (
     <>
       <SectionHeader title={t("logPast.tricks")} />
-      {tallies.length === 0 && <Text tone="muted">{t("logPast.tricksEmpty")}</Text>}
+      {tallies.length === 0 && (
+        <Text variant="caption" tone="muted" className="-mt-2">
+          {t("logPast.tricksEmpty")}
+        </Text>
+      )}
       {tallies.map((tally) => (
         <TallyPanel
           key={tally.trickId}
@@ -33,16 +48,23 @@ export function TallyList({ sport, tallies, onChange }: TallyListProps): ReactEl
           onRemove={() => onChange(tallies.filter((item) => item !== tally))}
         />
       ))}
+      <TrickCardStrip
+        tricks={suggestions}
+        bag={bag}
+        cardWidth={SUGGESTION_CARD_WIDTH}
+        onPick={addTrick}
+      />
       <Button
         variant="outline"
-        icon={Plus}
+        size="small"
+        icon={Search}
         label={t("logPast.addTrick")}
         onPress={() => setIsPickerOpen(true)}
       />
       <TrickPickerDialog
         isOpen={isPickerOpen}
         sport={sport}
-        excludedIds={tallies.map(({ trickId }) => trickId)}
+        excludedIds={talliedIds}
         onPick={addTrick}
         onClose={() => setIsPickerOpen(false)}
       />

@@ -30,7 +30,7 @@ export function TallyPanel({ tally, onChange, onRemove }: TallyPanelProps): Reac
           />
         }
       />
-      <View className="flex-row flex-wrap justify-around gap-y-3 pb-3 pt-1">
+      <View className="-mx-3 flex-row flex-wrap justify-around gap-y-3 pb-3 pt-1">
         {(["bailed", "landed"] as const).map((result) => (
           <View key={result} className="items-center gap-2">
             <Badge kind={result} />

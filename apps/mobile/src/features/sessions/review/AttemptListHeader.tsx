@@ -4,7 +4,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { SectionHeader, Text } from "../../../components";
+import { EmptyState, SectionHeader, Text } from "../../../components";
+import { LandingBar } from "../LandingBar";
 
 type AttemptListHeaderProps = { attempts: readonly Attempt[]; onAdd: () => void };
 
@@ -14,14 +15,16 @@ export function AttemptListHeader({ attempts, onAdd }: AttemptListHeaderProps): 
   const landedCount = attempts.filter(({ result }) => result === "landed").length;
   const isFull = attemptCount >= MAX_ATTEMPT_COUNT;
   return (
-    <View className="pt-1">
+    <View className="gap-0.5 pt-1">
       <SectionHeader
         title={t("attempts.title")}
         action={isFull ? undefined : { label: t("attempts.add"), icon: Plus, onPress: onAdd }}
       />
-      <Text variant="caption" tone="muted">
-        {attemptCount > 0 ? t("landedOfTotal", { landedCount, attemptCount }) : t("attempts.empty")}
-      </Text>
+      {attemptCount > 0 ? (
+        <LandingBar landedCount={landedCount} attemptCount={attemptCount} />
+      ) : (
+        <EmptyState title={t("attempts.emptyTitle")} message={t("attempts.empty")} />
+      )}
       {isFull && (
         <Text variant="caption" tone="muted">
           {t("attempts.full", { limit: formatNumber(MAX_ATTEMPT_COUNT) })}

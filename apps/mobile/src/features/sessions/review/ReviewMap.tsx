@@ -5,18 +5,16 @@ import {
   getBounds,
   type Session,
 } from "@spindrift/domain";
-import { LinearGradient } from "expo-linear-gradient";
 import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Text } from "../../../components";
 import type { MapPin } from "../../../services/map";
 import { useServices } from "../../../services/ServicesContext";
-import { HERO_GRADIENT } from "../../../theme";
 import { createAttemptPins } from "../attemptPins";
 import type { SessionTrack } from "../useSessionTrack";
+import { NoRouteHeader } from "./NoRouteHeader";
 import type { ReviewSelection } from "./useReviewSelection";
 
 /** How far the rounded top of the content covers the map. */
@@ -33,25 +31,6 @@ type ReviewMapProps = {
   selection: ReviewSelection;
 };
 
-function NoRouteHeader({ session }: { session: Session }): ReactElement {
-  const { t } = useTranslation("sessions");
-  const insets = useSafeAreaInsets();
-  return (
-    <View
-      className="px-4"
-      style={{ paddingTop: insets.top + TOOLBAR_HEIGHT + 4, paddingBottom: SHEET_OVERLAP + 14 }}
-    >
-      <LinearGradient colors={HERO_GRADIENT} style={StyleSheet.absoluteFill} />
-      <Text variant="overline" tone="white">
-        {t("review.noRoute")}
-      </Text>
-      <Text variant="label" tone="white">
-        {t(`review.noRouteReason.${session.source}`)}
-      </Text>
-    </View>
-  );
-}
-
 export function ReviewMap({ session, attempts, track, selection }: ReviewMapProps): ReactElement {
   const { t } = useTranslation("sessions");
   const { MapView } = useServices().map;
@@ -65,7 +44,13 @@ export function ReviewMap({ session, attempts, track, selection }: ReviewMapProp
     () => getBounds([...drawnRoute, ...attemptPins]),
     [drawnRoute, attemptPins],
   );
-  if (!bounds) return <NoRouteHeader session={session} />;
+  if (!bounds) {
+    const style = {
+      paddingTop: insets.top + TOOLBAR_HEIGHT + 4,
+      paddingBottom: SHEET_OVERLAP + 14,
+    };
+    return <NoRouteHeader session={session} attempts={attempts} style={style} />;
+  }
 
   const position = selection.time === null ? null : findRoutePointAt(drawnRoute, selection.time);
   const positionPin: MapPin | null = position && {

@@ -1,5 +1,6 @@
-import { expect, it } from "@jest/globals";
+import { expect, it, jest } from "@jest/globals";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { PixelRatio } from "react-native";
 
 import { buildSpot } from "../../../../test/builders";
 import { pressButton } from "../../../../test/interactions";
@@ -47,6 +48,17 @@ it("shares a capture of 1080 x 1920 pixels", async () => {
       },
     ]),
   );
+});
+
+it.each([
+  [2, { width: 540, height: 960 }],
+  [3, { width: 360, height: 640 }],
+  [3.5, { width: 360, height: 640 }],
+])("lays out at least 1080 x 1920 pixels at a pixel ratio of %d", async (ratio, expectedSize) => {
+  const getPixelRatio = jest.spyOn(PixelRatio, "get").mockReturnValue(ratio);
+  await openShare();
+  expect(screen.getByTestId("story")).toHaveStyle(expectedSize);
+  getPixelRatio.mockRestore();
 });
 
 it("hides the map", async () => {

@@ -12,8 +12,11 @@ import type { SessionContents } from "../queries";
 import { SessionGate } from "../SessionGate";
 import { getSessionTitle } from "../sessionText";
 import { useSpotName } from "../useSpotName";
-import { STORY_SIZE, StoryImage } from "./StoryImage";
+import { StoryImage } from "./StoryImage";
+import { getStorySize, toPoints } from "./storyLayout";
 import { useStory } from "./useStory";
+
+const MIN_PREVIEW_HEIGHT = 280;
 
 function ShareSession({ contents }: { contents: SessionContents }): ReactElement {
   const { t } = useTranslation("sessions");
@@ -21,10 +24,11 @@ function ShareSession({ contents }: { contents: SessionContents }): ReactElement
   const story = useStory(contents);
   const spotName = useSpotName(contents.session.spotId);
   const [isSpotShown, setIsSpotShown] = useState(true);
-  const [scale, setScale] = useState(0.7);
+  const storySize = getStorySize();
+  const [scale, setScale] = useState(MIN_PREVIEW_HEIGHT / storySize.height);
 
   function fitPreview({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    setScale(Math.min(layout.width / STORY_SIZE.width, layout.height / STORY_SIZE.height));
+    setScale(Math.min(layout.width / storySize.width, layout.height / storySize.height));
   }
 
   return (
@@ -43,19 +47,19 @@ function ShareSession({ contents }: { contents: SessionContents }): ReactElement
         </>
       }
     >
-      <View className="min-h-[280px] flex-1" onLayout={fitPreview}>
+      <View className="flex-1" style={{ minHeight: MIN_PREVIEW_HEIGHT }} onLayout={fitPreview}>
         <View className="absolute inset-0 items-center justify-center overflow-hidden">
           {/* Only the parent of the captured view is scaled and rounded. */}
           <View
             accessible
             role="img"
             aria-label={t("share.preview", { name: getSessionTitle(contents.session) })}
-            className="overflow-hidden rounded-[24px]"
-            style={{ transform: [{ scale }] }}
+            className="overflow-hidden"
+            style={{ borderRadius: toPoints(24), transform: [{ scale }] }}
           >
-            <View ref={story.viewRef} testID="story" collapsable={false} style={STORY_SIZE}>
+            <View ref={story.viewRef} testID="story" collapsable={false} style={storySize}>
               {story.isLoading ? (
-                <Skeleton height={STORY_SIZE.height} />
+                <Skeleton height={storySize.height} />
               ) : (
                 <StoryImage
                   key={story.mapKey}

@@ -7,15 +7,16 @@ import { StyleSheet } from "react-native";
 import type { MapPin } from "../../../services/map";
 import { useServices } from "../../../services/ServicesContext";
 import { FIXED_COLORS } from "../../../theme";
+import { getStorySize, toPoints } from "./storyLayout";
 
+/** In story units. */
 const TITLE_HEIGHT = 150;
 
 export type StoryMapContent = { bounds: Bounds; route: RoutePoint[]; pins: MapPin[] };
 
 type StoryMapProps = StoryMapContent & {
-  /** The height of the text and cards that cover the bottom of the map. */
+  /** The height in points of the text and cards that cover the bottom of the map. */
   bottomInset: number;
-  height: number;
   onReady: () => void;
 };
 
@@ -25,13 +26,12 @@ export function StoryMap({
   route,
   pins,
   bottomInset,
-  height,
   onReady,
 }: StoryMapProps): ReactElement {
   const { t } = useTranslation("sessions");
   const { MapView } = useServices().map;
   const { ink } = FIXED_COLORS;
-  const fadeStart = 1 - bottomInset / height;
+  const fadeStart = 1 - bottomInset / getStorySize().height;
   return (
     <>
       <MapView
@@ -40,7 +40,12 @@ export function StoryMap({
         style={StyleSheet.absoluteFill}
         camera={{
           bounds,
-          padding: { top: TITLE_HEIGHT, right: 36, bottom: bottomInset + 24, left: 36 },
+          padding: {
+            top: toPoints(TITLE_HEIGHT),
+            right: toPoints(36),
+            bottom: bottomInset + toPoints(24),
+            left: toPoints(36),
+          },
         }}
         route={route}
         pins={pins}

@@ -2,7 +2,6 @@ import { createFileName, getBounds, getLocalDayKey } from "@spindrift/domain";
 import { type RefObject, useMemo, useRef, useState } from "react";
 import type { View } from "react-native";
 
-import type { PixelSize } from "../../../services/imageCapture";
 import { useServices } from "../../../services/ServicesContext";
 import { createAttemptPins } from "../attemptPins";
 import type { SessionContents } from "../queries";
@@ -10,8 +9,7 @@ import { getSessionTitle } from "../sessionText";
 import { useSessionTrack } from "../useSessionTrack";
 import { useShareAction } from "../useShareAction";
 import type { StoryMapContent } from "./StoryMap";
-
-const IMAGE_SIZE: PixelSize = { width: 1080, height: 1920 };
+import { STORY_PIXEL_SIZE } from "./storyLayout";
 
 export type Story = {
   viewRef: RefObject<View | null>;
@@ -44,7 +42,7 @@ export function useStory({ session, attempts }: SessionContents): Story {
   const share = useShareAction(async () => {
     if (!viewRef.current)
       throw new Error(`The story view of session ${session.id} is not mounted.`);
-    const uri = await imageCapture.captureView(viewRef.current, IMAGE_SIZE);
+    const uri = await imageCapture.captureView(viewRef.current, STORY_PIXEL_SIZE);
     const dayKey = getLocalDayKey(session.startedAt, session.timeZone);
     await sharing.shareImage(uri, createFileName([getSessionTitle(session), dayKey], "jpg"));
   });

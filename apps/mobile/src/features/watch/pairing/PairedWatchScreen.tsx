@@ -22,8 +22,11 @@ import { scheduleWatchRemoval, type WatchPairing } from "../link/pairings";
 import { useLinkLabel } from "../link/useLinkLabel";
 import { useSentTimeFormatter } from "../plans/useSentTimeFormatter";
 import { usePlanDeliveries } from "../plans/useWatchPlans";
+import { KeyGuide } from "./KeyGuide";
 import { LinkBanners } from "./LinkBanners";
-import { KeyGuide, WatchHero } from "./WatchPanels";
+import { WatchHero } from "./WatchPanels";
+
+const LOW_BATTERY_PERCENT = 20;
 
 function StatusHero({ watchName }: { watchName: string }): ReactElement {
   const { t } = useTranslation("watch");
@@ -34,7 +37,13 @@ function StatusHero({ watchName }: { watchName: string }): ReactElement {
     heading: t("scan.faceHeading"),
     value: percent === null ? "– –" : `${percent}%`,
     caption: t("paired.faceCaption"),
-    ringColor: client ? FIXED_COLORS.go : undefined,
+    gauge:
+      percent === null
+        ? undefined
+        : {
+            fraction: percent / 100,
+            color: percent > LOW_BATTERY_PERCENT ? FIXED_COLORS.go : FIXED_COLORS.marginal,
+          },
   };
   const message =
     percent === null ? linkLabel : `${linkLabel} · ${t("paired.battery", { percent })}`;

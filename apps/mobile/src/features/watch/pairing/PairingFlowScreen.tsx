@@ -1,5 +1,6 @@
 import { formatSpeed } from "@spindrift/domain";
 import BluetoothOff from "lucide-react-native/icons/bluetooth-off";
+import RotateCw from "lucide-react-native/icons/rotate-cw";
 import Search from "lucide-react-native/icons/search";
 import Watch from "lucide-react-native/icons/watch";
 import type { ReactElement } from "react";
@@ -11,18 +12,25 @@ import { useProfile } from "../../../hooks/riderData";
 import { useIsPaid } from "../../../hooks/useIsPaid";
 import type { BluetoothDevice } from "../../../services/bluetooth";
 import { useServices } from "../../../services/ServicesContext";
-import { useThemeColors } from "../../../theme";
+import { FIXED_COLORS, useThemeColors } from "../../../theme";
 import { showUpgradePrompt } from "../../subscription";
+import { KeyGuide } from "./KeyGuide";
 import { type PairingProblem, usePairingFlow } from "./usePairingFlow";
-import { KeyGuide, SupportedWatches, WatchHero } from "./WatchPanels";
+import { SupportedWatches, WatchHero } from "./WatchPanels";
 
 const EXAMPLE_SPEED_KMH = 31.4;
+const EXAMPLE_GAUGE = { fraction: 0.8, color: FIXED_COLORS.accent };
 const BLUETOOTH_PROBLEMS: PairingProblem[] = ["poweredOff", "unauthorized", "unsupported"];
 
 function Intro({ isPaid }: { isPaid: boolean }): ReactElement {
   const { t } = useTranslation("watch");
   const speed = formatSpeed(EXAMPLE_SPEED_KMH, useProfile().units);
-  const face = { heading: t("intro.example"), value: speed.value, caption: speed.unit };
+  const face = {
+    heading: t("intro.example"),
+    value: speed.value,
+    caption: speed.unit,
+    gauge: EXAMPLE_GAUGE,
+  };
   return (
     <>
       <WatchHero face={face} title={t("intro.title")} message={t("intro.message")}>
@@ -32,8 +40,8 @@ function Intro({ isPaid }: { isPaid: boolean }): ReactElement {
           </View>
         )}
       </WatchHero>
-      <SupportedWatches />
       <KeyGuide />
+      <SupportedWatches />
     </>
   );
 }
@@ -123,8 +131,9 @@ export function PairingFlowScreen({ onBack }: { onBack: () => void }): ReactElem
     }
     if (!isPaid)
       return <Button label={t("intro.unlock")} onPress={() => showUpgradePrompt("watch")} />;
-    const label = t(step.name === "failed" ? "tryAgain" : "intro.find");
-    return <Button icon={Search} label={label} onPress={startScan} />;
+    if (step.name === "failed")
+      return <Button icon={RotateCw} label={t("tryAgain")} onPress={startScan} />;
+    return <Button icon={Search} label={t("intro.find")} onPress={startScan} />;
   }
 
   return (

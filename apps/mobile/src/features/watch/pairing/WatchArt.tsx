@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
-import Svg, { Circle, Path, Rect, Text as SvgText } from "react-native-svg";
+import Svg, { Circle, G, Path, Rect, Text as SvgText } from "react-native-svg";
 
 import { FIXED_COLORS, FONTS } from "../../../theme";
 
@@ -10,11 +10,28 @@ const HEIGHT = 196;
 const SHORT_WINDOW_HEIGHT = 700;
 const CENTER_X = WIDTH / 2;
 const CENTER_Y = HEIGHT / 2;
-const CASE_COLOR = "#64808F";
+export const CASE_COLOR = "#64808F";
 const STRAP_COLOR = "#33505F";
 const CAPTION_COLOR = "#9DB2BE";
 
-type WatchArtProps = { heading: string; value: string; caption: string; ringColor?: string };
+const GAUGE_RADIUS = 63;
+/** Three quarters of a circle, open at the bottom. */
+const GAUGE_PATH = `M43.5 142.5A${GAUGE_RADIUS} ${GAUGE_RADIUS} 0 1 1 132.5 142.5`;
+const GAUGE_LENGTH = 1.5 * Math.PI * GAUGE_RADIUS;
+
+/** `fraction` is from 0 to 1. */
+type Gauge = { fraction: number; color: string };
+
+type WatchArtProps = { heading: string; value: string; caption: string; gauge?: Gauge };
+
+function GaugeArc({ fraction, color }: Gauge): ReactElement {
+  return (
+    <G fill="none" stroke={color} strokeWidth={4} strokeLinecap="round">
+      <Path d={GAUGE_PATH} opacity={0.2} />
+      <Path d={GAUGE_PATH} strokeDasharray={[fraction * GAUGE_LENGTH, 2 * GAUGE_LENGTH]} />
+    </G>
+  );
+}
 
 function Line(props: {
   y: number;
@@ -32,7 +49,7 @@ function Line(props: {
 }
 
 /** A drawn watch with three lines on its face. It is decorative: the screen repeats its text. */
-export function WatchArt({ heading, value, caption, ringColor }: WatchArtProps): ReactElement {
+export function WatchArt({ heading, value, caption, gauge }: WatchArtProps): ReactElement {
   const { accent, black, white } = FIXED_COLORS;
   const scale = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 0.55 : 1;
   return (
@@ -44,18 +61,12 @@ export function WatchArt({ heading, value, caption, ringColor }: WatchArtProps):
         />
         <Rect x={156} y={CENTER_Y - 13} width={14} height={26} rx={4} fill={accent} />
         <Circle cx={CENTER_X} cy={CENTER_Y} r={74} fill={CASE_COLOR} />
-        <Circle
-          cx={CENTER_X}
-          cy={CENTER_Y}
-          r={68}
-          fill={black}
-          stroke={ringColor}
-          strokeWidth={3}
-        />
-        <Line y={68} size={11} font={FONTS.heading} color={accent}>
+        <Circle cx={CENTER_X} cy={CENTER_Y} r={69} fill={black} />
+        {gauge && <GaugeArc {...gauge} />}
+        <Line y={70} size={11} font={FONTS.heading} color={accent}>
           {heading.toUpperCase()}
         </Line>
-        <Line y={113} size={46} font={FONTS.number} color={white}>
+        <Line y={114} size={44} font={FONTS.number} color={white}>
           {value}
         </Line>
         <Line y={134} size={12} font={FONTS.regular} color={CAPTION_COLOR}>

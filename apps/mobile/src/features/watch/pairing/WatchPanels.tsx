@@ -1,6 +1,5 @@
 import type { ComponentProps, ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { Hero, Panel, SectionHeader, Text } from "../../../components";
 import { WatchArt } from "./WatchArt";
@@ -26,32 +25,6 @@ export function WatchHero({ face, title, message, children }: WatchHeroProps): R
       )}
       {children}
     </Hero>
-  );
-}
-
-const GESTURE_NAMES = ["click", "doubleClick", "hold"] as const;
-
-export function KeyGuide(): ReactElement {
-  const { t } = useTranslation("watch");
-  return (
-    <>
-      <SectionHeader title={t("keys.title")} />
-      <Panel className="gap-3">
-        <View className="flex-row gap-2">
-          {GESTURE_NAMES.map((name) => (
-            <View key={name} accessible className="flex-1 items-center">
-              <Text variant="number">{t(`keys.${name}.gesture`)}</Text>
-              <Text variant="captionStrong" tone="muted" className="text-center">
-                {t(`keys.${name}.meaning`)}
-              </Text>
-            </View>
-          ))}
-        </View>
-        <Text variant="caption" tone="muted" className="text-center">
-          {t("keys.rotary")}
-        </Text>
-      </Panel>
-    </>
   );
 }
 

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { expect, type Page } from "@playwright/test";
-import { type AttemptResult, computeTrackStats, createRoutePreview } from "@spindrift/domain";
+import { type AttemptResult, runAtOnce, summarizeTrack } from "@spindrift/domain";
 import { DEFAULT_POSITION } from "@spindrift/fakes/src/location";
 import { createRideTrack } from "@spindrift/fakes/src/ride";
 import type { SharedItem } from "@spindrift/fakes/src/sharing";
@@ -39,7 +39,7 @@ export async function uploadRide(
   });
   const { error } = await rider.api.POST("/sessions", {
     body: {
-      ...computeTrackStats(track),
+      ...runAtOnce(summarizeTrack(track)),
       id,
       sport: "kite",
       spotId: rider.profile.homeSpotId,
@@ -50,7 +50,6 @@ export async function uploadRide(
       endedAt: startedAt + RIDE_DURATION_S * 1000,
       timeZone: "Europe/Madrid",
       conditions: { windKt: 18, gustKt: 22, windDir: 250, waveM: 0.4, periodS: 7, tideM: 1.1 },
-      routePreview: createRoutePreview(track),
       track,
       attempts,
       ...overrides,

@@ -1,4 +1,4 @@
-import { type Attempt, computeTrackStats, createRoutePreview } from "@spindrift/domain";
+import { type Attempt, runAtOnce, summarizeTrack } from "@spindrift/domain";
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import type { Schemas } from "../src/api/types";
@@ -21,10 +21,9 @@ export function createRidePhone(
   const { startedAt } = buildSession(overrides);
   const track = buildTrack(startedAt, 600);
   const session = buildSession({
-    ...computeTrackStats(track),
+    ...runAtOnce(summarizeTrack(track)),
     name: "Sunday poniente",
     endedAt: startedAt + 600_000,
-    routePreview: createRoutePreview(track),
     pointCount: track.length,
     ...overrides,
   });

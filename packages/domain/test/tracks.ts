@@ -1,8 +1,23 @@
 import fc from "fast-check";
 
-import { offsetPosition, type TrackPoint } from "../src";
+import {
+  filterTrack,
+  offsetPosition,
+  type RoutePoint,
+  runAtOnce,
+  type TrackPoint,
+  type TrackStats,
+} from "../src";
 
 export const ORIGIN = { lat: 36, lon: -5.6 };
+
+export function computeTrackStats(track: readonly TrackPoint[]): TrackStats {
+  return runAtOnce(filterTrack(track)).stats;
+}
+
+export function computeRoute(track: readonly TrackPoint[]): RoutePoint[] {
+  return runAtOnce(filterTrack(track)).route;
+}
 
 /** A fix `eastM` east of the origin at `second`. */
 export function createFix(second: number, eastM: number, fields: Partial<TrackPoint> = {}) {

@@ -13,6 +13,11 @@ export { computeRevision } from "./messageCodec";
 export type { PhoneMessage, RefusalReason, WatchResponse } from "./messages";
 export { acceptPhoneConnection, type PhoneConnection } from "./phoneConnection";
 export { Reassembler } from "./reassembler";
-export { decodeTrack, encodeTrack } from "./trackCodec";
+export {
+  decodeTrack,
+  decodeTrackIncrementally,
+  encodeTrack,
+  encodeTrackIncrementally,
+} from "./trackCodec";
 export { GATT_UUIDS, getMaxFrameSize, type Transport, type TransportListener } from "./transport";
 export { RefusedError, WatchClient } from "./watchClient";

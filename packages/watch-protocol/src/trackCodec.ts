@@ -1,4 +1,4 @@
-import { MAX_POINT_COUNT, type TrackPoint } from "@spindrift/domain";
+import { type Computation, MAX_POINT_COUNT, runAtOnce, type TrackPoint } from "@spindrift/domain";
 
 import { readBlock, writeBlock } from "./block";
 import { DecodeError } from "./errors";
@@ -69,18 +69,27 @@ function decodeColumn(bytes: Uint8Array, track: TrackPoint[], column: Column): v
 }
 
 /** Keeps 1 ms, 1e-6 degrees, 0.01 m/s, 0.1 m of accuracy and 1 bpm. */
-export function encodeTrack(track: TrackPoint[]): Uint8Array {
+export function* encodeTrackIncrementally(track: TrackPoint[]): Computation<Uint8Array> {
   if (track.length > MAX_POINT_COUNT) {
     throw new RangeError(`track has ${track.length} points; the limit is ${MAX_POINT_COUNT}.`);
   }
   const output: number[] = [];
   writeVarint(output, track.length);
-  for (const column of COLUMNS) writeBlock(output, encodeColumn(track, column));
+  for (const column of COLUMNS) {
+    yield;
+    const content = encodeColumn(track, column);
+    yield;
+    writeBlock(output, content);
+  }
   return Uint8Array.from(output);
 }
 
+export function encodeTrack(track: TrackPoint[]): Uint8Array {
+  return runAtOnce(encodeTrackIncrementally(track));
+}
+
 /** Throws DecodeError for malformed `bytes`. */
-export function decodeTrack(bytes: Uint8Array): TrackPoint[] {
+export function* decodeTrackIncrementally(bytes: Uint8Array): Computation<TrackPoint[]> {
   const reader = new ByteReader(bytes);
   const pointCount = reader.readVarint();
   if (pointCount > MAX_POINT_COUNT) {
@@ -94,6 +103,13 @@ export function decodeTrack(bytes: Uint8Array): TrackPoint[] {
     { length: pointCount },
     (): TrackPoint => ({ t: 0, lat: null, lon: null, speed: null, accuracyM: null, hr: null }),
   );
-  for (const { column, content } of blocks) decodeColumn(content, track, column);
+  for (const { column, content } of blocks) {
+    yield;
+    decodeColumn(content, track, column);
+  }
   return track;
+}
+
+export function decodeTrack(bytes: Uint8Array): TrackPoint[] {
+  return runAtOnce(decodeTrackIncrementally(bytes));
 }

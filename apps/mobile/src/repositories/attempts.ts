@@ -1,4 +1,10 @@
-import type { Attempt, CardAward } from "@spindrift/domain";
+import {
+  type Attempt,
+  type CardAward,
+  DAY_MS,
+  RECENT_BAIL_DAY_COUNT,
+  type RecentAttempts,
+} from "@spindrift/domain";
 
 import type { Database, Reader, Transaction } from "../db/database";
 import { deleteRows, findRow, saveRows, selectRows } from "../db/table";
@@ -10,6 +16,18 @@ import { refreshBagEntries } from "./bag";
 /** Oldest first. */
 export function listSessionAttempts(reader: Reader, sessionId: string): Promise<Attempt[]> {
   return selectRows(reader, attemptTable, "WHERE sessionId = ? ORDER BY at, id", [sessionId]);
+}
+
+/** One row for each trick that was tried in a session of the 30 days before `now`. */
+export function listRecentAttempts(reader: Reader, now: number): Promise<RecentAttempts[]> {
+  // With max(), SQLite takes `result` from the row that holds the maximum.
+  return reader.query<RecentAttempts>(
+    `SELECT trickId, count(*) AS attemptCount, sum(result = 'landed') AS landedCount,
+       max(at) AS lastAttemptAt, result AS lastResult
+     FROM attempts WHERE sessionId IN (SELECT id FROM sessions WHERE startedAt >= ?)
+     GROUP BY trickId`,
+    [now - RECENT_BAIL_DAY_COUNT * DAY_MS],
+  );
 }
 
 /** A recording session is uploaded whole when it ends, so its attempts need no entry of their own. */

@@ -3,8 +3,10 @@ import type { Session, TrackPoint } from "@spindrift/domain";
 import type { Database, Reader } from "../db/database";
 import { deleteRows, saveRows, selectRows } from "../db/table";
 import { recordingPointTable, sessionTable } from "../db/tables";
+import { runInSlices } from "../scheduling/runInSlices";
 import { listSessionAttempts } from "./attempts";
 import { findSession, type SessionDetails, writeEndedSession } from "./sessions";
+import { prepareTrack } from "./tracks";
 
 export async function findRecordingSession(reader: Reader): Promise<Session | null> {
   const [session] = await selectRows(reader, sessionTable, "WHERE state = 'recording'");
@@ -66,17 +68,18 @@ export function listRecordedPoints(reader: Reader, sessionId: string): Promise<T
  * Ends the session at `endedAt`, or at its last point or attempt if that is later. Pass the start
  * time to end a session recovered after a crash at its last activity. A second call changes nothing.
  */
-export function endSession(
+export async function endSession(
   database: Database,
   sessionId: string,
   endedAt: number,
 ): Promise<Session> {
+  const track = await listRecordedPoints(database, sessionId);
+  const preparedTrack = await runInSlices(prepareTrack(track));
   return database.write(async (transaction) => {
     const session = await findSession(transaction, sessionId);
     if (!session) throw new Error(`Session ${sessionId} does not exist.`);
     if (session.state !== "recording") return session;
 
-    const track = await listRecordedPoints(transaction, sessionId);
     const attempts = await listSessionAttempts(transaction, sessionId);
     const lastActivityAt = Math.max(
       session.startedAt,
@@ -87,7 +90,7 @@ export function endSession(
     return writeEndedSession(
       transaction,
       { ...session, endedAt: Math.max(endedAt, lastActivityAt) },
-      track,
+      preparedTrack,
     );
   });
 }

@@ -1,22 +1,14 @@
-import {
-  type Attempt,
-  type CardAward,
-  computeTrackStats,
-  createRoutePreview,
-  MAX_POINT_COUNT,
-  type Session,
-  type TrackPoint,
-  thinTrack,
-} from "@spindrift/domain";
+import type { Attempt, CardAward, Session, TrackPoint } from "@spindrift/domain";
 
 import type { SessionChanges } from "../api/types";
 import type { Database, Reader, Transaction } from "../db/database";
 import { deleteRows, findRow, saveRows, selectRowsIn } from "../db/table";
 import { attemptTable, recordingPointTable, sessionTable } from "../db/tables";
+import { runInSlices } from "../scheduling/runInSlices";
 import { appendOperation, listAggregateEntries, replaceOperations } from "../sync/outbox";
 import { isSessionKnownToServer } from "../sync/serverChanges";
 import { refreshBagEntries } from "./bag";
-import { storeTrack } from "./tracks";
+import { type PreparedTrack, prepareTrack, storeTrack } from "./tracks";
 
 /** A session before its statistics are computed from the track. */
 export type SessionDetails = Pick<
@@ -40,19 +32,16 @@ export function findSession(reader: Reader, sessionId: string): Promise<Session 
 export async function writeEndedSession(
   transaction: Transaction,
   details: SessionDetails,
-  track: TrackPoint[],
+  { summary, pointCount, encodedTrack }: PreparedTrack,
 ): Promise<Session> {
-  // A receiver faster than 1 Hz can pass the limit. The statistics still use every point.
-  const storedTrack = thinTrack(track, MAX_POINT_COUNT);
   const session: Session = {
     ...details,
-    ...computeTrackStats(track),
+    ...summary,
     state: details.source === "manual" ? "reviewed" : "ended",
-    routePreview: createRoutePreview(storedTrack),
-    pointCount: storedTrack.length,
+    pointCount,
   };
   await saveRows(transaction, sessionTable, [session]);
-  await storeTrack(transaction, session.id, storedTrack);
+  await storeTrack(transaction, session.id, encodedTrack);
   await appendOperation(
     transaction,
     { type: "createSession", sessionId: session.id },
@@ -74,15 +63,16 @@ async function isSessionKnown(reader: Reader, id: string): Promise<boolean> {
  * Stores a whole session from the watch or from "Log a past session", and returns the cards dealt.
  * An id that is stored already, or was deleted, is ignored.
  */
-export function importSession(
+export async function importSession(
   database: Database,
   details: SessionDetails,
   track: TrackPoint[],
   attempts: readonly Attempt[],
 ): Promise<CardAward[]> {
+  const preparedTrack = await runInSlices(prepareTrack(track));
   return database.write(async (transaction) => {
     if (await isSessionKnown(transaction, details.id)) return [];
-    await writeEndedSession(transaction, details, track);
+    await writeEndedSession(transaction, details, preparedTrack);
     await saveRows(transaction, attemptTable, attempts);
     return refreshBagEntries(
       transaction,

@@ -1,10 +1,32 @@
-import type { Session, TrackPoint } from "@spindrift/domain";
-import { decodeTrack, encodeTrack } from "@spindrift/watch-protocol";
+import {
+  type Computation,
+  MAX_POINT_COUNT,
+  type Session,
+  summarizeTrack,
+  type TrackPoint,
+  type TrackSummary,
+  thinTrack,
+} from "@spindrift/domain";
+import { decodeTrackIncrementally, encodeTrackIncrementally } from "@spindrift/watch-protocol";
 
 import { type ApiClient, callApi } from "../api/client";
 import type { Database, Reader, Transaction } from "../db/database";
 import { findRow } from "../db/table";
 import { sessionTable } from "../db/tables";
+import { runInSlices } from "../scheduling/runInSlices";
+
+/** What an ended session stores of its track. */
+export type PreparedTrack = { summary: TrackSummary; pointCount: number; encodedTrack: Uint8Array };
+
+export function* prepareTrack(track: TrackPoint[]): Computation<PreparedTrack> {
+  // A receiver faster than 1 Hz can pass the limit. The summary is of the whole track.
+  const storedTrack = thinTrack(track, MAX_POINT_COUNT);
+  return {
+    summary: yield* summarizeTrack(track),
+    pointCount: storedTrack.length,
+    encodedTrack: yield* encodeTrackIncrementally(storedTrack),
+  };
+}
 
 export async function findStoredTrack(
   reader: Reader,
@@ -14,17 +36,17 @@ export async function findStoredTrack(
     "SELECT points FROM tracks WHERE sessionId = ?",
     [sessionId],
   );
-  return row ? decodeTrack(row.points) : null;
+  return row ? runInSlices(decodeTrackIncrementally(row.points)) : null;
 }
 
 export function storeTrack(
   transaction: Transaction,
   sessionId: string,
-  track: TrackPoint[],
+  encodedTrack: Uint8Array,
 ): Promise<void> {
   return transaction.run("INSERT OR REPLACE INTO tracks (sessionId, points) VALUES (?, ?)", [
     sessionId,
-    encodeTrack(track),
+    encodedTrack,
   ]);
 }
 
@@ -41,9 +63,10 @@ export async function loadTrack(
   const { points } = await callApi(
     api.GET("/sessions/{id}/track", { params: { path: { id: session.id } } }),
   );
+  const encodedTrack = await runInSlices(encodeTrackIncrementally(points));
   await database.write(async (transaction) => {
     if (await findRow(transaction, sessionTable, session.id))
-      await storeTrack(transaction, session.id, points);
+      await storeTrack(transaction, session.id, encodedTrack);
   });
   return points;
 }

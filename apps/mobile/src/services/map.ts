@@ -27,7 +27,7 @@ export type MapViewProps = {
   camera: MapCamera;
   /** The map has no size of its own. Defaults to `flex: 1`. */
   style?: StyleProp<ViewStyle>;
-  /** Coloured by speed, and simplified before drawing. Keep the array's identity stable. */
+  /** From `createDrawnRoute`; coloured by speed. Keep the array's identity stable. */
   route?: readonly RoutePoint[];
   pins?: readonly MapPin[];
   selectedPinId?: string | null;

@@ -2,20 +2,21 @@ import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
 import {
+  computeTrackStats,
   createFix,
   createRun,
   displaceNorth,
   faultyTrackArbitrary,
   repeatSpeed,
 } from "../../test/tracks";
-import { computeTrackStats, TrackAccumulator } from "./accumulator";
+import { TrackAccumulator } from "./accumulator";
 
 const NO_POSITION = { lat: null, lon: null };
 
 describe.each([
   ["with a speed field", true],
   ["without a speed field", false],
-])("computeTrackStats %s", (_, hasSpeed) => {
+])("track statistics %s", (_, hasSpeed) => {
   const steadyRun = createRun(repeatSpeed(8, 31), { hasSpeed });
 
   it("measures a steady run", () => {
@@ -65,7 +66,7 @@ describe.each([
   });
 });
 
-describe("computeTrackStats", () => {
+describe("track statistics", () => {
   it("returns zeros for an empty track", () => {
     expect(computeTrackStats([])).toEqual({ distanceM: 0, maxSpeedKmh: 0, avgHr: null });
   });

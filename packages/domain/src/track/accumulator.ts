@@ -10,6 +10,12 @@ import { TopSpeedTracker } from "./topSpeed";
 /** An attempt gets no pin from a fix that is further from it in time. */
 export const MAX_PIN_AGE_MS = 15_000;
 
+/**
+ * A faster receiver is filtered at about 1 Hz. Between closer fixes, noise exceeds real motion,
+ * and a spike can pass the acceleration limit in small steps.
+ */
+const MIN_FIX_INTERVAL_MS = 900;
+
 export type GpsQuality = "searching" | "weak" | "good";
 
 /** The present values for a live screen. Each is null when its source has gone silent. */
@@ -47,6 +53,7 @@ export class TrackAccumulator {
     if (!hasValidPosition(point) || (this.lastSignal && t <= this.lastSignal.t)) return null;
     this.lastSignal = point;
     if (!isUsableFix(point)) return null;
+    if (this.lastSpeed && t - this.lastSpeed.t < MIN_FIX_INTERVAL_MS) return null;
 
     const speedEstimate = this.speedFilter.addFix(point);
     const positionEstimate = this.positionFilter.addFix(point, speedEstimate);
@@ -89,10 +96,4 @@ function getIfRecent<Value extends { t: number }>(
 function getGpsQuality(signal: TrackPoint | null): GpsQuality {
   if (!signal) return "searching";
   return hasGoodAccuracy(signal) ? "good" : "weak";
-}
-
-export function computeTrackStats(track: readonly TrackPoint[]): TrackStats {
-  const accumulator = new TrackAccumulator();
-  for (const point of track) accumulator.addPoint(point);
-  return accumulator.getStats();
 }

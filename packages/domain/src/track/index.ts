@@ -1,5 +1,4 @@
 export {
-  computeTrackStats,
   type GpsQuality,
   type LiveReading,
   TrackAccumulator,

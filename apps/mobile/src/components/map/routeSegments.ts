@@ -1,14 +1,6 @@
-import {
-  getDistanceM,
-  KMH_PER_MPS,
-  type Position,
-  type RoutePoint,
-  simplifyRoute,
-} from "@spindrift/domain";
+import { getDistanceM, KMH_PER_MPS, type Position, type RoutePoint } from "@spindrift/domain";
 
 import { MAP_COLORS } from "../../theme/mapColors";
-
-const MAX_DRAWN_POINT_COUNT = 1500;
 
 /** A longer step has had points removed, so its end's speed does not describe it. */
 const MAX_UNSIMPLIFIED_STEP_S = 3;
@@ -21,13 +13,13 @@ function getStepSpeedKmh(from: RoutePoint, to: RoutePoint): number {
   return (getDistanceM(from, to) / durationS) * KMH_PER_MPS;
 }
 
-/** Simplifies `route` and splits it into runs of one colour, scaled to the route's top speed. */
+/** Splits `route` into runs of one colour, scaled to the route's top speed. */
 export function createRouteSegments(route: readonly RoutePoint[]): RouteSegment[] {
   const topSpeedKmh = route.reduce((top, point) => Math.max(top, point.speedKmh), 1);
   const { speeds } = MAP_COLORS;
   const segments: RouteSegment[] = [];
   let previous: RoutePoint | undefined;
-  for (const point of simplifyRoute(route, MAX_DRAWN_POINT_COUNT)) {
+  for (const point of route) {
     if (previous) {
       // Squared, because most of a ride is close to its top speed.
       const fraction = Math.min(1, getStepSpeedKmh(previous, point) / topSpeedKmh) ** 2;

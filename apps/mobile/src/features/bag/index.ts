@@ -1,4 +1,4 @@
-export { useTrickHistory } from "./history/trickHistory";
+export { useTrickHistory } from "./history/useTrickHistory";
 export { LevelPanel } from "./LevelPanel";
 export { CardRevealHost } from "./reveal/CardRevealHost";
 export { revealCards, useIsRevealing } from "./reveal/revealQueue";

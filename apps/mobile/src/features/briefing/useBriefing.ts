@@ -7,10 +7,10 @@ import { useBag, useGoals, useProfile } from "../../hooks/riderData";
 import { useLocalQuery } from "../../hooks/useLocalQuery";
 import { useNow } from "../../hooks/useNow";
 import { useTodaysPlan } from "../../hooks/useTodaysPlan";
+import { listRecentAttempts } from "../../repositories/attempts";
 import { historyQuery } from "../analytics";
 import { type SpotConditions, useActiveConditions } from "../conditions";
 import type { BriefingView } from "./briefingView";
-import { listRecentAttempts } from "./queries";
 
 type BriefingState = {
   sport: Sport;

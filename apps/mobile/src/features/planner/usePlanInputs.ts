@@ -1,19 +1,12 @@
 import { getSportTricks } from "@spindrift/catalog";
-import {
-  type Attempt,
-  DAY_MS,
-  findBailedTrickIds,
-  type PlanInput,
-  RECENT_BAIL_DAY_COUNT,
-  type Sport,
-  type SportOutlook,
-} from "@spindrift/domain";
+import type { PlanInput, Sport, SportOutlook } from "@spindrift/domain";
 
 import { useBag, useGoals } from "../../hooks/riderData";
 import { useIsPaid } from "../../hooks/useIsPaid";
 import { useLocalQuery } from "../../hooks/useLocalQuery";
 import { useServices } from "../../services/ServicesContext";
 import { useActiveConditions } from "../conditions";
+import { findRecentlyBailedIds } from "./queries";
 
 export type PlanInputs = {
   isLoading: boolean;
@@ -32,14 +25,8 @@ export function usePlanInputs(): PlanInputs {
   const conditions = useActiveConditions();
   const bails = useLocalQuery({
     key: ["planner", "recentBails"],
-    tableNames: ["attempts"],
-    read: async (reader) =>
-      findBailedTrickIds(
-        await reader.query<Pick<Attempt, "trickId" | "result" | "at">>(
-          "SELECT trickId, result, at FROM attempts WHERE at >= ?",
-          [clock.getTime() - RECENT_BAIL_DAY_COUNT * DAY_MS],
-        ),
-      ),
+    tableNames: ["sessions", "attempts"],
+    read: (reader) => findRecentlyBailedIds(reader, clock.getTime()),
   });
 
   const outlooks = conditions ? [conditions.summary.best, ...conditions.summary.others] : [];

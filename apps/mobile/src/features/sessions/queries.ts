@@ -5,6 +5,7 @@ import {
   type BagAttempt,
   type CardAward,
   findSessionCards,
+  MASTERY_LAND_COUNT,
   type Session,
   SPORTS,
   type Sport,
@@ -84,10 +85,16 @@ export async function findSessionContents(
     .filter(({ result, trickId }) => result === "landed" && findTrick(trickId))
     .map(({ trickId }) => trickId);
   const marks = await selectRowsIn(reader, markTable, "trickId", landedTrickIds);
+  // A trick is mastered within its first 10 sessions with a landing, so a later one deals no card.
   const landings = await reader.query<BagAttempt>(
     `SELECT sessionId, trickId, result, at FROM attempts
-     WHERE trickId IN (SELECT value FROM json_each(?)) AND result = 'landed' AND at <= ?`,
-    [JSON.stringify(landedTrickIds), attempts.at(-1)?.at ?? 0],
+     WHERE result = 'landed' AND at <= ? AND trickId IN (
+       SELECT value FROM json_each(?) WHERE ? IN (
+         SELECT DISTINCT sessionId FROM attempts WHERE trickId = value AND result = 'landed'
+         ORDER BY at LIMIT ${MASTERY_LAND_COUNT}
+       )
+     )`,
+    [attempts.at(-1)?.at ?? 0, JSON.stringify([...new Set(landedTrickIds)]), sessionId],
   );
   return { session, attempts, cards: findSessionCards(sessionId, marks, landings) };
 }

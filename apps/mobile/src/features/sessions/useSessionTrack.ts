@@ -1,6 +1,7 @@
 import {
-  computeRoute,
+  createDrawnRoute,
   decodeRoutePreview,
+  filterTrack,
   type RoutePoint,
   type Session,
   type TrackPoint,
@@ -10,15 +11,16 @@ import { useMemo } from "react";
 
 import { useAccount } from "../../account/AccountContext";
 import { loadTrack } from "../../repositories/tracks";
+import { runInSlices } from "../../scheduling/runInSlices";
 
 /** A track takes megabytes of memory, so it leaves the cache soon after its screens close. */
 const CACHE_DURATION_MS = 10_000;
 
-export type LoadedTrack = { points: TrackPoint[]; route: RoutePoint[] };
+export type LoadedTrack = { points: TrackPoint[]; route: RoutePoint[]; drawnRoute: RoutePoint[] };
 
 export type SessionTrack = {
   query: UseQueryResult<LoadedTrack>;
-  /** Until the track has loaded, the session's route preview, which has no times or speeds. */
+  /** Simplified for a map. Until the track has loaded, the preview, which has no times or speeds. */
   drawnRoute: RoutePoint[];
 };
 
@@ -28,7 +30,8 @@ export function useSessionTrack(session: Session): SessionTrack {
     queryKey: ["track", session.id],
     queryFn: async (): Promise<LoadedTrack> => {
       const points = await loadTrack(database, api, session);
-      return { points, route: computeRoute(points) };
+      const { route } = await runInSlices(filterTrack(points));
+      return { points, route, drawnRoute: await runInSlices(createDrawnRoute(route)) };
     },
     staleTime: Infinity,
     gcTime: CACHE_DURATION_MS,
@@ -42,5 +45,5 @@ export function useSessionTrack(session: Session): SessionTrack {
       })),
     [session.routePreview],
   );
-  return { query, drawnRoute: query.data?.route ?? previewRoute };
+  return { query, drawnRoute: query.data?.drawnRoute ?? previewRoute };
 }

@@ -7,8 +7,9 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { BrandMark, Button, CardFrame, SkeletonList, Text } from "../../../components";
 import { FIXED_COLORS, SPORT_COLORS } from "../../../theme";
 import type { BagCard } from "../bagCards";
-import { type TrickHistory, useTrickHistory } from "./trickHistory";
+import type { TrickHistory } from "./trickHistory";
 import { useHistoryFacts } from "./useHistoryFacts";
+import { useTrickHistory } from "./useTrickHistory";
 
 function HistoryFacts({
   entry,

@@ -52,7 +52,8 @@ export function ReviewMap({ session, attempts, track, selection }: ReviewMapProp
     return <NoRouteHeader session={session} attempts={attempts} style={style} />;
   }
 
-  const position = selection.time === null ? null : findRoutePointAt(drawnRoute, selection.time);
+  const route = track.query.data?.route ?? [];
+  const position = selection.time === null ? null : findRoutePointAt(route, selection.time);
   const positionPin: MapPin | null = position && {
     ...position,
     id: POSITION_PIN_ID,

@@ -9,8 +9,6 @@ import { unmarkTrick } from "../../../repositories/bag";
 import { useTrickHistory } from "../../bag";
 import { getSessionTitle } from "../../sessions";
 
-const MAX_LISTED_SESSION_COUNT = 20;
-
 type UnmarkDialogProps = { trick: Trick; landCount: number; isOpen: boolean; onClose: () => void };
 
 /** Removes the mark. With logged landings, which keep the card, it links to their sessions. */
@@ -50,7 +48,7 @@ export function UnmarkDialog({
   }
 
   const landingSessions = history?.landingSessions ?? [];
-  const unlistedCount = landingSessions.length - MAX_LISTED_SESSION_COUNT;
+  const unlistedCount = (history?.landingSessionCount ?? 0) - landingSessions.length;
   return (
     <Dialog
       isOpen={isOpen}
@@ -68,7 +66,7 @@ export function UnmarkDialog({
     >
       <Text>{t("unmark.loggedMessage", { count: landCount })}</Text>
       <Panel padding="rows">
-        {landingSessions.slice(0, MAX_LISTED_SESSION_COUNT).map(({ session, landCount: count }) => (
+        {landingSessions.map(({ session, landCount: count }) => (
           <ListRow
             key={session.id}
             title={getSessionTitle(session)}

@@ -1,8 +1,9 @@
-import { type CardAward, computeRoute, type TrackPoint } from "@spindrift/domain";
+import { type CardAward, filterTrack, type TrackPoint } from "@spindrift/domain";
 import type { WatchSession } from "@spindrift/watch-protocol";
 
 import type { Database } from "../../../db/database";
 import { importSession } from "../../../repositories/sessions";
+import { runInSlices } from "../../../scheduling/runInSlices";
 import { findSessionContext } from "../../conditions";
 
 /** Resolves, with the cards dealt, once the session is durable or is known to be a duplicate. */
@@ -11,7 +12,8 @@ export async function storeWatchSession(
   { attempts, ...session }: WatchSession,
   track: TrackPoint[],
 ): Promise<CardAward[]> {
-  const position = computeRoute(track)[0] ?? null;
+  const { route } = await runInSlices(filterTrack(track));
+  const position = route[0] ?? null;
   const context = await findSessionContext(database, { position, at: session.startedAt });
   return importSession(
     database,

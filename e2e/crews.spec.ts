@@ -1,3 +1,4 @@
+import { hasLocalData } from "./support/account";
 import { createCrew, createCrewmate, getMessage, putMessage, sendMessage } from "./support/crews";
 import { expect, test } from "./support/fixtures";
 import { completeOnboarding, FIRST_KITE_TRICK_IDS, signInByEmail } from "./support/onboarding";
@@ -42,8 +43,8 @@ test("an offline message survives a relaunch, and both sides catch up", async ({
   await sendMessage(page, "Queued");
   await page.getByText("Waiting for a connection").waitFor();
   await putMessage(noor, crew, "Missed");
-  // The offline copy of the crews is saved half a second after a change.
-  await page.waitForTimeout(1500);
+  // The offline copy of the chat is saved after a delay.
+  await expect.poll(() => hasLocalData(page, '"text":"Before"')).toBe(true);
 
   await page.reload();
   await navigateTo(page, "Crew", { crewId: crew.crewId });

@@ -1,9 +1,9 @@
 // Bundles every native entry point, and fails if a production bundle contains development code.
-import { execFileSync } from "node:child_process";
 import { readdirSync, readFileSync, statSync } from "node:fs";
 import path from "node:path";
 
 import { findDevelopmentSources } from "./support/development-sources";
+import { runExpoExport } from "./support/expo-export";
 
 const ENTRY_POINTS = [
   { directory: "apps/mobile", platforms: ["ios", "android"], isProduction: true },
@@ -16,10 +16,7 @@ function exportBundles(directory: string, platforms: string[], isProduction: boo
   // Hermes has no compiler for Linux on Arm.
   const hasHermesCompiler = process.platform !== "linux" || process.arch === "x64";
   const outputFlags = isProduction && hasHermesCompiler ? [] : ["--no-bytecode", "--no-minify"];
-  execFileSync("npx", ["expo", "export", ...platformFlags, ...outputFlags, "--source-maps"], {
-    cwd: directory,
-    stdio: ["ignore", "ignore", "inherit"],
-  });
+  runExpoExport(directory, [...platformFlags, ...outputFlags, "--source-maps"]);
 
   const outputDirectory = path.join(directory, "dist");
   const sourceMapPaths = readdirSync(outputDirectory, { recursive: true, encoding: "utf8" })

@@ -1,8 +1,9 @@
 // Exports dev/preview for Playwright, unless no source file changed since the last export.
-import { execFileSync } from "node:child_process";
 import { createHash } from "node:crypto";
 import { existsSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
+
+import { runExpoExport } from "./support/expo-export";
 
 const SOURCE_DIRECTORIES = ["apps/mobile", "apps/watch", "dev/fakes", "dev/preview", "packages"];
 const IGNORED_NAME = /^(\..*|node_modules|dist|android|ios|test|.*\.test\.tsx?)$/;
@@ -27,9 +28,6 @@ function computeSourceHash(): string {
 
 const sourceHash = computeSourceHash();
 if (!existsSync(HASH_PATH) || readFileSync(HASH_PATH, "utf8") !== sourceHash) {
-  execFileSync("npx", ["expo", "export", "--platform", "web", "--no-minify"], {
-    cwd: "dev/preview",
-    stdio: "inherit",
-  });
+  runExpoExport("dev/preview", ["--platform", "web", "--no-minify"]);
   writeFileSync(HASH_PATH, sourceHash);
 }

@@ -56,6 +56,8 @@ function createProject(platform, testRoots) {
 
 module.exports = {
   projects: [createProject("ios", ["src"]), createProject("android", PLATFORM_DIRECTORIES)],
+  // The default is one worker on two cores.
+  maxWorkers: "100%",
   testTimeout: 120_000,
   // A worker keeps memory from every app that it has rendered.
   workerIdleMemoryLimit: "1GB",

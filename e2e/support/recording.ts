@@ -65,8 +65,15 @@ export async function logAttempt(page: Page, result: "Landed" | "Bailed"): Promi
   await expect(page.getByText(`${result} · `)).toBeVisible();
 }
 
-export function holdButton(page: Page, name: string): Promise<void> {
-  return page.getByRole("button", { name }).click({ delay: HOLD_DURATION_MS });
+/** Times the hold in the page, so that the app's shorter timer fires first even on a busy machine. */
+export async function holdButton(page: Page, name: string): Promise<void> {
+  await page.getByRole("button", { name, disabled: false }).hover();
+  await page.mouse.down();
+  await page.evaluate(
+    (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs)),
+    HOLD_DURATION_MS,
+  );
+  await page.mouse.up();
 }
 
 export async function endSession(page: Page): Promise<void> {

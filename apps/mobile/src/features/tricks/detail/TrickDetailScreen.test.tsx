@@ -1,6 +1,6 @@
 import { describe, expect, it } from "@jest/globals";
 import { getTrick } from "@spindrift/catalog";
-import { fireEvent, screen, within } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
 
 import { buildAttempt, buildMark, buildPaidProfile, buildSession } from "../../../../test/builders";
 import { pressButton } from "../../../../test/interactions";
@@ -91,7 +91,7 @@ describe("trick detail", () => {
 describe("marking landed", () => {
   it("deals the card offline and without the prerequisites", async () => {
     const app = await openTrick();
-    app.controls.network.setConnected(false);
+    act(() => app.controls.network.setConnected(false));
 
     await pressButton("Mark landed");
 

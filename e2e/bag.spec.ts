@@ -1,6 +1,22 @@
 import { expect, test } from "./support/fixtures";
 import { navigateTo, openTab } from "./support/phone";
 import { createEmptyRider } from "./support/recording";
+import { createRider } from "./support/riders";
+
+test("a card dealt while the card viewer is open is revealed when it closes", async ({
+  openPhone,
+}) => {
+  const page = await openPhone(await createRider({ preset: "beginner" }));
+  const reveal = page.getByRole("dialog", { name: "New card" });
+  await openTab(page, "Bag");
+  await page.getByTestId("bag-card").first().click();
+  await page.evaluate(() => window.spindrift.revealCards([{ trickId: "kite-pop", kind: "card" }]));
+  await expect(reveal).toBeHidden();
+
+  await page.getByRole("button", { name: "Close" }).click();
+
+  await expect(reveal).toBeVisible();
+});
 
 test("a marked trick is revealed, joins the bag and leaves it when unmarked", async ({
   openPhone,

@@ -7,6 +7,7 @@ import { expect, test } from "../support/fixtures";
 import { navigateTo, openTab } from "../support/phone";
 import { createRider, type Rider } from "../support/riders";
 import { captureScreen } from "../support/screenshots";
+import { lockDatabase } from "../support/sqlite";
 
 const MARKED_TRICK_IDS = [
   "kite-water-start",
@@ -39,7 +40,13 @@ async function createCollector(): Promise<Rider> {
   const spotId = randomUUID();
   await rider.api.PUT("/spots/{id}", {
     params: { path: { id: spotId } },
-    body: { name: "Los Lances", lat: 36.02, lon: -5.63, tideStationId: null, sportRanges: [] },
+    body: {
+      name: "Jericoacoara Main Beach Lagoon",
+      lat: 36.02,
+      lon: -5.63,
+      tideStationId: null,
+      sportRanges: [],
+    },
   });
 
   for (const [sessionIndex, name] of ["Sunday poniente", "", "After work"].entries()) {
@@ -120,6 +127,11 @@ test("the bag, a card's two faces and the filter", async ({ openPhone }) => {
   await captureScreen(page, "bag", "card");
   await pressButton(page, "Flip card");
   await captureScreen(page, "bag", "card-history");
+  await pressButton(page, "Next card");
+  await expect(page.getByText("3 of 14")).toBeVisible();
+  await captureScreen(page, "bag", "next-card");
+  await pressButton(page, "Flip card");
+  await captureScreen(page, "bag", "marked-card-history");
   await pressButton(page, "Close");
 
   await pressButton(page, "Filter and sort");
@@ -190,6 +202,17 @@ test("attempts that cannot be read", async ({ openPhone }) => {
   await pressButton(page, "View trick");
   await page.getByText("Your tries couldn’t be read.").scrollIntoViewIfNeeded();
   await captureScreen(page, "trick-detail", "stats-error");
+});
+
+test("attempts that are still loading", async ({ openPhone }) => {
+  const rider = await createCollector();
+  const page = await openPhone(rider);
+  await openTab(page, "Bag");
+  await lockDatabase(page, rider);
+
+  await pressButton(page, "Front roll, Landed");
+  await pressButton(page, "Flip card");
+  await captureScreen(page, "bag", "history-loading");
 });
 
 test("the gold, batch and level-up reveals", async ({ openPhone }) => {

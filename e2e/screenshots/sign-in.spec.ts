@@ -1,5 +1,7 @@
+import type { Route } from "@playwright/test";
+
 import { test } from "../support/fixtures";
-import { requestCode } from "../support/onboarding";
+import { requestCode, signInByEmail } from "../support/onboarding";
 import { setConnected } from "../support/phone";
 import { createEmail, createRider } from "../support/riders";
 import { captureScreen } from "../support/screenshots";
@@ -15,6 +17,13 @@ test("email step", async ({ openPhone }) => {
   await captureScreen(page, "sign-in", "invalid-email");
 
   await emailField.fill("alex@example.com");
+  await page.route("**/auth/code", (route) =>
+    route.fulfill({ status: 500, json: { code: "internal", message: "internal" } }),
+  );
+  await emailField.press("Enter");
+  await page.getByRole("alert").waitFor();
+  await captureScreen(page, "sign-in", "error");
+
   await setConnected(page, false);
   await captureScreen(page, "sign-in", "offline");
 });
@@ -25,6 +34,20 @@ test("signed out by the server", async ({ openPhone }) => {
   const page = await openPhone(rider);
   await page.getByText("You’ve been signed out").waitFor();
   await captureScreen(page, "sign-in", "signed-out");
+});
+
+test("the first download on a new phone", async ({ openPhone }) => {
+  const rider = await createRider({ preset: "new" });
+  const page = await openPhone();
+  const heldPull = new Promise<Route>((resolve) => page.route("**/sync?*", resolve, { times: 1 }));
+  await signInByEmail(page, rider.email);
+  await page.getByText("Fetching your bag").waitFor();
+  await captureScreen(page, "first-download", "loading");
+
+  await page.route("**/sync?*", (route) => route.abort());
+  await (await heldPull).abort();
+  await page.getByRole("button", { name: "Use another account" }).waitFor();
+  await captureScreen(page, "first-download", "offline");
 });
 
 test("code step", async ({ openPhone }) => {

@@ -77,15 +77,26 @@ test("catalogue", async ({ openPhone }) => {
   await expect(page.getByRole("heading", { name: "Pops and jumps" })).toBeVisible();
   await captureScreen(page, "deck", "default");
 
-  await page.getByRole("checkbox", { name: "Pro" }).click();
-  await page.getByRole("checkbox", { name: "Mastered" }).click();
+  await page.getByRole("checkbox", { name: "Locked" }).click();
   await expect(page.getByText("No match")).toBeVisible();
   await captureScreen(page, "deck", "no-match");
+
+  await openTab(page, "Tricks");
+  await navigateTo(page, "Deck", { deckId: "kite-old-school" });
+  await expect(page.getByRole("heading", { name: "Old School" })).toBeVisible();
+  await captureScreen(page, "deck", "in-progress");
+
+  await openTab(page, "Tricks", { view: "path", focusTrickId: "surf-towed-foil-flight" });
+  await expect(page.getByRole("button", { name: "Unlock" })).toBeVisible();
+  await captureScreen(page, "path", "paid-preview");
 });
 
 test("trick search", async ({ openPhone }) => {
   const page = await openPhone(await createRider({ preset: "expert" }));
   await navigateTo(page, "TrickSearch");
+  await expect(page.getByRole("searchbox")).toBeVisible();
+  await captureScreen(page, "trick-search", "default");
+
   await page.getByRole("searchbox").fill("fs 360");
   await expect(page.getByText("Frontside 360", { exact: true }).first()).toBeVisible();
   await captureScreen(page, "trick-search", "results");

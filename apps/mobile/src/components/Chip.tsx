@@ -30,7 +30,7 @@ export function Chip({
 }: ChipProps): ReactElement {
   const colors = useThemeColors();
   const isCheckable = role === "checkbox" || role === "radio";
-  const paddingClass = role === "tab" ? "px-2.5" : "px-4";
+  const paddingClass = role === "tab" ? "px-2.5" : "px-3.5";
   return (
     <Pressable
       role={role}

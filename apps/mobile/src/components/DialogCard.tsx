@@ -8,6 +8,9 @@ import { Button, type ButtonProps } from "./Button";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
+/** The longer label takes width from the shorter one before it wraps. */
+const FOOTER_BUTTON_CLASSES = "min-w-[34%] shrink grow";
+
 export type DialogCardProps = {
   title: string;
   onClose: () => void;
@@ -41,9 +44,9 @@ export function DialogCard({
           label={cancelLabel ?? t("action.cancel")}
           variant="outline"
           onPress={onClose}
-          className="flex-1"
+          className={FOOTER_BUTTON_CLASSES}
         />
-        <Button {...confirm} className="flex-1" />
+        <Button {...confirm} className={FOOTER_BUTTON_CLASSES} />
       </View>
     ));
   return (
@@ -55,18 +58,18 @@ export function DialogCard({
       <View
         className={`w-full max-w-[420px] overflow-hidden rounded-[28px] border border-border bg-background ${layout === "list" ? "flex-1" : "shrink"}`}
       >
-        <View className="flex-row items-center gap-2 py-3 pl-4 pr-2">
+        <View className="flex-row items-center gap-2 border-b border-border py-2 pl-4 pr-2">
           <Text variant="titleSmall" role="heading" className="flex-1">
             {title}
           </Text>
           <IconButton icon={X} variant="plain" label={t("action.close")} onPress={onClose} />
         </View>
         {layout === "list" ? (
-          <View className="flex-1 gap-3 px-4">{children}</View>
+          <View className="flex-1 gap-3 px-4 pt-3">{children}</View>
         ) : (
           <ScrollView
             className="grow-0"
-            contentContainerClassName="gap-3 px-4 pb-4"
+            contentContainerClassName="gap-3 px-4 pb-4 pt-3"
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="interactive"
           >

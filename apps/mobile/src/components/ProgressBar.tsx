@@ -5,6 +5,9 @@ import { useReducedMotion } from "react-native-reanimated";
 
 import { useThemeColors } from "../theme";
 
+/** The track is the text colour at 15%, so that it suits panels and gradients alike. */
+const TRACK_ALPHA_HEX = "26";
+
 type ProgressBarProps = {
   /** From 0 to 1. */
   fraction: number;
@@ -38,7 +41,7 @@ export function ProgressBar({
         borderWidth={0}
         borderRadius={height / 2}
         color={color ?? colors.progress}
-        unfilledColor={colors.border}
+        unfilledColor={`${colors.text}${TRACK_ALPHA_HEX}`}
         animated={!isMotionReduced}
         useNativeDriver
       />

@@ -3,6 +3,7 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { type ReactElement, type ReactNode, type Ref, use, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, View } from "react-native";
+import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { HERO_GRADIENT } from "../theme";
@@ -126,7 +127,12 @@ export function Screen({
         )}
       </KeyboardAvoidingView>
       {hasHeroBar && isHeroScrolled && (
-        <HeroBar title={title} onBack={onBack} color={heroColor} top={insets.top} />
+        <Animated.View
+          entering={FadeIn.duration(160)}
+          style={{ position: "absolute", top: insets.top, left: 0, right: 0 }}
+        >
+          <HeroBar title={title} onBack={onBack} color={heroColor} />
+        </Animated.View>
       )}
     </View>
   );

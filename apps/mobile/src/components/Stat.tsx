@@ -38,7 +38,7 @@ export function Stat({
         {label}
       </Text>
       <View className="flex-row flex-wrap items-baseline gap-x-1">
-        <Text variant={VALUE_VARIANTS[size]} tone={tone}>
+        <Text variant={VALUE_VARIANTS[size]} tone={tone} className="max-w-full">
           {value}
         </Text>
         {unit && (

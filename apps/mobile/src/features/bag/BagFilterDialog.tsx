@@ -58,6 +58,7 @@ export function BagFilterDialog({
             label={t(`filter.sort.${sortOrder}`)}
             isSelected={filter.sortOrder === sortOrder}
             onPress={() => onChange({ ...filter, sortOrder })}
+            className="min-w-[40%] grow"
           />
         ))}
       </ChipRow>
@@ -72,6 +73,7 @@ export function BagFilterDialog({
             label={t(`shared:band.${band}`)}
             isSelected={filter.bands.includes(band)}
             onPress={() => toggleBand(band)}
+            className="grow"
           />
         ))}
       </ChipRow>

@@ -102,6 +102,38 @@ describe("the bag", () => {
   });
 });
 
+describe("the card viewer", () => {
+  it("opens at the pressed card", async () => {
+    await openBag({ profile, marks });
+
+    await pressButton("Tantrum, Landed");
+
+    expect(screen.getByText("2 of 3")).toBeOnTheScreen();
+  });
+
+  it("pages through the filtered cards only", async () => {
+    await openBag({ profile, marks });
+    await pressButton("Kite 2");
+
+    await pressButton("KGB, Landed");
+
+    expect(screen.getByText("2 of 2")).toBeOnTheScreen();
+  });
+
+  it("opens the trick of the card that the rider swiped to", async () => {
+    const app = await openBag({ profile, marks });
+    await pressButton("Tantrum, Landed");
+    const size = { width: 400, height: 600 };
+    fireEvent.scroll(screen.getByTestId("card-pager"), {
+      nativeEvent: { contentOffset: { x: 0, y: 0 }, contentSize: size, layoutMeasurement: size },
+    });
+
+    await pressButton("View trick");
+
+    expect(app.navigation.getCurrentRoute()?.params).toEqual({ trickId: "kite-water-start" });
+  });
+});
+
 describe("the back of a card", () => {
   const spot = buildSpot();
   const conditions = {

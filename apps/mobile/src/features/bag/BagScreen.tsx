@@ -5,9 +5,17 @@ import Route from "lucide-react-native/icons/route";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
-import { EmptyState, IconButton, Screen, Text, TrickCard } from "../../components";
+import {
+  CARD_GAP,
+  EmptyState,
+  IconButton,
+  Screen,
+  Text,
+  TrickCard,
+  useCardGrid,
+} from "../../components";
 import { BagFilterDialog } from "./BagFilterDialog";
 import { BagHeader } from "./BagHeader";
 import { type BagCard, DEFAULT_FILTER } from "./bagCards";
@@ -15,9 +23,6 @@ import { CardViewer } from "./history/CardViewer";
 import { useBagScreen } from "./useBagScreen";
 
 const SCREEN_PADDING = 16;
-const CARD_GAP = 10;
-const MAX_CELL_WIDTH = 150;
-const MIN_COLUMN_COUNT = 3;
 
 /** Each cell has half a gap on both sides, so the list's own padding is that much smaller. */
 const LIST_STYLE = {
@@ -31,15 +36,14 @@ export function BagScreen(): ReactElement {
   const navigation = useNavigation();
   const { sports, cards, filteredCards, hiddenCardCount, filter, setFilter } = useBagScreen();
   const [isFilterOpen, setIsFilterOpen] = useState(false);
-  const [viewedCard, setViewedCard] = useState<BagCard | null>(null);
+  // The viewer keeps its own list, so that a sync cannot replace the card on screen.
+  const [viewer, setViewer] = useState<{ cards: BagCard[]; initialIndex: number } | null>(null);
 
-  const gridWidth = useWindowDimensions().width - 2 * LIST_STYLE.paddingHorizontal;
-  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.ceil(gridWidth / MAX_CELL_WIDTH));
-  const cardWidth = gridWidth / columnCount - CARD_GAP;
+  const { columnCount, cardWidth } = useCardGrid();
   const isFiltered = filter.bands.length > 0 || filter.isGoldOnly;
 
   function openTrick(trickId: string): void {
-    setViewedCard(null);
+    setViewer(null);
     navigation.navigate("TrickDetail", { trickId });
   }
 
@@ -63,6 +67,7 @@ export function BagScreen(): ReactElement {
       />
     );
 
+  if (cards.length + hiddenCardCount === 0) return <Screen title={t("title")}>{emptyState}</Screen>;
   return (
     <Screen
       title={t("title")}
@@ -86,13 +91,13 @@ export function BagScreen(): ReactElement {
         // Sorting reorders the cards, and the list must not follow the one that was visible.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={LIST_STYLE}
-        renderItem={({ item: card }) => (
+        renderItem={({ item: card, index }) => (
           <View testID="bag-card" style={CELL_STYLE}>
             <TrickCard
               trick={card.trick}
               state={card.entry.state}
               width={cardWidth}
-              onPress={() => setViewedCard(card)}
+              onPress={() => setViewer({ cards: filteredCards, initialIndex: index })}
             />
           </View>
         )}
@@ -122,9 +127,7 @@ export function BagScreen(): ReactElement {
         onChange={setFilter}
         onClose={() => setIsFilterOpen(false)}
       />
-      {viewedCard && (
-        <CardViewer card={viewedCard} onOpenTrick={openTrick} onClose={() => setViewedCard(null)} />
-      )}
+      {viewer && <CardViewer {...viewer} onOpenTrick={openTrick} onClose={() => setViewer(null)} />}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
-import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
+import Animated, { type DerivedValue, useAnimatedStyle } from "react-native-reanimated";
 
 function getFaceStyle(angleDeg: number): ViewStyle {
   "worklet";
@@ -14,7 +14,7 @@ type FlipCardProps = {
   front: ReactNode;
   back: ReactNode;
   /** 0 shows the front and 180 the back. */
-  angleDeg: SharedValue<number>;
+  angleDeg: DerivedValue<number>;
   /** The face that screen readers read. */
   activeFace: "front" | "back";
 };

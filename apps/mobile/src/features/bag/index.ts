@@ -1,3 +1,4 @@
+export { GoldProgress } from "./GoldProgress";
 export { useTrickHistory } from "./history/useTrickHistory";
 export { LevelPanel } from "./LevelPanel";
 export { CardRevealHost } from "./reveal/CardRevealHost";

@@ -18,8 +18,8 @@ export const bagStrings = {
     action: "Find a trick",
   },
   noMatch: {
-    title: "No cards here yet",
-    message: "None of your cards fits this view.",
+    title: "No match",
+    message: "No card in your bag fits those filters.",
     action: "Show all cards",
   },
   filter: {
@@ -33,7 +33,22 @@ export const bagStrings = {
     show_one: "Show {{count}} card",
     show_other: "Show {{count}} cards",
   },
-  viewer: { showHistory: "Flip card", showFront: "Flip back", openTrick: "View trick" },
+  gold: {
+    title: "Road to gold",
+    progress:
+      "{{landCount}} of {{landTarget}} landings · {{sessionCount}} of {{sessionTarget}} sessions",
+    earned: "Gold card earned",
+    totals: "{{landCount}} landings across {{sessionCount}} sessions",
+  },
+  viewer: {
+    position: "{{number}} of {{count}}",
+    setNumber: "{{set}} · No. {{number}}",
+    previous: "Previous card",
+    next: "Next card",
+    showHistory: "Flip card",
+    showFront: "Flip back",
+    openTrick: "View trick",
+  },
   history: {
     firstLanded: "First landed",
     marked: "Marked landed",
@@ -46,6 +61,7 @@ export const bagStrings = {
     landings: "Landings",
     landingsValue: "{{landCount}} of {{tryCount}}",
     notLogged: "Land it in a session to add where and in what conditions.",
+    cue: "“{{cue}}”",
     loadFailed: "This card’s history couldn’t be read.",
   },
   reveal: {

@@ -9,7 +9,7 @@ import { useProfile } from "../../hooks/riderData";
 function MissingReading({ label }: { label: string }): ReactElement {
   const { t } = useTranslation("conditions");
   return (
-    <View accessible role="group" aria-label={`${label} ${t("notAvailable")}`}>
+    <View accessible role="group" aria-label={`${label} ${t("notAvailable")}`} className="shrink">
       <Text variant="overline" tone="muted">
         {label}
       </Text>
@@ -32,17 +32,19 @@ export function CurrentReadings({ hours }: { hours: readonly OutlookHour[] }): R
   const tide = hour.tideM === null ? null : formatHeight(hour.tideM, units);
   const trend = getTideTrend(hours, 0);
   return (
-    <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2">
+    <View className="flex-row justify-between gap-2">
       <Stat
         label={`${t("conditions:wind.title")} · ${getCompassPoint(hour.windDir)}`}
         value={Math.round(hour.windKt)}
         unit={t("gusts", { gust: Math.round(hour.gustKt) })}
+        className="shrink"
       />
       {wave ? (
         <Stat
           label={t("conditions:swell.title")}
           value={wave.value}
           unit={period ? `${wave.unit} · ${period}` : wave.unit}
+          className="shrink"
         />
       ) : (
         <MissingReading label={t("conditions:swell.title")} />
@@ -52,6 +54,7 @@ export function CurrentReadings({ hours }: { hours: readonly OutlookHour[] }): R
           label={t("conditions:tide.title")}
           value={tide.value}
           unit={trend ? `${tide.unit}, ${t(`conditions:tide.trend.${trend}`)}` : tide.unit}
+          className="shrink"
         />
       ) : (
         <MissingReading label={t("conditions:tide.title")} />

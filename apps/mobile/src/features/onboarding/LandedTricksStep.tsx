@@ -94,6 +94,7 @@ export function LandedTricksStep({ navigation }: StepProps): ReactElement {
             icon={SearchX}
             title={t("tricks.noMatchTitle")}
             message={t("tricks.noMatch")}
+            action={{ label: t("tricks.showBasics"), onPress: () => setQuery("") }}
           />
         }
         maintainVisibleContentPosition={{ disabled: true }}

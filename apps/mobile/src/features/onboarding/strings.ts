@@ -22,6 +22,7 @@ export const onboardingStrings = {
     untickAll: "Untick all",
     noMatchTitle: "No such trick",
     noMatch: "Try another spelling or a shorter name.",
+    showBasics: "Back to the basics",
     nextSport: "Next: {{sport}}",
     cardCount_one: "{{count}} card",
     cardCount_other: "{{count}} cards",

@@ -1,4 +1,4 @@
-import { getSportTricks } from "@spindrift/catalog";
+import { getDeck, getSportTricks, listDeckTricks } from "@spindrift/catalog";
 import { act, screen, userEvent } from "@testing-library/react-native";
 
 import { buildMark, buildProfile } from "../../../test/builders";
@@ -94,6 +94,14 @@ describe("the path", () => {
 });
 
 describe("the decks", () => {
+  it("mark the one whose tricks are all landed as complete", async () => {
+    const marks = listDeckTricks(getDeck("kite-foundations")).map(({ id }) => buildMark(id));
+
+    await openTricks({ marks }, { view: "decks" });
+
+    expect(screen.getAllByText("Complete")).toHaveLength(1);
+  });
+
   it("open with their progress", async () => {
     const app = await openTricks({ marks: [buildMark("kite-back-roll")] });
 

@@ -20,5 +20,12 @@ export function ViewSwitch({ view, onChange }: ViewSwitchProps): ReactElement {
     return <Chip label={t(`view.${otherView}`)} onPress={() => onChange(otherView)} />;
   }
   const options = VIEWS.map((value) => ({ value, label: t(`view.${value}`) }));
-  return <SegmentedControl options={options} value={view} onChange={onChange} />;
+  return (
+    <SegmentedControl
+      options={options}
+      value={view}
+      onChange={onChange}
+      className="min-w-[140px]"
+    />
+  );
 }

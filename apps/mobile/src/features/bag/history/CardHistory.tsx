@@ -1,85 +1,78 @@
-import type { BagEntry } from "@spindrift/domain";
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { BrandMark, Button, CardFrame, SkeletonList, Text } from "../../../components";
+import { BrandMark, Button, CardFrame, SkeletonList, Stat, Text } from "../../../components";
 import { FIXED_COLORS, SPORT_COLORS } from "../../../theme";
 import type { BagCard } from "../bagCards";
+import { GoldProgress } from "../GoldProgress";
 import type { TrickHistory } from "./trickHistory";
 import { useHistoryFacts } from "./useHistoryFacts";
 import { useTrickHistory } from "./useTrickHistory";
 
-function HistoryFacts({
-  entry,
-  history,
-}: {
-  entry: BagEntry;
-  history: TrickHistory;
-}): ReactElement {
+/** A narrower card sets its facts in the small size. */
+const MIN_REGULAR_FACT_WIDTH = 290;
+
+type HistoryFactsProps = { card: BagCard; history: TrickHistory; width: number };
+
+function HistoryFacts({ card: { trick, entry }, history, width }: HistoryFactsProps): ReactElement {
   const { t } = useTranslation("bag");
   const facts = useHistoryFacts(entry, history);
   return (
-    <View>
+    <View className="flex-row flex-wrap gap-x-3 gap-y-2.5">
       {facts.map(({ label, value }) => (
-        <View
+        <Stat
           key={label}
-          accessible
-          role="group"
-          aria-label={`${label} ${value}`}
-          className="flex-row items-center justify-between gap-3 border-t border-white/15 py-2"
-        >
-          <Text variant="overline" tone="muted" className="max-w-[55%]">
-            {label}
-          </Text>
-          <Text variant="numberSmall" numberOfLines={2} className="flex-1 text-right">
-            {value}
-          </Text>
-        </View>
+          label={label}
+          value={value}
+          size={width >= MIN_REGULAR_FACT_WIDTH ? "regular" : "small"}
+          className="min-w-[45%] max-w-full grow"
+        />
       ))}
       {!history.firstLanding && (
-        <Text variant="caption" tone="muted" className="mt-2">
-          {t("history.notLogged")}
-        </Text>
+        <View className="w-full gap-2.5">
+          <Text variant="caption" tone="muted">
+            {t("history.notLogged")}
+          </Text>
+          <Text variant="label">{t("history.cue", { cue: trick.coachingCue })}</Text>
+        </View>
       )}
     </View>
   );
 }
 
 /** The back of a collected card. */
-export function CardHistory({
-  card: { trick, entry },
-  width,
-}: {
-  card: BagCard;
-  width: number;
-}): ReactElement {
+export function CardHistory({ card, width }: { card: BagCard; width: number }): ReactElement {
   const { t } = useTranslation(["bag", "shared"]);
+  const { trick, entry } = card;
   const history = useTrickHistory(trick.id);
   const isGold = entry.state === "mastered";
   const ramp = SPORT_COLORS[trick.sport];
   return (
     <CardFrame width={width} isGold={isGold}>
       <LinearGradient colors={[ramp.deep, FIXED_COLORS.ink]} style={StyleSheet.absoluteFill} />
-      <View className="absolute -bottom-6 -right-3 opacity-15">
-        <BrandMark size={width * 0.6} color={isGold ? FIXED_COLORS.gold : ramp.light} />
-      </View>
-      <ScrollView contentContainerClassName="p-4">
-        <Text variant="overline" tone={isGold ? "gold" : "muted"}>
-          {t(`shared:sport.${trick.sport}`)} · {t(`shared:band.${trick.band}`)}
-        </Text>
-        <Text variant="titleSmall" className="mb-3">
-          {trick.name}
-        </Text>
-        {history.data && <HistoryFacts entry={entry} history={history.data} />}
-        {history.isPending && <SkeletonList rowCount={4} rowHeight={24} />}
+      <ScrollView nestedScrollEnabled contentContainerClassName="grow gap-3 p-4">
+        <View className="flex-row items-center gap-2 border-b border-white/15 pb-3">
+          <View className="flex-1">
+            <Text variant="overline" tone={isGold ? "gold" : "muted"}>
+              {t(`shared:sport.${trick.sport}`)} · {t(`shared:band.${trick.band}`)}
+            </Text>
+            <Text variant="titleSmall">{trick.name}</Text>
+          </View>
+          <BrandMark size={40} color={isGold ? FIXED_COLORS.gold : ramp.light} />
+        </View>
+        {history.data && <HistoryFacts card={card} history={history.data} width={width} />}
+        {history.isPending && <SkeletonList rowCount={3} rowHeight={24} />}
         {history.isError && (
           <>
             <Text role="alert">{t("history.loadFailed")}</Text>
             <Button variant="text" label={t("shared:action.retry")} onPress={history.refetch} />
           </>
         )}
+        <View className="mt-auto border-t border-white/15 pt-3">
+          <GoldProgress entry={entry} />
+        </View>
       </ScrollView>
     </CardFrame>
   );

@@ -14,7 +14,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button, Text } from "../../../components";
 import { useServices } from "../../../services/ServicesContext";
 import { FIXED_COLORS, ThemeScope } from "../../../theme";
-import { Rays } from "./Rays";
+import { Rays } from "../Rays";
 
 const MIN_DISPLAY_TITLE_SCREEN_HEIGHT = 660;
 

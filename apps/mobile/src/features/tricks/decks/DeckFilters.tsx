@@ -1,4 +1,5 @@
-import { BANDS, type TrickState } from "@spindrift/domain";
+import { listDeckTricks } from "@spindrift/catalog";
+import { BANDS, type Deck, type TrickState } from "@spindrift/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -8,35 +9,33 @@ import type { DeckFilter } from "./deckRows";
 
 const STATES: readonly TrickState[] = ["available", "landed", "mastered", "locked"];
 
-type DeckFiltersProps = { filter: DeckFilter; onChange: (filter: DeckFilter) => void };
+type DeckFiltersProps = { deck: Deck; filter: DeckFilter; onChange: (filter: DeckFilter) => void };
 
-/** Pressing the selected chip of a row clears that filter. */
-export function DeckFilters({ filter, onChange }: DeckFiltersProps): ReactElement {
+/** The deck's bands, then the states. Pressing a selected chip clears that filter. */
+export function DeckFilters({ deck, filter, onChange }: DeckFiltersProps): ReactElement {
   const { t } = useTranslation();
+  const deckBands = new Set(listDeckTricks(deck).map((trick) => trick.band));
   return (
-    <View className="gap-2">
-      <ChipRow>
-        {BANDS.map((band) => (
-          <Chip
-            key={band}
-            role="checkbox"
-            label={t(`band.${band}`)}
-            isSelected={filter.band === band}
-            onPress={() => onChange({ ...filter, band: filter.band === band ? null : band })}
-          />
-        ))}
-      </ChipRow>
-      <ChipRow>
-        {STATES.map((state) => (
-          <Chip
-            key={state}
-            role="checkbox"
-            label={t(`trickState.${state}`)}
-            isSelected={filter.state === state}
-            onPress={() => onChange({ ...filter, state: filter.state === state ? null : state })}
-          />
-        ))}
-      </ChipRow>
-    </View>
+    <ChipRow>
+      {BANDS.filter((band) => deckBands.has(band)).map((band) => (
+        <Chip
+          key={band}
+          role="checkbox"
+          label={t(`band.${band}`)}
+          isSelected={filter.band === band}
+          onPress={() => onChange({ ...filter, band: filter.band === band ? null : band })}
+        />
+      ))}
+      <View className="my-2.5 w-px bg-border-strong/50" />
+      {STATES.map((state) => (
+        <Chip
+          key={state}
+          role="checkbox"
+          label={t(`trickState.${state}`)}
+          isSelected={filter.state === state}
+          onPress={() => onChange({ ...filter, state: filter.state === state ? null : state })}
+        />
+      ))}
+    </ChipRow>
   );
 }

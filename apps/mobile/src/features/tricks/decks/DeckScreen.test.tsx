@@ -24,8 +24,20 @@ describe("DeckScreen", () => {
 
     await toggleCheckbox("Advanced");
 
-    expect(screen.getAllByText(/^Advanced · /).length).toBeGreaterThan(0);
-    expect(screen.queryByText(/^(Grom|Am) · /)).toBeNull();
+    expect(screen.getAllByRole("button", { name: /, Advanced$/ }).length).toBeGreaterThan(0);
+    expect(screen.queryByRole("button", { name: /, (Grom|Am)$/ })).toBeNull();
+  });
+
+  it("offers no filter for a band that the deck lacks", async () => {
+    await openDeck("kite-hooked-freestyle");
+
+    expect(screen.queryByRole("checkbox", { name: "Pro" })).toBeNull();
+  });
+
+  it("names each card's state and band", async () => {
+    await openDeck("kite-hooked-freestyle", { marks: [buildMark("kite-pop")] });
+
+    expect(screen.getByRole("button", { name: "Pop, Landed, Grom" })).toBeOnTheScreen();
   });
 
   it("offers to clear filters that match nothing", async () => {

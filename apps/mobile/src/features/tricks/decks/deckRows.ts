@@ -14,7 +14,9 @@ export type DeckFilter = { band: Band | null; state: TrickState | null };
 export const NO_FILTER: DeckFilter = { band: null, state: null };
 
 export type DeckRow =
-  { kind: "set"; id: string; set: TrickSet } | { kind: "trick"; id: string; trick: Trick };
+  { kind: "set"; id: string; set: TrickSet } | { kind: "cards"; id: string; tricks: Trick[] };
+
+type DeckRowOptions = { deck: Deck; bag: Bag; filter: DeckFilter; columnCount: number };
 
 function matchesFilter(trick: Trick, bag: Bag, { band, state }: DeckFilter): boolean {
   if (band !== null && trick.band !== band) return false;
@@ -23,12 +25,18 @@ function matchesFilter(trick: Trick, bag: Bag, { band, state }: DeckFilter): boo
   return state === null || getTrickState(trick, bag) === state;
 }
 
-/** Lists the matching tricks of `deck`, each set's under its header. */
-export function listDeckRows(deck: Deck, bag: Bag, filter: DeckFilter): DeckRow[] {
+/** Lists the matching tricks of `deck` in rows of `columnCount`, each set's under its header. */
+export function listDeckRows({ deck, bag, filter, columnCount }: DeckRowOptions): DeckRow[] {
   return deck.sets.flatMap((set): DeckRow[] => {
-    const trickRows = set.tricks
-      .filter((trick) => matchesFilter(trick, bag, filter))
-      .map((trick): DeckRow => ({ kind: "trick", id: trick.id, trick }));
-    return trickRows.length > 0 ? [{ kind: "set", id: set.id, set }, ...trickRows] : [];
+    const tricks = set.tricks.filter((trick) => matchesFilter(trick, bag, filter));
+    const cardRows = Array.from(
+      { length: Math.ceil(tricks.length / columnCount) },
+      (_, rowIndex): DeckRow => ({
+        kind: "cards",
+        id: `${set.id} ${rowIndex}`,
+        tricks: tricks.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+      }),
+    );
+    return cardRows.length > 0 ? [{ kind: "set", id: set.id, set }, ...cardRows] : [];
   });
 }

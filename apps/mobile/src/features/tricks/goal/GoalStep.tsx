@@ -1,5 +1,6 @@
 import { getSet } from "@spindrift/catalog";
 import type { Trick, TrickState } from "@spindrift/domain";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Flag from "lucide-react-native/icons/flag";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -20,6 +21,7 @@ export function GoalStep({ trick, state, index, isGoal, onPress }: GoalStepProps
   const { t } = useTranslation();
   const colors = useThemeColors();
   const isAvailable = state === "available";
+  const status = isAvailable ? t("trickState.available") : t(`band.${trick.band}`);
   return (
     <View className="flex-row gap-3">
       <View className="items-center">
@@ -45,7 +47,8 @@ export function GoalStep({ trick, state, index, isGoal, onPress }: GoalStepProps
         <TrickRow
           trick={trick}
           state={state}
-          subtitle={`${t(`band.${trick.band}`)} · ${getSet(trick.setId).name}`}
+          subtitle={`${status} · ${getSet(trick.setId).name}`}
+          trailing={<ChevronRight size={20} color={colors.textMuted} />}
           onPress={onPress}
         />
       </View>

@@ -22,8 +22,8 @@ export function SetLinkList({ title, links, onFocus }: SetLinkListProps): ReactE
           return (
             <ListRow
               key={set.id}
-              title={`${getDeck(set.deckId).name} · ${set.name}`}
-              subtitle={tricks.map((trick) => trick.name).join(", ")}
+              title={set.name}
+              subtitle={`${getDeck(set.deckId).name} · ${tricks.map(({ name }) => name).join(", ")}`}
               leading={
                 <TrickCard trick={entryTrick} state={getTrickState(entryTrick, bag)} width={36} />
               }

@@ -4,7 +4,15 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { Fragment, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Badge, Dialog, ListRow, Panel, SectionHeader, TrickRow } from "../../../components";
+import {
+  Badge,
+  Dialog,
+  ListRow,
+  Panel,
+  SectionHeader,
+  TrickRow,
+  TrickStateMark,
+} from "../../../components";
 import { useBag } from "../../../hooks/riderData";
 import { useThemeColors } from "../../../theme";
 import { findEntryTrick } from "./setLinks";
@@ -18,15 +26,16 @@ function SetRow({ set, upNext, onPick }: SetRowProps): ReactElement {
   const bag = useBag();
   const upNextCount = upNext.filter((trick) => trick.setId === set.id).length;
   const entryTrick = findEntryTrick(set.tricks, bag);
+  const progress = computeTrickProgress(set.tricks, bag);
+  const upNextBadge =
+    upNextCount > 0 ? (
+      <Badge kind="upNext" label={t("path.upNextCount", { count: upNextCount })} />
+    ) : undefined;
   return (
     <ListRow
       title={set.name}
-      subtitle={t("progress", computeTrickProgress(set.tricks, bag))}
-      trailing={
-        upNextCount > 0 ? (
-          <Badge kind="upNext" label={t("path.upNextCount", { count: upNextCount })} />
-        ) : undefined
-      }
+      subtitle={t("progress", progress)}
+      trailing={progress.fraction === 1 ? <TrickStateMark state="landed" /> : upNextBadge}
       onPress={entryTrick && (() => onPick(entryTrick))}
     />
   );

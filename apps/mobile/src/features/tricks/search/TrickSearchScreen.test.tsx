@@ -1,6 +1,6 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen, userEvent, within } from "@testing-library/react-native";
 
-import { buildProfile } from "../../../../test/builders";
+import { buildMark, buildProfile } from "../../../../test/builders";
 import { pressButton } from "../../../../test/interactions";
 import { renderApp } from "../../../../test/renderApp";
 
@@ -18,6 +18,15 @@ describe("TrickSearchScreen", () => {
     await userEvent.press(await screen.findByText("Back roll"));
 
     expect(app.navigation.getCurrentRoute().params).toEqual({ trickId: "kite-back-roll" });
+  });
+
+  it("lists a trick that is up next first while the query is blank", async () => {
+    const app = await renderApp({ marks: [buildMark("kite-wind-window-control")] });
+
+    await app.navigate("TrickSearch", { sport: "kite" });
+
+    const [firstRow] = await screen.findAllByRole("button", { name: /^Grom · / });
+    expect(within(firstRow).getByText("Up next")).toBeOnTheScreen();
   });
 
   it("names a query that matches nothing", async () => {

@@ -1,10 +1,10 @@
 import { getSportTricks } from "@spindrift/catalog";
-import type { Sport } from "@spindrift/domain";
+import { getTrickState, type Sport } from "@spindrift/domain";
 import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Chip, ChipRow, Screen, SearchField } from "../../../components";
-import { useProfile } from "../../../hooks/riderData";
+import { useBag, useProfile } from "../../../hooks/riderData";
 import type { RootScreenProps } from "../../../navigation/params";
 import { SearchResults } from "./SearchResults";
 
@@ -16,10 +16,14 @@ export function TrickSearchScreen({
   const { sports } = useProfile();
   const [scope, setScope] = useState<Sport | "all">(route.params?.sport ?? "all");
   const [query, setQuery] = useState("");
-  const tricks = useMemo(
-    () => (scope === "all" ? sports : [scope]).flatMap(getSportTricks),
-    [scope, sports],
-  );
+  const bag = useBag();
+  const tricks = useMemo(() => {
+    const scopeTricks = (scope === "all" ? sports : [scope]).flatMap(getSportTricks);
+    const upNext = scopeTricks.filter(
+      (trick) => !trick.earlyAccess && getTrickState(trick, bag) === "available",
+    );
+    return [...new Set([...upNext, ...scopeTricks])];
+  }, [scope, sports, bag]);
   const hasSeveralSports = sports.length > 1;
   const scopeOptions = [
     { value: "all" as const, label: t("search.allSports") },

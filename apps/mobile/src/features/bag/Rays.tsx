@@ -23,7 +23,7 @@ const RAYS_PATH = Array.from(
   (_, index) => `M0,0L${formatRimPoint(2 * index)}L${formatRimPoint(2 * index + 0.8)}Z`,
 ).join("");
 
-/** Slowly rotating light rays behind a reveal. They fade out towards the rim. */
+/** Slowly rotating light rays behind a card. They fade out towards the rim. */
 export function Rays({ color }: { color: string }): ReactElement {
   const gradientId = useId();
   const { width, height } = useWindowDimensions();

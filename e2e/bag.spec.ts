@@ -18,6 +18,24 @@ test("a card dealt while the card viewer is open is revealed when it closes", as
   await expect(reveal).toBeVisible();
 });
 
+test("the card viewer opens at a card far down the bag and pages back", async ({ openPhone }) => {
+  const page = await openPhone(await createRider({ preset: "expert" }));
+  const viewer = page.getByRole("dialog");
+  await openTab(page, "Bag");
+  await page.getByRole("button", { name: "Filter and sort" }).click();
+  await page.getByRole("radio", { name: "A to Z" }).click();
+  await page.getByRole("button", { name: /^Show \d+ cards$/ }).click();
+  await page.getByTestId("bag-card").first().hover();
+  await page.mouse.wheel(0, 100_000);
+  const cardName = /^Wind window control, /;
+  await page.getByRole("button", { name: cardName }).click();
+  await expect(viewer.getByRole("img", { name: cardName })).toBeInViewport({ ratio: 1 });
+
+  await viewer.getByRole("button", { name: "Previous card" }).click();
+
+  await expect(viewer.getByRole("img", { name: cardName })).toBeHidden();
+});
+
 test("a marked trick is revealed, joins the bag and leaves it when unmarked", async ({
   openPhone,
 }) => {

@@ -8,21 +8,18 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 
-import { useThemeColors } from "../theme";
-
 type SkeletonProps = { height: number; width?: DimensionValue; radius?: number };
 
 export function Skeleton({ height, width = "100%", radius = 20 }: SkeletonProps): ReactElement {
-  const colors = useThemeColors();
   const opacity = useSharedValue(1);
   useEffect(() => {
     opacity.set(withRepeat(withTiming(0.45, { duration: 800 }), -1, true));
   }, [opacity]);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
-    <Animated.View
-      style={[{ height, width, borderRadius: radius, backgroundColor: colors.border }, pulseStyle]}
-    />
+    <Animated.View style={[{ height, width }, pulseStyle]}>
+      <View className="flex-1 bg-text/10" style={{ borderRadius: radius }} />
+    </Animated.View>
   );
 }
 

@@ -9,7 +9,7 @@ const VARIANT_CLASSES = {
   display: "font-title text-[52px] leading-[56px] uppercase",
   title: "font-title text-[34px] leading-[38px] uppercase",
   titleSmall: "font-title text-[26px] leading-[29px] uppercase",
-  titleTiny: "font-title text-[20px] leading-[22px] uppercase",
+  titleTiny: "font-title text-[18px] leading-[20px] uppercase",
   numberHuge: "font-number text-[104px] leading-[108px]",
   numberLarge: "font-number text-[56px] leading-[60px]",
   numberMedium: "font-number text-[40px] leading-[44px]",

@@ -33,3 +33,4 @@ export { ThemedModal, useIsModalOpen } from "./ThemedModal";
 export { showToast } from "./Toast";
 export { TrickRow, TrickStateMark } from "./TrickRow";
 export { DiscardDialog, useDiscardGuard } from "./useDiscardGuard";
+export { useIsShortScreen } from "./useIsShortScreen";

@@ -1,9 +1,13 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { useIsShortScreen } from "../useIsShortScreen";
 import type { CardTrick } from "./art/poses";
 import { CardArt } from "./CardArt";
 import { CardFrame } from "./CardFrame";
+
+const FAN_HEIGHT = 168;
+const SHORT_SCREEN_SCALE = 0.65;
 
 type FanCard = { trick: CardTrick; offsetX: number; angleDeg: number };
 
@@ -46,8 +50,13 @@ const FAN_CARDS: FanCard[] = [
 
 /** The artwork of an empty state. */
 export function CardFan(): ReactElement {
+  const scale = useIsShortScreen() ? SHORT_SCREEN_SCALE : 1;
   return (
-    <View aria-hidden className="h-[168px] w-[270px] items-center justify-center">
+    <View
+      aria-hidden
+      className="w-[270px] items-center justify-center"
+      style={{ height: FAN_HEIGHT * scale, transform: [{ scale }] }}
+    >
       {FAN_CARDS.map(({ trick, offsetX, angleDeg }) => {
         const isCenter = offsetX === 0;
         const transform = [

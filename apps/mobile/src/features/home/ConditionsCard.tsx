@@ -63,7 +63,7 @@ export function ConditionsCard({ conditions }: { conditions: SpotConditions }): 
         >
           {t(`shared:badge.${best.verdict}`)}
         </Text>
-        <View className="shrink grow basis-48">
+        <View className="shrink grow basis-44">
           <Text variant="heading">{isReplacingStaleSnapshot ? t("updating") : headline}</Text>
           {detail !== "" && <Text tone="muted">{detail}</Text>}
         </View>

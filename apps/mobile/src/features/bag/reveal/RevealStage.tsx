@@ -1,22 +1,12 @@
 import { StatusBar } from "expo-status-bar";
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from "react";
-import {
-  AccessibilityInfo,
-  BackHandler,
-  Keyboard,
-  Platform,
-  ScrollView,
-  useWindowDimensions,
-  View,
-} from "react-native";
+import { AccessibilityInfo, BackHandler, Keyboard, Platform, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Button, Text } from "../../../components";
+import { Button, Text, useIsShortScreen } from "../../../components";
 import { useServices } from "../../../services/ServicesContext";
 import { FIXED_COLORS, ThemeScope } from "../../../theme";
 import { Rays } from "../Rays";
-
-const MIN_DISPLAY_TITLE_SCREEN_HEIGHT = 660;
 
 type RevealStageProps = {
   overline: string;
@@ -40,7 +30,7 @@ export function RevealStage({
 }: RevealStageProps): ReactElement {
   const { haptics } = useServices();
   const insets = useSafeAreaInsets();
-  const isShortScreen = useWindowDimensions().height < MIN_DISPLAY_TITLE_SCREEN_HEIGHT;
+  const isShortScreen = useIsShortScreen();
   const handleBackPress = useEffectEvent(onContinue);
 
   useEffect(() => {

@@ -40,7 +40,7 @@ export function DeckTile({ deck, onPress }: { deck: Deck; onPress: () => void })
           {typicalTrick && <CardArt trick={typicalTrick} />}
         </View>
         {/* The text starts where the artwork's deep water does. */}
-        <View className="aspect-[20/21] w-full items-start justify-end px-2.5 pb-1 max-[350px]:px-1">
+        <View className="aspect-[20/21] w-full items-start justify-end px-2.5 pb-1 max-[350px]:px-0.5">
           <DeckBadge deck={deck} isComplete={progress.fraction === 1} />
         </View>
         <View className="grow justify-between gap-1.5 px-2.5 pb-3 pt-1">

@@ -1,13 +1,13 @@
 import { BANDS, SPORTS } from "@spindrift/domain";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 const idSchema = z.string().regex(/^(kite|wing|wake|surf)(-[a-z0-9]+)+$/);
 const flagSchema = z.literal(true).optional();
 
 const motionSchema = z.strictObject({
   kind: z.enum(["ride", "carve", "air", "invert", "slide"]),
-  spinDeg: z.int().min(0),
-  flipCount: z.int().min(0),
+  spinDeg: z.number().int().min(0),
+  flipCount: z.number().int().min(0),
   spinDirection: z.enum(["frontside", "backside"]).optional(),
   flipDirection: z.enum(["back", "front"]).optional(),
   isToeside: flagSchema,
@@ -16,7 +16,7 @@ const motionSchema = z.strictObject({
   isExtended: flagSchema,
   hasHandlePass: flagSchema,
   isUnhooked: flagSchema,
-  kiteLoopCount: z.int().min(1).optional(),
+  kiteLoopCount: z.number().int().min(1).optional(),
   isBoardOff: flagSchema,
   landing: z.enum(["blind", "toeside", "wrapped", "revert"]).optional(),
   terrain: z.enum(["rail", "kicker", "wave", "lip", "barrel"]).optional(),
@@ -33,8 +33,8 @@ const trickSchema = z.strictObject({
   coachingCue: z.string().min(1).max(140),
   crossSportTrickIds: z.array(idSchema).optional(),
   motion: motionSchema,
-  minWindKt: z.int().positive().optional(),
-  maxWindKt: z.int().positive().optional(),
+  minWindKt: z.number().int().positive().optional(),
+  maxWindKt: z.number().int().positive().optional(),
   minWaveM: z.number().positive().optional(),
 });
 
@@ -43,14 +43,14 @@ export const deckFileSchema = z.strictObject({
   id: idSchema,
   sport: z.enum(SPORTS),
   name: z.string().min(1),
-  order: z.int().positive(),
+  order: z.number().int().positive(),
   earlyAccess: flagSchema,
   sets: z
     .array(
       z.strictObject({
         id: idSchema,
         name: z.string().min(1),
-        order: z.int().positive(),
+        order: z.number().int().positive(),
         tricks: z.array(trickSchema).min(3),
       }),
     )

@@ -1,9 +1,10 @@
 import { BANDS, MAX_ATTEMPT_COUNT, SPORTS } from "@spindrift/domain";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 export const idSchema = z.string().min(1).max(100);
+export const integerSchema = z.number().int().safe();
 const nameSchema = z.string().max(200);
-const timeSchema = z.int().nonnegative();
+const timeSchema = integerSchema.nonnegative();
 const sportSchema = z.enum(SPORTS);
 
 const trickSchema = z.object({
@@ -42,8 +43,8 @@ export const riderSchema = z.object({
       trickId: idSchema,
       state: z.enum(["landed", "mastered"]),
       firstLandedAt: timeSchema,
-      landCount: z.int().nonnegative(),
-      sessionCount: z.int().nonnegative(),
+      landCount: integerSchema.nonnegative(),
+      sessionCount: integerSchema.nonnegative(),
       source: z.enum(["onboarding", "session", "manual"]),
     }),
   ),
@@ -75,11 +76,11 @@ export const sessionSchema = z.object({
 export type WatchSession = z.infer<typeof sessionSchema>;
 
 export const statusSchema = z.object({
-  batteryPercent: z.int().min(0).max(100).nullable(),
+  batteryPercent: integerSchema.min(0).max(100).nullable(),
   isRecording: z.boolean(),
   /** Ended sessions that the phone has not acknowledged, oldest first. */
   pendingSessionIds: z.array(idSchema),
-  catalogRevision: z.int().nullable(),
-  riderRevision: z.int().nullable(),
+  catalogRevision: integerSchema.nullable(),
+  riderRevision: integerSchema.nullable(),
 });
 export type WatchStatus = z.infer<typeof statusSchema>;

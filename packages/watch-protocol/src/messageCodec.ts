@@ -1,5 +1,5 @@
 import { strFromU8, strToU8 } from "fflate";
-import type { ZodType } from "zod";
+import type { ZodType } from "zod/v3";
 
 import { readBlock, writeBlock } from "./block";
 import { computeChecksum } from "./checksum";

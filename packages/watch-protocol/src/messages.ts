@@ -1,7 +1,14 @@
 import { SPORTS } from "@spindrift/domain";
-import { z } from "zod";
+import { z } from "zod/v3";
 
-import { catalogSchema, idSchema, riderSchema, sessionSchema, statusSchema } from "./documents";
+import {
+  catalogSchema,
+  idSchema,
+  integerSchema,
+  riderSchema,
+  sessionSchema,
+  statusSchema,
+} from "./documents";
 
 export const phoneMessageSchema = z.discriminatedUnion("type", [
   z.object({
@@ -11,8 +18,8 @@ export const phoneMessageSchema = z.discriminatedUnion("type", [
     code: z.string().regex(/^\d{4}$/),
   }),
   z.object({ type: z.literal("hello"), accountId: idSchema, pairingKey: idSchema }),
-  z.object({ type: z.literal("putCatalog"), revision: z.int(), catalog: catalogSchema }),
-  z.object({ type: z.literal("putRider"), revision: z.int(), rider: riderSchema }),
+  z.object({ type: z.literal("putCatalog"), revision: integerSchema, catalog: catalogSchema }),
+  z.object({ type: z.literal("putRider"), revision: integerSchema, rider: riderSchema }),
   z.object({ type: z.literal("getSession"), sessionId: idSchema }),
   z.object({ type: z.literal("acknowledgeSession"), sessionId: idSchema }),
   z.object({

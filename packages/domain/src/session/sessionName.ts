@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 export const MAX_SESSION_NAME_LENGTH = 60;
 

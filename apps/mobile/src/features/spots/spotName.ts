@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { i18n } from "../../i18n/i18n";
 
@@ -8,7 +8,13 @@ const MAX_NAME_LENGTH = 40;
 export const spotNameSchema = z
   .string()
   .transform((name) => name.replace(/\s+/g, " ").trim())
-  .refine((name) => name !== "", { error: () => i18n.t("spots:editor.nameMissing") })
-  .refine((name) => [...name].length <= MAX_NAME_LENGTH, {
-    error: () => i18n.t("spots:editor.nameTooLong", { count: MAX_NAME_LENGTH }),
-  });
+  .refine(
+    (name) => name !== "",
+    () => ({ message: i18n.t("spots:editor.nameMissing") }),
+  )
+  .refine(
+    (name) => [...name].length <= MAX_NAME_LENGTH,
+    () => ({
+      message: i18n.t("spots:editor.nameTooLong", { count: MAX_NAME_LENGTH }),
+    }),
+  );

@@ -36,13 +36,14 @@ async function requestAndroidPermissions(apiLevel: number): Promise<boolean> {
 }
 
 /** Android's adapter state ignores the permission, which the rider or the system can revoke. */
-export async function canConnect(): Promise<boolean> {
+async function canConnect(): Promise<boolean> {
   if (Platform.OS !== "android" || Platform.Version < ANDROID_12_API_LEVEL) return true;
   return PermissionsAndroid.check(PermissionsAndroid.PERMISSIONS.BLUETOOTH_CONNECT);
 }
 
 /** Waits until the adapter has left its transient states. It shows no Android prompt. */
-export function getBluetoothState(): Promise<BluetoothState> {
+export async function getBluetoothState(): Promise<BluetoothState> {
+  if (!(await canConnect())) return "unauthorized";
   return new Promise((resolve) => {
     const subscription = getBleManager().onStateChange((nativeState) => {
       const state = BLUETOOTH_STATES[nativeState];

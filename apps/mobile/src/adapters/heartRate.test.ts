@@ -38,7 +38,10 @@ jest.mock("react-native-ble-plx", () => ({
   },
 }));
 
-beforeEach(() => void Object.assign(mockManager, createManager()));
+beforeEach(() => {
+  Object.assign(mockManager, createManager());
+  jest.spyOn(PermissionsAndroid, "check").mockResolvedValue(true);
+});
 
 async function connectSensor() {
   const listener = { onReading: jest.fn(), onDisconnect: jest.fn() };
@@ -107,4 +110,12 @@ it("needs the runtime permissions only on Android", async () => {
   expect(await heartRateService.requestAccess()).toBe(
     Platform.OS === "android" ? "unauthorized" : "ready",
   );
+});
+
+it("refuses to connect after Android has revoked the permission", async () => {
+  jest.replaceProperty(Platform, "OS", "android");
+  jest.spyOn(Platform, "Version", "get").mockReturnValue(34);
+  jest.spyOn(PermissionsAndroid, "check").mockResolvedValue(false);
+
+  await expect(connectSensor()).rejects.toThrow("unauthorized");
 });

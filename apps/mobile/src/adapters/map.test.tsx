@@ -31,6 +31,10 @@ jest.mock("@rnmapbox/maps", () => {
   };
 });
 
+jest.mock("./temporaryFiles", () => ({
+  moveToTemporaryDirectory: async (uri: string) => uri.replace("file:///", "file:///temporary/"),
+}));
+
 const PIN = {
   id: "pin",
   kind: "landed",
@@ -117,6 +121,12 @@ describe("with a token", () => {
     renderMap({ mode: "snapshot" });
     await emitMapEvent("onDidFinishLoadingMap");
     expect(screen.queryAllByTestId("map-logo")).toHaveLength(Platform.OS === "android" ? 1 : 0);
+  });
+
+  it("keeps its snapshot in the directory that a sign-out clears", async () => {
+    renderMap({ mode: "snapshot" });
+    await emitMapEvent("onDidFinishLoadingMap");
+    expect(screen.getByTestId("map-snapshot").props.source.uri).toBe("file:///temporary/map.png");
   });
 
   it("is ready for capture only when its snapshot has loaded", async () => {

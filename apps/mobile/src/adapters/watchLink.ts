@@ -2,7 +2,6 @@ import { GATT_UUIDS, LinkError, type Transport } from "@spindrift/watch-protocol
 
 import type { WatchConnectOptions, WatchLinkService } from "../services/watchLink";
 import {
-  canConnect,
   decodeBase64,
   getBleManager,
   getBluetoothState,
@@ -75,7 +74,7 @@ async function connect(watchId: string, options: WatchConnectOptions): Promise<T
 
 export const watchLinkService: WatchLinkService = {
   requestAccess: requestBluetoothAccess,
-  getState: async () => ((await canConnect()) ? getBluetoothState() : "unauthorized"),
+  getState: getBluetoothState,
   scan: (onWatch, onError) => scanForDevices(service, onWatch, onError),
   connect,
 };

@@ -7,6 +7,7 @@ import { CenterPin } from "../../components/map/CenterPin";
 import { MapWithoutTiles } from "../../components/map/VectorMap";
 import { MAX_ZOOM, MIN_ZOOM } from "../../components/map/viewport";
 import type { MapCamera, MapViewProps } from "../../services/map";
+import { moveToTemporaryDirectory } from "../temporaryFiles";
 import { HeatSource, PinSource, RouteSource, toCoordinates } from "./MapboxLayers";
 import { MapboxSnapshot } from "./MapboxSnapshot";
 
@@ -48,11 +49,19 @@ export function MapboxMapView(props: MapViewProps): ReactElement {
     setCameraStop(toCameraStop(props.camera));
   }
 
+  // view-shot captures Android's map surface blank, so an image of the map covers it.
+  function takeSnapshot(): void {
+    mapRef.current
+      ?.takeSnap(true)
+      // The image shows the route. On iOS it is written to Documents, which no sign-out clears.
+      .then(moveToTemporaryDirectory)
+      .then(setSnapshotUri, () => setHasFailed(true));
+  }
+
   function handleLoad(): void {
     isLoadedRef.current = true;
-    if (mode !== "snapshot") props.onReady?.();
-    // view-shot captures Android's map surface blank, so an image of the map covers it.
-    else mapRef.current?.takeSnap(true).then(setSnapshotUri, () => setHasFailed(true));
+    if (mode === "snapshot") takeSnapshot();
+    else props.onReady?.();
   }
 
   function handleIdle({ properties }: MapState): void {

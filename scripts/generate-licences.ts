@@ -3,7 +3,13 @@
 import { readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { resolve } from "node:path";
 
-import { type LockEntries, listRuntimeLibraries, parseLicenceFile } from "./support/licences";
+import {
+  type Library,
+  type LockEntries,
+  listRuntimeLibraries,
+  parseLicenceFile,
+} from "./support/licences";
+import { listNativeLibraries } from "./support/native-libraries";
 
 const ROOT_DIRECTORY = resolve(__dirname, "..");
 const OUTPUT_PATH = "apps/mobile/src/features/settings/about/licences.gen.json";
@@ -17,6 +23,10 @@ function readLicenceFiles(directory: string): string {
     .join("\n\n");
 }
 
+function readLicenceText(packageName: string): string {
+  return parseLicenceFile(readLicenceFiles(`node_modules/${packageName}`)).text;
+}
+
 function formatRows(rows: unknown[]): string {
   return `[\n${rows.map((row) => JSON.stringify(row)).join(",\n")}\n]`;
 }
@@ -25,12 +35,18 @@ const entries: LockEntries = JSON.parse(
   readFileSync(resolve(ROOT_DIRECTORY, "package-lock.json"), "utf8"),
 ).packages;
 
+const packages = [...listRuntimeLibraries(entries, ["apps/mobile", "apps/watch"])].map(
+  ([name, directory]): Library => ({
+    name,
+    licence: entries[directory]?.license ?? "",
+    ...parseLicenceFile(readLicenceFiles(directory)),
+  }),
+);
+
 const texts: string[] = [];
-const libraries = [...listRuntimeLibraries(entries, ["apps/mobile", "apps/watch"])]
-  .sort(([a], [b]) => (a < b ? -1 : 1))
-  .map(([name, directory]) => {
-    const { copyright, text } = parseLicenceFile(readLicenceFiles(directory));
-    const licence = entries[directory]?.license ?? "";
+const libraries = [...packages, ...listNativeLibraries(readLicenceText)]
+  .sort((a, b) => (a.name < b.name ? -1 : 1))
+  .map(({ name, licence, copyright, text }) => {
     if (!licence && !text) throw new Error(`Library "${name}" declares no licence.`);
     if (!texts.includes(text)) texts.push(text);
     return { name, licence, copyright, textIndex: texts.indexOf(text) };

@@ -5,6 +5,8 @@ type LockEntry = {
   dependencies?: Record<string, string>;
 };
 
+export type Library = { name: string; licence: string; copyright: string; text: string };
+
 /** The `packages` object of package-lock.json, whose keys are directories. */
 export type LockEntries = Record<string, LockEntry>;
 

@@ -3,9 +3,11 @@ import path from "node:path";
 import type { ExpoConfig } from "expo/config";
 import {
   AndroidConfig,
+  CodeGenerator,
   type ConfigPlugin,
   IOSConfig,
   withAndroidManifest,
+  withAppBuildGradle,
   withInfoPlist,
 } from "expo/config-plugins";
 
@@ -17,6 +19,76 @@ const LOCATION_REASON =
   "Spindrift uses your location to record your route, pin your tricks and show conditions where you are.";
 const BACKGROUND_LOCATION_REASON =
   "Spindrift keeps recording your session while your phone is locked or in a pouch.";
+// App Store Connect rejects a binary without it, because expo-location links Core Motion.
+const MOTION_REASON = "Spindrift does not read your motion or fitness activity.";
+// Without it, "Save Image" in the share sheet crashes the app.
+const SAVE_IMAGE_REASON = "Spindrift saves your session’s story image to your photos.";
+
+/** Libraries declare these for features that the app does not use. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  // The system photo picker needs no storage permission.
+  "android.permission.READ_EXTERNAL_STORAGE",
+  "android.permission.WRITE_EXTERNAL_STORAGE",
+  "android.permission.SYSTEM_ALERT_WINDOW",
+  "android.permission.USE_BIOMETRIC",
+  "android.permission.USE_FINGERPRINT",
+  "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
+  // Launcher badge counts, from expo-notifications.
+  "android.permission.READ_APP_BADGE",
+  "com.anddoes.launcher.permission.UPDATE_COUNT",
+  "com.htc.launcher.permission.READ_SETTINGS",
+  "com.htc.launcher.permission.UPDATE_SHORTCUT",
+  "com.huawei.android.launcher.permission.CHANGE_BADGE",
+  "com.huawei.android.launcher.permission.READ_SETTINGS",
+  "com.huawei.android.launcher.permission.WRITE_SETTINGS",
+  "com.majeur.launcher.permission.UPDATE_BADGE",
+  "com.oppo.launcher.permission.READ_SETTINGS",
+  "com.oppo.launcher.permission.WRITE_SETTINGS",
+  "com.sec.android.provider.badge.permission.READ",
+  "com.sec.android.provider.badge.permission.WRITE",
+  "com.sonyericsson.home.permission.BROADCAST_BADGE",
+  "com.sonymobile.home.permission.PROVIDER_INSERT_BADGE",
+  "me.everything.badger.permission.BADGE_COUNT_READ",
+  "me.everything.badger.permission.BADGE_COUNT_WRITE",
+];
+
+/** Apple's names for what the server stores with an account. docs/release.md maps them to features. */
+const ACCOUNT_DATA_TYPES = [
+  "DeviceID",
+  "EmailAddress",
+  "EmailsOrTextMessages",
+  "Fitness",
+  "Health",
+  "Name",
+  "OtherUserContent",
+  "PhotosorVideos",
+  "PreciseLocation",
+  "PurchaseHistory",
+  "UserID",
+];
+const CRASH_REPORT_DATA_TYPES = ["CrashData", "OtherDiagnosticData"];
+
+/** Apple's reason codes. Each one limits the API to the app's own files, settings and timers. */
+const REASON_BY_API_CATEGORY = {
+  DiskSpace: "E174.1",
+  FileTimestamp: "C617.1",
+  SystemBootTime: "35F9.1",
+  UserDefaults: "CA92.1",
+};
+
+const privacyManifests: NonNullable<ExpoConfig["ios"]>["privacyManifests"] = {
+  NSPrivacyTracking: false,
+  NSPrivacyAccessedAPITypes: Object.entries(REASON_BY_API_CATEGORY).map(([category, reason]) => ({
+    NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+    NSPrivacyAccessedAPITypeReasons: [reason],
+  })),
+  NSPrivacyCollectedDataTypes: [...ACCOUNT_DATA_TYPES, ...CRASH_REPORT_DATA_TYPES].map((type) => ({
+    NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
+    NSPrivacyCollectedDataTypeLinked: ACCOUNT_DATA_TYPES.includes(type),
+    NSPrivacyCollectedDataTypeTracking: false,
+    NSPrivacyCollectedDataTypePurposes: ["NSPrivacyCollectedDataTypePurposeAppFunctionality"],
+  })),
+};
 
 // Absolute, because dev/device extends this configuration from another directory.
 function getAssetPath(fileName: string): string {
@@ -36,11 +108,20 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false } },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false },
+      NSPhotoLibraryAddUsageDescription: SAVE_IMAGE_REASON,
+    },
+    privacyManifests,
   },
   android: {
     package: APPLICATION_ID,
-    adaptiveIcon: { foregroundImage: getAssetPath("adaptive-icon.png"), backgroundColor: NAVY },
+    adaptiveIcon: {
+      foregroundImage: getAssetPath("adaptive-icon.png"),
+      // A themed icon uses only the alpha channel.
+      monochromeImage: getAssetPath("adaptive-icon.png"),
+      backgroundColor: NAVY,
+    },
     // Push tokens need it. Without it, chat works while the app is open.
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // Google's sign-in redirects to the application id. Expo registers that scheme only on iOS.
@@ -51,14 +132,7 @@ const config: ExpoConfig = {
     allowBackup: false,
     // expo-task-manager persists its job across reboots and crashes without this permission.
     permissions: ["android.permission.RECEIVE_BOOT_COMPLETED"],
-    // The system photo picker needs no storage permission.
-    blockedPermissions: [
-      "android.permission.READ_EXTERNAL_STORAGE",
-      "android.permission.WRITE_EXTERNAL_STORAGE",
-      "android.permission.SYSTEM_ALERT_WINDOW",
-      "android.permission.USE_BIOMETRIC",
-      "android.permission.USE_FINGERPRINT",
-    ],
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
   },
   plugins: [
     [
@@ -71,7 +145,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: LOCATION_REASON,
         locationAlwaysAndWhenInUsePermission: BACKGROUND_LOCATION_REASON,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: MOTION_REASON,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
@@ -97,14 +171,17 @@ const config: ExpoConfig = {
     ],
     ["expo-notifications", { icon: getAssetPath("notification-icon.png"), color: TEAL }],
     ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
+    // The text is English, and Android would mirror the layout on a right-to-left phone.
+    ["expo-localization", { supportsRTL: false }],
     "@react-native-community/datetimepicker",
     "@rnmapbox/maps",
     "expo-apple-authentication",
-    "expo-localization",
     "expo-sqlite",
     "expo-video",
     "expo-web-browser",
     "react-native-compressor",
+    // It uploads source maps and debug symbols, and fails a release build that has no token.
+    ...(process.env.SENTRY_AUTH_TOKEN ? ["@sentry/react-native/expo"] : []),
   ],
 };
 
@@ -113,6 +190,26 @@ const config: ExpoConfig = {
 const withoutDuplicatePermissions: ConfigPlugin = (expoConfig) =>
   withAndroidManifest(expoConfig, (modConfig) => {
     delete modConfig.modResults.manifest["uses-permission-sdk-23"];
+    return modConfig;
+  });
+
+// react-native-compressor depends on two MP3 codecs, which only its audio API loads. They are under
+// the GPL and the LGPL, and the `allowBackup="true"` of TAndroidLame fails the manifest merge.
+const withoutMp3Codecs: ConfigPlugin = (expoConfig) =>
+  withAppBuildGradle(expoConfig, (modConfig) => {
+    modConfig.modResults.contents = CodeGenerator.mergeContents({
+      tag: "without-mp3-codecs",
+      src: modConfig.modResults.contents,
+      newSrc: [
+        "configurations.configureEach {",
+        '    exclude group: "com.github.kaushik-naik", module: "TAndroidLame"',
+        '    exclude group: "javazoom", module: "jlayer"',
+        "}",
+      ].join("\n"),
+      anchor: /^dependencies \{/,
+      offset: 0,
+      comment: "//",
+    }).contents;
     return modConfig;
   });
 
@@ -141,7 +238,7 @@ const withoutDevelopmentClient: ConfigPlugin = (expoConfig) => {
 
 /** Config plugins mutate their argument, so each entry point gets its own copy. */
 export function createAppConfig(): ExpoConfig {
-  return withoutBackgroundFetch(withoutDuplicatePermissions({ ...config }));
+  return withoutBackgroundFetch(withoutMp3Codecs(withoutDuplicatePermissions({ ...config })));
 }
 
 export default withoutDevelopmentClient(createAppConfig());

@@ -11,6 +11,10 @@ const config: ExpoConfig = {
     package: "app.spindrift",
     // Version codes are unique across the phone's and the watch's builds.
     versionCode: 1_000_001,
+    adaptiveIcon: {
+      foregroundImage: "../mobile/assets/adaptive-icon.png",
+      backgroundColor: "#07202E",
+    },
     allowBackup: false,
     // The predictive gesture would keep the Back key from reaching the app.
     predictiveBackGestureEnabled: false,

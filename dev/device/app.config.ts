@@ -14,7 +14,10 @@ const config: ExpoConfig = {
   ios: {
     ...appConfig.ios,
     bundleIdentifier: `${appConfig.ios?.bundleIdentifier}.dev`,
-    infoPlist: { NSAppTransportSecurity: { NSAllowsLocalNetworking: true } },
+    infoPlist: {
+      ...appConfig.ios?.infoPlist,
+      NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
+    },
   },
   android: { ...appConfig.android, package: `${appConfig.android?.package}.dev` },
 };

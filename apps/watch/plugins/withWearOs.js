@@ -8,6 +8,7 @@ const {
 
 /** Wear OS 4. */
 const MIN_SDK_VERSION = "33";
+const BLACK_BACKGROUND = { name: "android:windowBackground", value: "@android:color/black" };
 
 function withWatchManifest(config) {
   return withAndroidManifest(config, (manifestConfig) => {
@@ -15,8 +16,11 @@ function withWatchManifest(config) {
     manifest["uses-feature"] = ["android.hardware.type.watch", "android.hardware.bluetooth_le"].map(
       (name) => ({ $: { "android:name": name, "android:required": "true" } }),
     );
-    // Prebuild applies expo-dev-client's plugin whenever a workspace has installed it.
-    AndroidConfig.Scheme.removeScheme(`exp+${config.slug}`, manifestConfig.modResults);
+    // The watch opens no links, but prebuild applies expo-dev-client's plugin, which adds a filter.
+    const activity = AndroidConfig.Manifest.getMainActivityOrThrow(manifestConfig.modResults);
+    activity["intent-filter"] = activity["intent-filter"].filter(({ action }) =>
+      action.some(({ $ }) => $["android:name"] === "android.intent.action.MAIN"),
+    );
     // Pairing needs the phone app.
     AndroidConfig.Manifest.addMetaDataItemToMainApplication(
       AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults),
@@ -27,11 +31,11 @@ function withWatchManifest(config) {
   });
 }
 
-function withThemeItem(config, { name, value }) {
+function withThemeItem(config, { theme, name, value }) {
   return withAndroidStyles(config, (stylesConfig) => {
     stylesConfig.modResults = AndroidConfig.Styles.assignStylesValue(stylesConfig.modResults, {
       add: true,
-      parent: AndroidConfig.Styles.getAppThemeGroup(),
+      parent: { name: theme },
       name,
       value,
     });
@@ -55,6 +59,8 @@ module.exports = (config) =>
     withWatchManifest,
     withMinSdkVersion,
     // Water on the display would otherwise swipe the app away during a ride.
-    [withThemeItem, { name: "android:windowSwipeToDismiss", value: "false" }],
-    [withThemeItem, { name: "android:windowBackground", value: "@android:color/black" }],
+    [withThemeItem, { theme: "AppTheme", name: "android:windowSwipeToDismiss", value: "false" }],
+    [withThemeItem, { theme: "AppTheme", ...BLACK_BACKGROUND }],
+    // Replaces the template's placeholder image. The system draws the launcher icon over it.
+    [withThemeItem, { theme: "Theme.App.SplashScreen", ...BLACK_BACKGROUND }],
   ]);

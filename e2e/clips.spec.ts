@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 
 import { createVideoFile, pickFile, postClip, publishClip, runFfmpeg } from "./support/clips";
+import { apiUrl } from "./support/environment";
 import { expect, test } from "./support/fixtures";
 import { navigateTo, openTab, setConnected } from "./support/phone";
 import { createRider } from "./support/riders";
@@ -36,6 +37,32 @@ test("a clip that its rider deletes stops playing on another phone", async ({ op
 
   await expect(page.getByText("This clip isn’t available")).toBeVisible();
   await expect(page.locator("video")).toHaveCount(0);
+});
+
+test("a clip that another phone deletes is not posted again by the queue", async ({
+  openPhone,
+}) => {
+  const rider = await createRider({ preset: "beginner" });
+  const page = await openPhone(rider);
+  await navigateTo(page, "TrickDetail", { trickId });
+  // After its upload, this phone does not learn that the clip is ready.
+  await page.route("**/clips/*/video", async (route) => {
+    await page.route(`${apiUrl}/clips`, (statusRoute) => statusRoute.abort());
+    await route.continue();
+  });
+  await postClip(page, createVideoFile(2));
+  const params = { path: { userId: rider.profile.id } };
+  const listClips = async () =>
+    (await rider.api.GET("/riders/{userId}/clips", { params })).data?.clips ?? [];
+  await expect.poll(listClips, { timeout: 45_000 }).toHaveLength(1);
+  const id = (await listClips())[0]?.id ?? "";
+  await rider.api.DELETE("/clips/{id}", { params: { path: { id } } });
+
+  await page.unrouteAll();
+  await page.reload();
+
+  await expect(page.getByText(/has since been deleted or hidden/)).toBeVisible();
+  expect((await rider.api.GET("/me/clip-usage")).data?.clipCount).toBe(0);
 });
 
 test("a profile photo shows on Home", async ({ openPhone }) => {

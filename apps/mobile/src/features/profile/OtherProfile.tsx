@@ -39,11 +39,14 @@ function ProfileSkeleton(): ReactElement {
 
 function LoadedProfile({ profile }: { profile: Schemas["RiderProfile"] }): ReactElement {
   const { t } = useTranslation("profile");
+  const navigation = useNavigation();
   const { isBlocked, toggleBlock, blockDialog } = useBlockRider();
   const { id: userId, displayName } = profile;
   const rider = { userId, displayName };
   return (
     <Screen
+      title={displayName}
+      onBack={navigation.goBack}
       hero={
         <ProfileHero
           {...profile}

@@ -23,6 +23,8 @@ export function OwnProfile(): ReactElement {
   const cards = useMemo(() => [...bag.values()], [bag]);
   return (
     <Screen
+      title={profile.displayName}
+      onBack={navigation.goBack}
       hero={
         <ProfileHero
           displayName={profile.displayName}

@@ -4,9 +4,10 @@ import Sparkles from "lucide-react-native/icons/sparkles";
 import Watch from "lucide-react-native/icons/watch";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { Panel, Text } from "../../components";
+import { useIsNarrowWindow } from "../../hooks/useIsNarrowWindow";
 import { useThemeColors } from "../../theme";
 
 const LINKS = [
@@ -15,15 +16,12 @@ const LINKS = [
   { name: "membership", Icon: Sparkles, routeName: "Subscription" },
 ] as const;
 
-/** In a narrower window, relative to the text size, equal widths would truncate a label. */
-const MIN_EQUAL_COLUMNS_WIDTH = 340;
-
 export function ProfileLinks(): ReactElement {
   const { t } = useTranslation("profile");
   const navigation = useNavigation();
   const colors = useThemeColors();
-  const { width, fontScale } = useWindowDimensions();
-  const basisClass = width / fontScale < MIN_EQUAL_COLUMNS_WIDTH ? "basis-auto" : "basis-0";
+  // Equal widths would truncate a label.
+  const basisClass = useIsNarrowWindow() ? "basis-auto" : "basis-0";
   return (
     <View className="flex-row gap-2">
       {LINKS.map(({ name, Icon, routeName }) => (

@@ -6,6 +6,7 @@ import { View } from "react-native";
 
 import { Banner, Dialog, DiscardDialog, Hero, IconButton, Text, TextField } from "../../components";
 import { useProfile } from "../../hooks/riderData";
+import { useIsNarrowWindow } from "../../hooks/useIsNarrowWindow";
 import { useLocalWrite } from "../../hooks/useLocalWrite";
 import { updateProfile } from "../../repositories/profile";
 import { OwnAvatar } from "../profile";
@@ -56,15 +57,14 @@ function NameDialog({ onClose }: { onClose: () => void }): ReactElement {
 export function NamePanel(): ReactElement {
   const { t } = useTranslation("settings");
   const { displayName, email } = useProfile();
+  const isNarrow = useIsNarrowWindow();
   const [isEditing, setIsEditing] = useState(false);
   return (
     <>
       <Hero shape="panel" className="flex-row items-center gap-3">
-        <OwnAvatar size={56} />
+        <OwnAvatar size={isNarrow ? 44 : 56} />
         <View className="flex-1">
-          <Text variant="titleSmall" numberOfLines={3} adjustsFontSizeToFit minimumFontScale={0.6}>
-            {displayName}
-          </Text>
+          <Text variant={isNarrow ? "bodyStrong" : "titleSmall"}>{displayName}</Text>
           {!!email && (
             <Text variant="caption" tone="muted" numberOfLines={1}>
               {email}

@@ -43,7 +43,14 @@ export function ClipGalleryScreen({
       title={name ? t("list.galleryTitle", { name }) : t("list.title")}
       onBack={navigation.goBack}
     >
-      {clips ? (
+      {clips?.length === 0 && (
+        <EmptyState
+          icon={Clapperboard}
+          title={t("list.emptyTitle")}
+          message={t("list.empty.other")}
+        />
+      )}
+      {!!clips?.length && (
         <FlashList
           testID="clip-gallery"
           data={clips}
@@ -61,16 +68,10 @@ export function ClipGalleryScreen({
           )}
           onEndReached={loadNextPage}
           showsVerticalScrollIndicator={false}
-          ListEmptyComponent={
-            <EmptyState
-              icon={Clapperboard}
-              title={t("list.emptyTitle")}
-              message={t("list.empty.other")}
-            />
-          }
           ListFooterComponent={<View className="pb-4">{footer}</View>}
         />
-      ) : (
+      )}
+      {!clips && (
         <QueryPlaceholder query={query}>
           <View style={{ gap: TILE_GAP }}>
             <ClipRowSkeleton />

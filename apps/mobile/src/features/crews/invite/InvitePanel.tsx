@@ -19,7 +19,13 @@ function InviteCode({ crewName, code }: { crewName: string; code: string }): Rea
           <Text variant="overline" tone="muted">
             {t("invite.code")}
           </Text>
-          <Text variant="numberMedium" className="tracking-[6px]" testID="invite-code">
+          <Text
+            variant="numberMedium"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            className="tracking-[6px]"
+            testID="invite-code"
+          >
             {code}
           </Text>
         </View>

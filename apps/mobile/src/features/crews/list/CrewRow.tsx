@@ -53,7 +53,7 @@ export function CrewRow({ crew, now, onPress }: CrewRowProps): ReactElement {
     >
       <Seascape seed={crew.id} riderCount={memberCount}>
         <View className="flex-row items-center gap-2 px-4 pb-2.5 pt-0.5">
-          <Text variant="titleSmall" numberOfLines={2} className="flex-1">
+          <Text variant="titleSmall" className="flex-1">
             {crew.name}
           </Text>
           {isMuted && <BellOff size={16} color={FIXED_COLORS.white} />}

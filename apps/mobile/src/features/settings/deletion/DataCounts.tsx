@@ -2,24 +2,21 @@ import { formatNumber } from "@spindrift/domain";
 import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { useAccount } from "../../../account/AccountContext";
 import { callApi } from "../../../api/client";
 import { Banner, Hero, Skeleton, Stat, Text } from "../../../components";
+import { useIsNarrowWindow } from "../../../hooks/useIsNarrowWindow";
 import { useIsOffline } from "../../../hooks/useIsOffline";
 
 const KINDS = ["cards", "sessions", "clips", "spots", "plans", "crews"] as const;
-
-/** In a narrower window, relative to the text size, three columns would truncate a label. */
-const MIN_THREE_COLUMN_WIDTH = 340;
 
 export function DataCounts(): ReactElement {
   const { t } = useTranslation(["settings", "shared"]);
   const { api } = useAccount();
   const isOffline = useIsOffline();
-  const { width, fontScale } = useWindowDimensions();
-  const columnClass = width / fontScale < MIN_THREE_COLUMN_WIDTH ? "w-1/2" : "w-1/3";
+  const columnClass = useIsNarrowWindow() ? "w-1/2" : "w-1/3";
   const query = useQuery({
     queryKey: ["dataCounts"],
     queryFn: () => callApi(api.GET("/me/data-counts")),

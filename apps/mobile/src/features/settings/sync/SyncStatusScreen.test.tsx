@@ -1,9 +1,10 @@
-import { expect, it } from "@jest/globals";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { expect, it, jest } from "@jest/globals";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { createClipPhone, openTrick, postClip } from "../../../../test/clipScreens";
+import { createClipPhone, openTrick, postClip, pressLabel } from "../../../../test/clipScreens";
 import { CREW_ID, createCrewPhone } from "../../../../test/crews";
 import { renderApp } from "../../../../test/renderApp";
+import { UploadQueue } from "../../clips/upload/UploadQueue";
 import { savePendingMessage } from "../../crews/chat/pendingMessages";
 
 async function openWithFailedMessage(routeName: "Settings" | "SyncStatus") {
@@ -23,6 +24,17 @@ it("lists a queued clip", async () => {
 
   await screen.findByText("Waiting to sync");
   expect(screen.getByText("Back roll")).toBeOnTheScreen();
+});
+
+it("runs the upload queue on Sync now", async () => {
+  const app = await renderApp();
+  await app.navigate("SyncStatus");
+  await waitFor(() => expect(screen.getByLabelText("Sync now")).toBeEnabled());
+  const run = jest.spyOn(UploadQueue.prototype, "run");
+
+  await pressLabel("Sync now");
+
+  expect(run).toHaveBeenCalled();
 });
 
 it("opens the chat of a message that was not sent", async () => {

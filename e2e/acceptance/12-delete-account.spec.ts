@@ -1,4 +1,9 @@
-import { confirmDeletion, hasLocalData, waitForDeletionNotice } from "../support/account";
+import {
+  confirmDeletion,
+  hasLocalData,
+  openDeletionDialog,
+  waitForDeletionNotice,
+} from "../support/account";
 import { expect, test } from "../support/fixtures";
 import { completeOnboarding, FIRST_KITE_TRICK_IDS, signInByEmail } from "../support/onboarding";
 import { openTab } from "../support/phone";
@@ -28,4 +33,21 @@ test("after deleting the account, signing in again starts onboarding in an empty
   await expect(page.getByTestId("bag-card")).toHaveCount(FIRST_KITE_TRICK_IDS.length);
   await openTab(page, "Sessions");
   await expect(page.getByText("Your first session starts here")).toBeVisible();
+});
+
+test("after deleting an Apple account, the same Apple id starts onboarding again", async ({
+  openPhone,
+}) => {
+  const rider = await createRider({ preset: "beginner" });
+  const page = await openPhone();
+  await page.evaluate((email) => window.spindrift.identity.store.setState({ email }), rider.email);
+  await page.getByRole("button", { name: "Continue with Apple" }).click();
+  await page.getByRole("button", { name: "Profile" }).waitFor();
+  await openDeletionDialog(page);
+  await confirmDeletion(page);
+  await waitForDeletionNotice(page);
+
+  await page.getByRole("button", { name: "Continue with Apple" }).click();
+
+  await expect(page.getByText("What do you ride?")).toBeVisible();
 });

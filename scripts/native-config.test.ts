@@ -1,12 +1,13 @@
 import { execFileSync } from "node:child_process";
 import path from "node:path";
 
-import type { AndroidConfig, InfoPlist } from "expo/config-plugins";
 import { describe, expect, it } from "vitest";
 
+type Permission = { $: { "android:name": string; "tools:node"?: string } };
+
 type ModResults = {
-  android: { manifest: AndroidConfig.Manifest.AndroidManifest };
-  ios: { infoPlist: InfoPlist };
+  android: { manifest: { manifest: { "uses-permission": Permission[]; application: unknown } } };
+  ios: { infoPlist: { UIBackgroundModes: string[]; NSAppTransportSecurity: unknown } };
 };
 
 /** Runs the app's config plugins in memory. */
@@ -19,7 +20,7 @@ function introspectConfig(appName: string): ModResults {
 }
 
 function listPermissions({ android }: ModResults): string[] {
-  return (android.manifest.manifest["uses-permission"] ?? [])
+  return android.manifest.manifest["uses-permission"]
     .filter(({ $ }) => $["tools:node"] !== "remove")
     .map(({ $ }) => $["android:name"].replace("android.permission.", ""))
     .sort();
@@ -60,7 +61,7 @@ describe("the phone app", () => {
   });
 
   it("runs in the background on iOS only for Bluetooth and location", () => {
-    expect(infoPlist.UIBackgroundModes?.sort()).toEqual(["bluetooth-central", "location"]);
+    expect(infoPlist.UIBackgroundModes.sort()).toEqual(["bluetooth-central", "location"]);
   });
 
   it("allows no cleartext traffic on iOS", () => {

@@ -3,9 +3,12 @@ import { deflateSync, inflateSync } from "fflate";
 import { DecodeError } from "./errors";
 import { type ByteReader, writeVarint } from "./varint";
 
+/** The default of 6 takes up to three times as long on a track, and saves at most 3%. */
+const COMPRESSION_LEVEL = 3;
+
 /** Appends the original size, the deflated size and the deflated `content`. */
 export function writeBlock(output: number[], content: Uint8Array): void {
-  const deflated = deflateSync(content);
+  const deflated = deflateSync(content, { level: COMPRESSION_LEVEL });
   writeVarint(output, content.length);
   writeVarint(output, deflated.length);
   for (const byte of deflated) output.push(byte);

@@ -95,10 +95,11 @@ export function* decodeTrackIncrementally(bytes: Uint8Array): Computation<TrackP
   if (pointCount > MAX_POINT_COUNT) {
     throw new DecodeError(`Point count ${pointCount} exceeds ${MAX_POINT_COUNT}.`);
   }
-  const blocks = COLUMNS.map((column) => ({
-    column,
-    content: readBlock(reader, pointCount * MAX_VARINT_SIZE),
-  }));
+  const blocks: { column: Column; content: Uint8Array }[] = [];
+  for (const column of COLUMNS) {
+    blocks.push({ column, content: readBlock(reader, pointCount * MAX_VARINT_SIZE) });
+    yield;
+  }
   const track = Array.from(
     { length: pointCount },
     (): TrackPoint => ({ t: 0, lat: null, lon: null, speed: null, accuracyM: null, hr: null }),

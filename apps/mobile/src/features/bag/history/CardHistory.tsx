@@ -11,22 +11,19 @@ import type { TrickHistory } from "./trickHistory";
 import { useHistoryFacts } from "./useHistoryFacts";
 import { useTrickHistory } from "./useTrickHistory";
 
-/** A narrower card sets its facts in the small size. */
-const MIN_REGULAR_FACT_WIDTH = 290;
+type HistoryFactsProps = { card: BagCard; history: TrickHistory };
 
-type HistoryFactsProps = { card: BagCard; history: TrickHistory; width: number };
-
-function HistoryFacts({ card: { trick, entry }, history, width }: HistoryFactsProps): ReactElement {
+function HistoryFacts({ card: { trick, entry }, history }: HistoryFactsProps): ReactElement {
   const { t } = useTranslation("bag");
   const facts = useHistoryFacts(entry, history);
   return (
-    <View className="flex-row flex-wrap gap-x-3 gap-y-2.5">
+    <View className="flex-row flex-wrap gap-x-3 gap-y-4">
       {facts.map(({ label, value }) => (
         <Stat
           key={label}
           label={label}
           value={value}
-          size={width >= MIN_REGULAR_FACT_WIDTH ? "regular" : "small"}
+          size="small"
           className="min-w-[45%] max-w-full grow"
         />
       ))}
@@ -62,7 +59,7 @@ export function CardHistory({ card, width }: { card: BagCard; width: number }): 
           </View>
           <BrandMark size={40} color={isGold ? FIXED_COLORS.gold : ramp.light} />
         </View>
-        {history.data && <HistoryFacts card={card} history={history.data} width={width} />}
+        {history.data && <HistoryFacts card={card} history={history.data} />}
         {history.isPending && <SkeletonList rowCount={3} rowHeight={24} />}
         {history.isError && (
           <>

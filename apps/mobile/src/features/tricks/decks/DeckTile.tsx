@@ -36,12 +36,14 @@ export function DeckTile({ deck, onPress }: { deck: Deck; onPress: () => void })
         className="grow overflow-hidden rounded-2xl"
         style={{ backgroundColor: deep }}
       >
-        <View className="absolute inset-x-0 top-0 aspect-[5/7]">
-          {typicalTrick && <CardArt trick={typicalTrick} />}
-        </View>
-        {/* The text starts where the artwork's deep water does. */}
-        <View className="aspect-[20/21] w-full items-start justify-end px-2.5 pb-1 max-[350px]:px-0.5">
-          <DeckBadge deck={deck} isComplete={progress.fraction === 1} />
+        {/* The artwork is cropped where its deep water meets the tile's colour. */}
+        <View className="aspect-[20/21] w-full overflow-hidden">
+          <View className="absolute inset-x-0 top-0 aspect-[5/7]">
+            {typicalTrick && <CardArt trick={typicalTrick} />}
+          </View>
+          <View className="absolute bottom-1 left-2.5 max-[350px]:left-0.5">
+            <DeckBadge deck={deck} isComplete={progress.fraction === 1} />
+          </View>
         </View>
         <View className="grow justify-between gap-1.5 px-2.5 pb-3 pt-1">
           <Text variant="titleTiny">{deck.name}</Text>

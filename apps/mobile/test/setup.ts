@@ -1,8 +1,8 @@
 import "../src/i18n/i18n";
 
 import { afterEach, jest } from "@jest/globals";
-import { notifyManager, timeoutManager } from "@tanstack/react-query";
-import { act, cleanupAsync, configure } from "@testing-library/react-native";
+import { timeoutManager } from "@tanstack/react-query";
+import { cleanupAsync, configure } from "@testing-library/react-native";
 import fc from "fast-check";
 import { ScrollView } from "react-native";
 import { setUpTests } from "react-native-reanimated";
@@ -32,8 +32,6 @@ Error.stackTraceLimit = 10;
 afterEach(cleanupAsync);
 
 setUpTests();
-// Query results arrive on a timer, outside the `act` of the event that caused them.
-notifyManager.setNotifyFunction((notify) => act(notify));
 // The cache's five-minute timers would keep the process alive after the last test.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),

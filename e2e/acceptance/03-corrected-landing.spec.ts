@@ -23,7 +23,7 @@ test("changing the only landing of a trick to bailed removes its card from the b
   await expect.poll(listServerTrickIds).toContain("kite-back-roll");
 
   await openTab(page, "Sessions");
-  await page.getByRole("button", { name: / · 1 landed · Synced/ }).click();
+  await page.getByRole("button", { name: / · 1 of 1 landed · Synced/ }).click();
   await page.getByRole("button", { name: "Edit attempt: Back roll, Landed" }).click();
   await page.getByRole("radio", { name: "Bailed" }).click();
   await page.getByRole("button", { name: "Save", exact: true }).click();

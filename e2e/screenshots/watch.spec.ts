@@ -119,7 +119,7 @@ test("a paired watch", async ({ openPhone }) => {
   await expect(phone.getByText("Open it on your watch")).toBeVisible();
   await captureScreen(phone, "start-session", "watch-closed");
   await phone.getByRole("button", { name: "Cancel" }).click();
-  await phone.getByRole("button", { name: "Back" }).last().click();
+  await phone.getByRole("button", { name: "Back", exact: true }).last().click();
 
   await watch.holdKey();
   await watch.waitForLiveScreen();

@@ -49,6 +49,13 @@ it("shows the result, the card and the suggestion in turn", async () => {
   expect(screen.getByText("Double roll")).toBeOnTheScreen();
 });
 
+it("offers to browse a deck", async () => {
+  const watch = await renderRide();
+  await act(() => watch.hold());
+  await act(() => watch.choose("All tricks"));
+  expect(screen.getByText("Hold to browse")).toBeOnTheScreen();
+});
+
 it("hints at the crown on a watch without an app key", async () => {
   await renderRide({ hasAppKey: false });
   expect(screen.getByText("Turn to log")).toBeOnTheScreen();

@@ -29,7 +29,8 @@ export function Text({ variant, color, lineCount = 1, style, children }: TextPro
 
 function getTitleSize(text: string, maxSize: number): number {
   if (text.length <= 10) return maxSize;
-  return Math.min(maxSize, text.length <= 14 ? 29 : 24);
+  if (text.length <= 14) return Math.min(maxSize, 29);
+  return Math.min(maxSize, text.length <= 26 ? 24 : 20);
 }
 
 type TitleProps = { text: string; maxSize?: number; color?: string };

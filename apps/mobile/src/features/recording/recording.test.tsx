@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildMark, buildPlan, buildProfile } from "../../../test/builders";
 import { createErrorResponse } from "../../../test/fakeApi";
+import { createForecastPhone } from "../../../test/forecast";
 import { pressButton } from "../../../test/interactions";
 import { createTestPhone, type RiderData, START_TIME, type TestPhone } from "../../../test/phone";
 import { renderApp } from "../../../test/renderApp";
@@ -63,6 +64,29 @@ describe("Start session", () => {
     await screen.findByText("No GPS");
     await pressButton("Allow");
     await waitFor(() => expect(app.controls.location.store.getState().isTracking).toBe(true));
+  });
+
+  it("shows the reason for the chosen sport's verdict", async () => {
+    const profile = buildProfile({ sports: ["kite", "wake"] });
+    const app = await openApp(createForecastPhone({ profile }));
+    await app.navigate("StartSession");
+    await screen.findByText("18 kt, gusts 22, inside 15–25");
+
+    fireEvent.press(screen.getByRole("radio", { name: "Wake" }));
+
+    expect(screen.getByText(/^Needs no wind or swell/)).toBeOnTheScreen();
+  });
+
+  it("shows the cards of today's plan and no others", async () => {
+    const plan = buildPlan({ plannedAt: START_TIME, trickIds: ["kite-pop", "kite-back-roll"] });
+    const phone = createTestPhone({ plans: [plan] });
+    phone.controls.clock.setTime(START_TIME);
+    const app = await openApp(phone);
+
+    await app.navigate("StartSession");
+
+    expect(await screen.findByRole("button", { name: /^Back roll, / })).toBeOnTheScreen();
+    expect(screen.getAllByTestId("card-label")).toHaveLength(2);
   });
 
   it("records the chosen sport", async () => {

@@ -50,7 +50,7 @@ export const sessionsStrings = {
   recent: {
     title: "Last 4 weeks",
     sessions: "Sessions",
-    none: "No sessions. Time to get back out!",
+    none: "No time on the water",
     today: "Today",
     chart_one: "Time on the water by day. You rode on {{count}} day.",
     chart_other: "Time on the water by day. You rode on {{count}} days.",

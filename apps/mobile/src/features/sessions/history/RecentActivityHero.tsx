@@ -7,7 +7,7 @@ import {
 } from "@spindrift/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Hero, Skeleton, Stat, Text } from "../../../components";
 import { BarSeries, ChartFrame } from "../../../components/charts";
@@ -18,11 +18,15 @@ import { useRecentActivity } from "./useRecentActivity";
 
 const CHART_HEIGHT = 40;
 const SUMMARY_HEIGHT = 114;
+/** In a narrower window, relative to the text size, the figures are small so that they fit one row. */
+const MIN_REGULAR_STAT_WIDTH = 340;
 const REST_DAY_STYLE = { color: FIXED_COLORS.white, opacity: 0.25 };
 
 function ActivitySummary({ activity }: { activity: RecentActivity }): ReactElement {
   const { t } = useTranslation("sessions");
   const { units } = useProfile();
+  const { width, fontScale } = useWindowDimensions();
+  const size = width / fontScale < MIN_REGULAR_STAT_WIDTH ? "small" : "regular";
   const { days, sessionCount, durationMs, distanceM } = activity;
   if (sessionCount === 0) return <Text variant="titleSmall">{t("recent.none")}</Text>;
 
@@ -35,9 +39,11 @@ function ActivitySummary({ activity }: { activity: RecentActivity }): ReactEleme
   return (
     <View className="gap-1">
       <View className="flex-row flex-wrap justify-between gap-x-2">
-        <Stat label={t("recent.sessions")} value={sessionCount} />
-        <Stat label={t("stat.time")} {...formatSessionDuration(durationMs)} />
-        {distanceM > 0 && <Stat label={t("stat.distance")} {...formatDistance(distanceM, units)} />}
+        <Stat size={size} label={t("recent.sessions")} value={sessionCount} />
+        <Stat size={size} label={t("stat.time")} {...formatSessionDuration(durationMs)} />
+        {distanceM > 0 && (
+          <Stat size={size} label={t("stat.distance")} {...formatDistance(distanceM, units)} />
+        )}
       </View>
       <ChartFrame
         label={t("recent.chart", { count: days.filter(({ sport }) => sport).length })}

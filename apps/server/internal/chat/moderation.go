@@ -30,7 +30,7 @@ func (s *service) hideMessage(ctx context.Context, id uuid.UUID) error {
 	if err != nil {
 		return err
 	}
-	realtime.PublishEvent(ctx, s.Platform, realtime.Delivery{
+	realtime.PublishEvents(ctx, s.Platform, realtime.Delivery{
 		AuthSessionIDs: recipientIDs, CrewID: row.CrewID,
 		Event: MessageHiddenEvent{Type: "message:hidden", CrewID: row.CrewID, MessageID: id},
 	})

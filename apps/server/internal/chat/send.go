@@ -74,9 +74,7 @@ func (s *service) sendMessage(ctx context.Context, sender *auth.Principal, crewI
 
 	s.publishMessage(ctx, row, &sender.User, recipients)
 	if isNew && row.IsPushPending {
-		if err := s.Jobs.EnqueueJob(ctx, PushJob, row.ID.String()); err != nil {
-			s.Logger.WarnContext(ctx, "push is left to the sweep", "error", err)
-		}
+		s.Jobs.TryEnqueueJob(ctx, PushJob, row.ID.String())
 	}
 	return s.buildMessage(row, sender.User.DisplayName, sender.User.AvatarKey, false), nil
 }
@@ -109,7 +107,7 @@ func (s *service) publishMessage(ctx context.Context, row messageRow, sender *us
 		idsByBlock[device.HasBlockedSender] = append(idsByBlock[device.HasBlockedSender], device.AuthSessionID)
 	}
 	for isBlocked, authSessionIDs := range idsByBlock {
-		realtime.PublishEvent(ctx, s.Platform, realtime.Delivery{
+		realtime.PublishEvents(ctx, s.Platform, realtime.Delivery{
 			AuthSessionIDs: authSessionIDs, CrewID: row.CrewID,
 			Event: MessageNewEvent{Type: "message:new", Message: s.buildMessage(row, sender.DisplayName, sender.AvatarKey, isBlocked)},
 		})

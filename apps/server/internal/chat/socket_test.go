@@ -38,9 +38,9 @@ func (f fixture) assertNoAccess(t *testing.T, rider *test.Client, socket *test.S
 
 func TestNonMemberCanNeitherReadNorSend(t *testing.T) {
 	f := newFixture(t)
-	stranger := f.server.CreateRider()
+	nonMember := f.server.CreateRider()
 
-	f.assertNoAccess(t, stranger, stranger.OpenSocket())
+	f.assertNoAccess(t, nonMember, nonMember.OpenSocket())
 }
 
 func TestRemovedMemberCanNeitherReadNorSend(t *testing.T) {
@@ -191,7 +191,7 @@ func TestSlowClientIsDroppedWithoutDelayingOthers(t *testing.T) {
 	event := chat.MessageNewEvent{Type: "message:new", Message: chat.Message{Text: strings.Repeat("a", 24<<10)}}
 
 	for range frameCount {
-		realtime.PublishEvent(t.Context(), f.server.Platform, realtime.Delivery{AuthSessionIDs: recipientIDs, Event: event})
+		realtime.PublishEvents(t.Context(), f.server.Platform, realtime.Delivery{AuthSessionIDs: recipientIDs, Event: event})
 		fast.RequireEvent("message:new")
 	}
 

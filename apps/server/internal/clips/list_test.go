@@ -124,13 +124,21 @@ func TestAnAlteredURLIsRefused(t *testing.T) {
 	}
 }
 
-func TestADeletedClipStopsPlayingAndLeavesNoFile(t *testing.T) {
+func TestADeletedClipIsUnavailable(t *testing.T) {
 	t.Parallel()
 	clip := publishClip(t)
 
 	clip.owner.Delete("/clips/" + clip.ID).RequireSuccess()
 
 	clip.requireUnavailable(t)
+}
+
+func TestADeletedClipLeavesNoFile(t *testing.T) {
+	t.Parallel()
+	clip := publishClip(t)
+
+	clip.owner.Delete("/clips/" + clip.ID).RequireSuccess()
+
 	assert.Empty(t, clip.server.ListMediaFiles())
 }
 

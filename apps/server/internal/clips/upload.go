@@ -74,9 +74,7 @@ func (s *service) storeUpload(ctx context.Context, row clipRow, body io.Reader, 
 	if err != nil {
 		return err
 	}
-	if err := s.Jobs.EnqueueJob(ctx, ProcessJobName, row.ID.String()); err != nil {
-		s.Logger.WarnContext(ctx, "clip waits for the sweep", "clip_id", row.ID, "error", err)
-	}
+	s.Jobs.TryEnqueueJob(ctx, ProcessJobName, row.ID.String())
 	return nil
 }
 

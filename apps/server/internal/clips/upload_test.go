@@ -104,7 +104,7 @@ func TestAnUnknownTrickIsRefused(t *testing.T) {
 	t.Parallel()
 	rider := test.NewServer(t).CreateRider()
 
-	rider.Post("/clips", clips.ClipRequest{ID: uuid.New(), TrickID: "kite-nope"}).RequireError(apierror.UnknownTrick)
+	rider.Post("/clips", clips.ClipRequest{ID: uuid.New(), TrickID: "kite-unknown"}).RequireError(apierror.UnknownTrick)
 }
 
 func TestADeclaredSizeOf51MBIsRefusedBeforeItsTransfer(t *testing.T) {
@@ -131,15 +131,23 @@ func TestAChunkedBodyOf51MBIsRefused(t *testing.T) {
 	assert.Empty(t, server.ListMediaFiles())
 }
 
-func TestACutOffUploadLeavesNoFileAndCanBeRepeated(t *testing.T) {
+func TestATruncatedUploadLeavesNoFile(t *testing.T) {
+	t.Parallel()
+	server := test.NewServer(t)
+
+	sendRawUpload(t, server, server.CreateRider(), uuid.New(), "Content-Length: 5000000", make([]byte, 100_000))
+
+	assert.Empty(t, server.ListMediaFiles())
+}
+
+func TestATruncatedUploadCanBeRepeated(t *testing.T) {
 	t.Parallel()
 	server := test.NewServer(t)
 	rider, id := server.CreateRider(), uuid.New()
-
 	sendRawUpload(t, server, rider, id, "Content-Length: 5000000", make([]byte, 100_000))
 
-	assert.Empty(t, server.ListMediaFiles())
 	rider.Put(rider.ReserveClip(id).UploadURL, test.BuildVideo(t, 1)).RequireSuccess()
+
 	assert.Equal(t, "ready", rider.WaitUntilProcessed(id).Status)
 }
 

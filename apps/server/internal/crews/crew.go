@@ -77,8 +77,8 @@ func LockCrew(tx *user.Tx, crewID uuid.UUID) (Crew, error) {
 	return crew, RequireMember(tx.DB, crewID, tx.User.ID)
 }
 
-// WhereMembersDevices starts a query on the auth sessions of the crew's members. With a join in
-// place of the array, PostgreSQL scans every rider's auth sessions.
+// WhereMembersDevices starts a query on the auth sessions of the crew's members. With a join
+// instead of the array, PostgreSQL scans every rider's auth sessions.
 func WhereMembersDevices(db *gorm.DB, crewID uuid.UUID) *gorm.DB {
 	return db.Table("auth_sessions").Where("user_id = ANY (ARRAY(SELECT user_id FROM crew_members WHERE crew_id = ?))", crewID)
 }
@@ -111,27 +111,30 @@ func lockCrewWhere(db *gorm.DB, condition string, value any) (Crew, error) {
 
 // changeCrew runs change under the crew's lock, then notifies those who were members before it.
 func (s *service) changeCrew(ctx context.Context, userID, crewID uuid.UUID, change func(tx *user.Tx, crew Crew) error) error {
-	var recipientIDs []uuid.UUID
-	err := s.Users.RunWrite(ctx, userID, func(tx *user.Tx) error {
+	return s.Users.RunWrite(ctx, userID, func(tx *user.Tx) error {
 		crew, err := LockCrew(tx, crewID)
 		if err != nil {
 			return err
 		}
-		if recipientIDs, err = ListAuthSessionIDs(tx.DB, crewID); err != nil {
+		if err := s.notifyMembersOnCommit(tx, crew); err != nil {
 			return err
 		}
 		return change(tx, crew)
 	})
-	if err == nil {
-		s.publishChange(ctx, crewID, recipientIDs)
-	}
-	return err
 }
 
-func (s *service) publishChange(ctx context.Context, crewID uuid.UUID, recipientIDs []uuid.UUID) {
-	realtime.PublishEvent(ctx, s.Platform, realtime.Delivery{
-		AuthSessionIDs: recipientIDs, Event: CrewChangedEvent{Type: "crew:changed", CrewID: crewID},
-	})
+// notifyMembersOnCommit sends crew:changed after the commit to those who are members at this call.
+func (s *service) notifyMembersOnCommit(tx *user.Tx, changedCrews ...Crew) error {
+	deliveries := make([]realtime.Delivery, len(changedCrews))
+	for index, crew := range changedCrews {
+		recipientIDs, err := ListAuthSessionIDs(tx.DB, crew.ID)
+		if err != nil {
+			return err
+		}
+		deliveries[index] = realtime.Delivery{AuthSessionIDs: recipientIDs, Event: CrewChangedEvent{Type: "crew:changed", CrewID: crew.ID}}
+	}
+	tx.OnCommit(func(ctx context.Context) { realtime.PublishEvents(ctx, s.Platform, deliveries...) })
+	return nil
 }
 
 // createCrew changes nothing when the caller's crew with this id exists.

@@ -36,11 +36,19 @@ func TestOnlyTheOwnerGetsTheInviteCode(t *testing.T) {
 	assert.Nil(t, newFixture(t).member.ListCrews()[0].InviteCode)
 }
 
-func TestRepeatedCreateAndJoinChangeNothing(t *testing.T) {
+func TestRepeatedCreateChangesNothing(t *testing.T) {
 	f := newFixture(t)
 	expected := f.owner.ListCrews()
 
 	f.owner.Put(f.crew.Path, test.JSON{"name": "Dawn Raiders"}).RequireSuccess()
+
+	assert.Equal(t, expected, f.owner.ListCrews())
+}
+
+func TestRepeatedJoinChangesNothing(t *testing.T) {
+	f := newFixture(t)
+	expected := f.owner.ListCrews()
+
 	f.member.JoinCrew(f.crew.InviteCode).RequireSuccess()
 
 	assert.Equal(t, expected, f.owner.ListCrews())

@@ -64,7 +64,6 @@ func (s *service) joinCrew(ctx context.Context, userID uuid.UUID, typedCode, net
 		return uuid.Nil, err
 	}
 	var crew Crew
-	var recipientIDs []uuid.UUID
 	err := s.Users.RunWrite(ctx, userID, func(tx *user.Tx) (err error) {
 		crew, err = lockCrewWhere(tx.DB, "invite_code = ?", normalizeInviteCode(typedCode))
 		if errors.Is(err, errCrewNotFound) {
@@ -79,12 +78,10 @@ func (s *service) joinCrew(ctx context.Context, userID uuid.UUID, typedCode, net
 		if err := s.addMember(tx, crew); err != nil {
 			return err
 		}
-		recipientIDs, err = ListAuthSessionIDs(tx.DB, crew.ID)
-		return err
+		return s.notifyMembersOnCommit(tx, crew)
 	})
 	if err != nil {
 		return uuid.Nil, err
 	}
-	s.publishChange(ctx, crew.ID, recipientIDs)
 	return crew.ID, nil
 }

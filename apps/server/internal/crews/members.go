@@ -85,13 +85,8 @@ func (s *service) leaveAllCrews(tx *user.Tx) error {
 		if err := leaveCrew(tx.DB, crew, tx.User.ID); err != nil {
 			return err
 		}
-		recipientIDs, err := ListAuthSessionIDs(tx.DB, crew.ID)
-		if err != nil {
-			return err
-		}
-		tx.OnCommit(func(ctx context.Context) { s.publishChange(ctx, crew.ID, recipientIDs) })
 	}
-	return nil
+	return s.notifyMembersOnCommit(tx, lockedCrews...)
 }
 
 func (s *service) updateMembership(ctx context.Context, userID, crewID uuid.UUID, update MembershipUpdate) error {

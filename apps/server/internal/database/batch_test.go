@@ -48,3 +48,12 @@ func TestCancelledCallerDoesNotCancelTheLoad(t *testing.T) {
 
 	assert.NoError(t, batcher.LoadItem(ctx, new(int)))
 }
+
+func TestPanickedLoadDoesNotBlockTheNextOne(t *testing.T) {
+	batcher := database.Batcher[int]{LoadItems: func(context.Context, []*int) error { panic("load failed") }}
+	require.Panics(t, func() { _ = batcher.LoadItem(t.Context(), new(int)) })
+
+	batcher.LoadItems = func(context.Context, []*int) error { return nil }
+
+	assert.NoError(t, batcher.LoadItem(t.Context(), new(int)))
+}

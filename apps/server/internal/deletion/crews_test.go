@@ -3,6 +3,7 @@ package deletion_test
 import (
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
 	"spindrift/server/test"
@@ -30,4 +31,16 @@ func TestDeletionNotifiesAFormerCrewThatHoldsTheRidersMessages(t *testing.T) {
 	rider.Delete("/me").RequireSuccess()
 
 	assert.Equal(t, crew.ID, socket.RequireEvent("crew:changed").CrewID)
+}
+
+func TestDeletionNotifiesEachOfSeveralCrews(t *testing.T) {
+	server := test.NewServer(t)
+	rider, member := server.CreateRider(), server.CreateRider()
+	first, second := member.CreateCrew(rider), member.CreateCrew(rider)
+	socket := member.OpenSocket(first, second)
+
+	rider.Delete("/me").RequireSuccess()
+
+	actual := []uuid.UUID{socket.RequireEvent("crew:changed").CrewID, socket.RequireEvent("crew:changed").CrewID}
+	assert.ElementsMatch(t, []uuid.UUID{first.ID, second.ID}, actual)
 }

@@ -30,9 +30,7 @@ func (s *service) deleteAccount(ctx context.Context, userID uuid.UUID) error {
 			s.Logger.WarnContext(ctx, "step after account deletion failed", "error", err)
 		}
 	}
-	if err := s.Jobs.EnqueueJob(ctx, PurgeJob, userID.String()); err != nil {
-		s.Logger.WarnContext(ctx, "purge is left to the sweep", "error", err)
-	}
+	s.Jobs.TryEnqueueJob(ctx, PurgeJob, userID.String())
 	return nil
 }
 

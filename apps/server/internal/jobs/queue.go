@@ -8,15 +8,21 @@ import (
 	"context"
 	"fmt"
 	"log/slog"
+	"slices"
 	"time"
 
 	"github.com/hibiken/asynq"
 )
 
+// ArchiveSweep deletes the tasks that asynq has archived.
+const ArchiveSweep = "jobs:delete-archived"
+
 const (
 	workerCount   = 4
 	maxRetryCount = 8
 	pollInterval  = 200 * time.Millisecond
+	// enqueueTimeout is the longest that a request waits for an unreachable Redis.
+	enqueueTimeout = 3 * time.Second
 )
 
 // Queue registers, enqueues and runs jobs.
@@ -35,14 +41,16 @@ func New(redisURL, name string, logger *slog.Logger) (*Queue, error) {
 	if err != nil {
 		return nil, fmt.Errorf("parse REDIS_URL: %w", err)
 	}
-	return &Queue{
+	q := &Queue{
 		name:       name,
 		connection: connection,
 		client:     asynq.NewClient(connection),
 		mux:        asynq.NewServeMux(),
 		sweeps:     map[string]time.Duration{},
 		logger:     logger,
-	}, nil
+	}
+	q.RegisterSweep(ArchiveSweep, time.Hour, q.deleteArchivedTasks)
+	return q, nil
 }
 
 // RegisterJob sets the handler of jobName. A handler that returns an error is retried with backoff.
@@ -65,6 +73,16 @@ func (q *Queue) EnqueueJob(ctx context.Context, jobName, id string, options ...a
 		return fmt.Errorf("enqueue job %s: %w", jobName, err)
 	}
 	return nil
+}
+
+// TryEnqueueJob is EnqueueJob for a request, which must succeed without Redis. It logs a failure
+// and leaves the work to the job's sweep.
+func (q *Queue) TryEnqueueJob(ctx context.Context, jobName, id string) {
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), enqueueTimeout)
+	defer cancel()
+	if err := q.EnqueueJob(ctx, jobName, id); err != nil {
+		q.logger.WarnContext(ctx, "job is left to its sweep", "job", jobName, "error", err)
+	}
 }
 
 // RunJob runs a job synchronously, without Redis. A sweep ignores id.
@@ -107,7 +125,7 @@ func (q *Queue) RunWorkers(ctx context.Context) error {
 }
 
 // processTask discards a task whose last attempt fails, and leaves its work to the sweep. asynq's
-// archive would keep the payload and the error, which can hold a deleted user's id, for 90 days.
+// archive would keep the payload and the error, which can hold a deleted user's id.
 func (q *Queue) processTask(ctx context.Context, task *asynq.Task) error {
 	err := q.mux.ProcessTask(ctx, task)
 	retryCount, _ := asynq.GetRetryCount(ctx)
@@ -115,6 +133,20 @@ func (q *Queue) processTask(ctx context.Context, task *asynq.Task) error {
 	if err != nil && retryCount >= retryLimit {
 		return fmt.Errorf("%w: %w", err, asynq.RevokeTask)
 	}
+	return err
+}
+
+// deleteArchivedTasks covers the last attempts that processTask cannot discard: those that end in
+// a panic, a timeout or a crash. asynq trims its archive only when it adds a task.
+func (q *Queue) deleteArchivedTasks(context.Context) error {
+	inspector := asynq.NewInspector(q.connection)
+	defer inspector.Close()
+	// After Redis has lost its data, the queue is unlisted until an instance starts.
+	queueNames, err := inspector.Queues()
+	if err != nil || !slices.Contains(queueNames, q.name) {
+		return err
+	}
+	_, err = inspector.DeleteAllArchivedTasks(q.name)
 	return err
 }
 

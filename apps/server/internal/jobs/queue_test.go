@@ -10,6 +10,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"spindrift/server/internal/jobs"
 	"spindrift/server/internal/platform"
 	"spindrift/server/test"
 )
@@ -72,4 +73,24 @@ func TestJobWhoseLastAttemptFailsLeavesRedis(t *testing.T) {
 		_, err := inspector.GetTaskInfo(server.Config.RedisNamespace, "task")
 		return errors.Is(err, asynq.ErrTaskNotFound)
 	}, time.Minute, 20*time.Millisecond)
+}
+
+func TestSweepDeletesAJobWhoseLastAttemptPanicked(t *testing.T) {
+	t.Parallel()
+	server := test.NewServer(t, func(options *test.Options) {
+		options.BeforeServe = func(p *platform.Platform) {
+			p.Jobs.RegisterJob("test:job", func(context.Context, string) error { panic("job failed") })
+		}
+	})
+	require.NoError(t, server.Jobs.EnqueueJob(t.Context(), "test:job", "42", asynq.MaxRetry(0), asynq.TaskID("task")))
+	inspector := asynq.NewInspectorFromRedisClient(server.Redis)
+	require.Eventually(t, func() bool {
+		task, err := inspector.GetTaskInfo(server.Config.RedisNamespace, "task")
+		return err == nil && task.State == asynq.TaskStateArchived
+	}, time.Minute, 20*time.Millisecond)
+
+	require.NoError(t, server.Jobs.RunJob(t.Context(), jobs.ArchiveSweep, ""))
+
+	_, err := inspector.GetTaskInfo(server.Config.RedisNamespace, "task")
+	assert.ErrorIs(t, err, asynq.ErrTaskNotFound)
 }

@@ -11,7 +11,7 @@ import (
 	"spindrift/server/internal/user"
 )
 
-// TargetType is the kind of thing that a report is about.
+// TargetType is the kind of entity that a report is about.
 type TargetType string
 
 // The target types.

@@ -37,10 +37,10 @@ func NewHub(p *platform.Platform) *Hub {
 	hub := &Hub{platform: p, socketBySessionID: map[uuid.UUID]*Socket{}}
 	p.AddBackgroundTask(hub.runSubscription)
 	p.Tokens.OnRevoke = func(ctx context.Context, authSessionID uuid.UUID) {
-		publishCommand(ctx, p, command{DisconnectID: authSessionID})
+		publishCommands(ctx, p, command{DisconnectID: authSessionID})
 	}
 	p.UserData.RegisterAfterCommitStep(func(ctx context.Context, userID uuid.UUID) error {
-		publishCommand(ctx, p, command{DisconnectID: userID})
+		publishCommands(ctx, p, command{DisconnectID: userID})
 		return nil
 	})
 	return hub

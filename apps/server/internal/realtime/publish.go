@@ -31,22 +31,29 @@ type command struct {
 	DisconnectID uuid.UUID `json:"disconnectId,omitzero"`
 }
 
-// PublishEvent sends an event to its recipients' sockets on every instance. A failure is only
+// PublishEvents sends each event to its recipients' sockets on every instance. A failure is only
 // logged, because clients catch up over HTTP.
-func PublishEvent(ctx context.Context, p *platform.Platform, delivery Delivery) {
-	if len(delivery.AuthSessionIDs) > 0 {
-		publishCommand(ctx, p, command{
-			AuthSessionIDs: delivery.AuthSessionIDs, CrewID: delivery.CrewID, Frame: mustEncodeJSON(delivery.Event),
-		})
+func PublishEvents(ctx context.Context, p *platform.Platform, deliveries ...Delivery) {
+	var commands []command
+	for _, delivery := range deliveries {
+		if len(delivery.AuthSessionIDs) > 0 {
+			commands = append(commands, command{
+				AuthSessionIDs: delivery.AuthSessionIDs, CrewID: delivery.CrewID, Frame: mustEncodeJSON(delivery.Event),
+			})
+		}
 	}
+	publishCommands(ctx, p, commands...)
 }
 
-func publishCommand(ctx context.Context, p *platform.Platform, payload command) {
+// publishCommands delays its caller by at most publishTimeout, for any number of commands.
+func publishCommands(ctx context.Context, p *platform.Platform, commands ...command) {
 	// The change is already committed, so the publish outlives a cancelled request.
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), publishTimeout)
 	defer cancel()
-	if err := p.Redis.Publish(ctx, getChannelName(p), mustEncodeJSON(payload)).Err(); err != nil {
-		p.Logger.WarnContext(ctx, "socket event was not published", "error", err)
+	for _, payload := range commands {
+		if err := p.Redis.Publish(ctx, getChannelName(p), mustEncodeJSON(payload)).Err(); err != nil {
+			p.Logger.WarnContext(ctx, "socket event was not published", "error", err)
+		}
 	}
 }
 

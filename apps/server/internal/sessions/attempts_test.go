@@ -25,12 +25,22 @@ func correctToBailed(rider *test.Client, upload sessions.SessionUpload) {
 	rider.Put(getAttemptPath(upload), fields).RequireSuccess()
 }
 
-func TestCorrectionRemovesTheCardAndSurvivesAReplay(t *testing.T) {
+func TestCorrectionRemovesTheCard(t *testing.T) {
 	t.Parallel()
 	rider := test.NewServer(t).CreateRider()
 	upload := rider.UploadSession(test.KiteTrickID)
 
 	correctToBailed(rider, upload)
+
+	assert.Empty(t, rider.GetBag().Entries)
+}
+
+func TestReplayedUploadKeepsACorrection(t *testing.T) {
+	t.Parallel()
+	rider := test.NewServer(t).CreateRider()
+	upload := rider.UploadSession(test.KiteTrickID)
+	correctToBailed(rider, upload)
+
 	rider.Post("/sessions", upload).RequireSuccess()
 
 	assert.Empty(t, rider.GetBag().Entries)

@@ -80,7 +80,7 @@ func TestConcurrentDuplicatesCountOnce(t *testing.T) {
 	assert.Equal(t, 1, rider.GetBag().Entries[0].LandCount)
 }
 
-func TestRenameChangesOnlyTheNameAndSurvivesAReplay(t *testing.T) {
+func TestRenameChangesOnlyTheName(t *testing.T) {
 	t.Parallel()
 	rider := test.NewServer(t).CreateRider()
 	upload := rider.UploadSession()
@@ -88,6 +88,17 @@ func TestRenameChangesOnlyTheNameAndSurvivesAReplay(t *testing.T) {
 	expected.Name = "Sunset laps"
 
 	rider.Patch(getSessionPath(upload), test.JSON{"name": " Sunset  laps "}).RequireSuccess()
+
+	assert.Equal(t, expected, pullSession(rider, upload))
+}
+
+func TestReplayedUploadKeepsARename(t *testing.T) {
+	t.Parallel()
+	rider := test.NewServer(t).CreateRider()
+	upload := rider.UploadSession()
+	rider.Patch(getSessionPath(upload), test.JSON{"name": "Sunset laps"}).RequireSuccess()
+	expected := pullSession(rider, upload)
+
 	rider.Post("/sessions", upload).RequireSuccess()
 
 	assert.Equal(t, expected, pullSession(rider, upload))

@@ -27,7 +27,6 @@ const (
 	grantSweepInterval = 10 * time.Minute
 	// grantSweepTimeout keeps the sweep from occupying the workers while Apple is unreachable.
 	grantSweepTimeout = time.Minute
-	enqueueTimeout    = time.Second
 )
 
 type appleGrant struct {
@@ -102,12 +101,8 @@ func (g *appleGrants) writeGrants(tx *user.Tx, query string, arguments ...any) e
 		return fmt.Errorf("write Apple grants: %w", err)
 	}
 	tx.OnCommit(func(ctx context.Context) {
-		ctx, cancel := context.WithTimeout(ctx, enqueueTimeout)
-		defer cancel()
 		for _, grantID := range grantIDs {
-			if err := g.Jobs.EnqueueJob(ctx, AppleGrantJob, grantID); err != nil {
-				g.Logger.WarnContext(ctx, "Apple grant is left to the sweep", "error", err)
-			}
+			g.Jobs.TryEnqueueJob(ctx, AppleGrantJob, grantID)
 		}
 	})
 	return nil

@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"spindrift/server/internal/apierror"
 	"spindrift/server/internal/auth"
 	"spindrift/server/internal/deletion"
 	"spindrift/server/internal/socialsignin"
@@ -220,4 +221,12 @@ func TestCodeIsIgnoredWithoutAPrivateKey(t *testing.T) {
 	f.signIn(appleSubject, f.issueCode(appleSubject))
 
 	assert.Zero(t, f.countGrants("true"))
+}
+
+func TestRiderWhoSignedInWithoutACodeCanBeDeleted(t *testing.T) {
+	rider := createAppleFixture(t).signIn(appleSubject, "")
+
+	rider.Delete("/me").RequireSuccess()
+
+	rider.Get("/me").RequireError(apierror.AccountDeleted)
 }

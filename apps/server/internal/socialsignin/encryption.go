@@ -25,7 +25,7 @@ func mustCreateCipher(key []byte) secretCipher {
 }
 
 func (c secretCipher) encryptSecret(secret, subject string) []byte {
-	return c.aead.Seal(nil, nil, []byte(secret), []byte(subject))
+	return c.aead.Seal(nil, nil, []byte(secret), []byte(subject)) //nolint:gosec // NewGCMWithRandomNonce generates the nonce and requires an empty one.
 }
 
 func (c secretCipher) decryptSecret(ciphertext []byte, subject string) (string, error) {

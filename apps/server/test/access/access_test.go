@@ -22,11 +22,11 @@ import (
 	"spindrift/server/test"
 )
 
-// riders is the fixture of an isolation check: intruder tries to read or change owner's data.
+// riders is the fixture of an isolation check: nonOwner tries to read or change owner's data.
 type riders struct {
 	server   *test.Server
 	owner    *test.Client
-	intruder *test.Client
+	nonOwner *test.Client
 }
 
 type isolationCheck func(t *testing.T, r riders)
@@ -137,7 +137,7 @@ func TestRidersAreIsolated(t *testing.T) {
 		t.Run(operationID, func(t *testing.T) {
 			t.Parallel()
 			server := test.NewServer(t)
-			check(t, riders{server: server, owner: server.CreateRider(), intruder: server.CreateRider()})
+			check(t, riders{server: server, owner: server.CreateRider(), nonOwner: server.CreateRider()})
 		})
 	}
 }

@@ -23,42 +23,42 @@ func init() {
 	registerIsolation("createClip", func(t *testing.T, r riders) {
 		id := r.reserveOwnerClip()
 		r.assertOwnerUnchanged(t, func() {
-			r.intruder.Post("/clips", test.JSON{"id": id, "trickId": test.KiteTrickID}).RequireError(apierror.Forbidden)
+			r.nonOwner.Post("/clips", test.JSON{"id": id, "trickId": test.KiteTrickID}).RequireError(apierror.Forbidden)
 		})
 	})
 	registerIsolation("uploadClipVideo", func(_ *testing.T, r riders) {
-		r.intruder.Put("/clips/"+r.reserveOwnerClip()+"/video", []byte("video")).RequireError(apierror.NotFound)
+		r.nonOwner.Put("/clips/"+r.reserveOwnerClip()+"/video", []byte("video")).RequireError(apierror.NotFound)
 	})
 	registerIsolation("deleteClip", func(t *testing.T, r riders) {
 		clip := r.owner.PublishClip(test.BuildVideo(t, 1))
-		r.assertOwnerUnchanged(t, func() { r.intruder.Delete("/clips/" + clip.ID).RequireSuccess() })
+		r.assertOwnerUnchanged(t, func() { r.nonOwner.Delete("/clips/" + clip.ID).RequireSuccess() })
 		r.owner.Get(clip.VideoURL).RequireSuccess()
 	})
 	registerIsolation("getClip", func(_ *testing.T, r riders) {
-		r.intruder.Get("/clips/" + r.reserveOwnerClip()).RequireError(apierror.NotFound)
+		r.nonOwner.Get("/clips/" + r.reserveOwnerClip()).RequireError(apierror.NotFound)
 	})
 	registerIsolation("getClipUsage", func(t *testing.T, r riders) {
 		r.reserveOwnerClip()
-		assert.Zero(t, test.DecodeBody[clips.ClipUsage](r.intruder.Get("/me/clip-usage")).ClipCount)
+		assert.Zero(t, test.DecodeBody[clips.ClipUsage](r.nonOwner.Get("/me/clip-usage")).ClipCount)
 	})
 	registerIsolation("listTrickClips", func(t *testing.T, r riders) {
 		r.reserveOwnerClip()
-		assert.Empty(t, test.DecodeBody[clips.ClipPage](r.intruder.Get("/tricks/"+test.KiteTrickID+"/clips")).Clips)
+		assert.Empty(t, test.DecodeBody[clips.ClipPage](r.nonOwner.Get("/tricks/"+test.KiteTrickID+"/clips")).Clips)
 	})
 	registerIsolation("listRiderClips", func(t *testing.T, r riders) {
 		r.reserveOwnerClip()
-		assert.Empty(t, test.DecodeBody[clips.ClipPage](r.intruder.Get("/riders/"+r.owner.UserID.String()+"/clips")).Clips)
+		assert.Empty(t, test.DecodeBody[clips.ClipPage](r.nonOwner.Get("/riders/"+r.owner.UserID.String()+"/clips")).Clips)
 	})
 	registerIsolation("getRider", func(t *testing.T, r riders) {
-		response := r.intruder.Get("/riders/" + r.owner.UserID.String())
+		response := r.nonOwner.Get("/riders/" + r.owner.UserID.String())
 		response.RequireSuccess()
 		assert.NotContains(t, string(response.Body), r.owner.Email)
 	})
 	registerIsolation("saveAvatar", func(t *testing.T, r riders) {
-		r.assertOwnerUnchanged(t, func() { r.intruder.Put("/me/avatar", test.BuildJPEG(t, 8)).RequireSuccess() })
+		r.assertOwnerUnchanged(t, func() { r.nonOwner.Put("/me/avatar", test.BuildJPEG(t, 8)).RequireSuccess() })
 	})
 	registerIsolation("deleteAvatar", func(t *testing.T, r riders) {
 		r.owner.Put("/me/avatar", test.BuildJPEG(t, 8)).RequireSuccess()
-		r.assertOwnerUnchanged(t, func() { r.intruder.Delete("/me/avatar").RequireSuccess() })
+		r.assertOwnerUnchanged(t, func() { r.nonOwner.Delete("/me/avatar").RequireSuccess() })
 	})
 }

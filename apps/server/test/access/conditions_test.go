@@ -11,7 +11,7 @@ func init() {
 		r.owner.CreateSpot()
 		spot := test.BuildSpot()
 		r.assertOwnerUnchanged(t, func() {
-			r.intruder.Post("/conditions", test.JSON{"lat": spot.Lat, "lon": spot.Lon, "tideStationId": nil}).RequireSuccess()
+			r.nonOwner.Post("/conditions", test.JSON{"lat": spot.Lat, "lon": spot.Lon, "tideStationId": nil}).RequireSuccess()
 		})
 	})
 }

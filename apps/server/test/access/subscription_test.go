@@ -14,7 +14,7 @@ func init() {
 		body := test.JSON{"receipt": "receipt-1"}
 		r.owner.Post("/subscription/receipts", body).RequireSuccess()
 		r.assertOwnerUnchanged(t, func() {
-			r.intruder.Post("/subscription/receipts", body).RequireError(subscription.ReceiptInUse)
+			r.nonOwner.Post("/subscription/receipts", body).RequireError(subscription.ReceiptInUse)
 		})
 	})
 }

@@ -8,13 +8,13 @@ import (
 
 func init() {
 	registerRows(func(_ *testing.T, r riders) {
-		r.leaver.SendMessage(r.leaver.CreateCrew(), "A crew of one")
-		r.leaver.SendMessage(r.leaver.CreateCrew(r.other), "A crew that passes on")
-		r.leaver.RegisterPushDevice()
-		for rider, target := range map[*test.Client]*test.Client{r.leaver: r.other, r.other: r.leaver} {
+		r.target.SendMessage(r.target.CreateCrew(), "A crew of one")
+		r.target.SendMessage(r.target.CreateCrew(r.other), "A crew that passes on")
+		r.target.RegisterPushDevice()
+		for rider, target := range map[*test.Client]*test.Client{r.target: r.other, r.other: r.target} {
 			rider.Post("/reports", test.JSON{"targetType": "user", "targetId": target.UserID, "reason": "spam"}).RequireSuccess()
 		}
-		r.leaver.BlockRider(r.other)
-		r.server.CreateRider().BlockRider(r.leaver)
+		r.target.BlockRider(r.other)
+		r.server.CreateRider().BlockRider(r.target)
 	})
 }

@@ -21,7 +21,7 @@ const userTablesQuery = `
 
 func createRiders(t *testing.T) riders {
 	server, google := test.NewServerWithGoogle(t)
-	r := riders{server: server, leaver: server.CreateRider(), other: server.CreateRider(), google: google}
+	r := riders{server: server, target: server.CreateRider(), other: server.CreateRider(), google: google}
 	for _, createRows := range rowCreators {
 		createRows(t, r)
 	}
@@ -29,8 +29,8 @@ func createRiders(t *testing.T) riders {
 }
 
 func (r riders) deleteAndPurge(t *testing.T) {
-	r.leaver.Delete("/me").RequireSuccess()
-	require.NoError(t, r.server.Jobs.RunJob(t.Context(), deletion.PurgeJob, r.leaver.UserID.String()))
+	r.target.Delete("/me").RequireSuccess()
+	require.NoError(t, r.server.Jobs.RunJob(t.Context(), deletion.PurgeJob, r.target.UserID.String()))
 }
 
 func (r riders) listTables(t *testing.T, query string) []string {
@@ -40,11 +40,11 @@ func (r riders) listTables(t *testing.T, query string) []string {
 	return tables
 }
 
-// listLeaverRows searches the text of whole rows, so it also finds an id inside JSON or a file key.
-func (r riders) listLeaverRows(t *testing.T, table string) []string {
+// listTargetRows searches the text of whole rows, so it also finds an id inside JSON or a file key.
+func (r riders) listTargetRows(t *testing.T, table string) []string {
 	var rows []string
 	query := "SELECT line FROM (SELECT item::text AS line FROM " + table + " item) lines WHERE strpos(line, ?) > 0 OR strpos(line, ?) > 0"
-	require.NoError(t, r.server.DB.Raw(query, r.leaver.UserID.String(), r.leaver.Email).Scan(&rows).Error)
+	require.NoError(t, r.server.DB.Raw(query, r.target.UserID.String(), r.target.Email).Scan(&rows).Error)
 	return rows
 }
 
@@ -52,7 +52,7 @@ func TestEveryTableThatRefersToAUserIsExercised(t *testing.T) {
 	r := createRiders(t)
 
 	for _, table := range r.listTables(t, userTablesQuery) {
-		assert.NotEmpty(t, r.listLeaverRows(t, table), "no function of registerRows creates a row in table %s", table)
+		assert.NotEmpty(t, r.listTargetRows(t, table), "no function of registerRows creates a row in table %s", table)
 	}
 }
 
@@ -62,7 +62,7 @@ func TestPurgeLeavesNoRowThatRefersToTheUser(t *testing.T) {
 	r.deleteAndPurge(t)
 
 	for _, table := range r.listTables(t, allTablesQuery) {
-		assert.Empty(t, r.listLeaverRows(t, table), "table %s", table)
+		assert.Empty(t, r.listTargetRows(t, table), "table %s", table)
 	}
 }
 
@@ -88,7 +88,7 @@ func TestPurgeLeavesNoReportAboutTheUsersClip(t *testing.T) {
 func TestEveryExportSectionRunsOnAFullAccount(t *testing.T) {
 	r := createRiders(t)
 
-	actual := test.DecodeBody[map[string]any](r.leaver.Get("/me/export"))
+	actual := test.DecodeBody[map[string]any](r.target.Get("/me/export"))
 
 	for _, section := range r.server.UserData.ExportSections {
 		assert.Contains(t, actual, section.Name)

@@ -11,18 +11,18 @@ import (
 
 func TestACrewOwnerWithSessionsClipsReportsAndMessagesIsDeletedCompletely(t *testing.T) {
 	server := test.NewServer(t)
-	r := riders{server: server, leaver: server.CreateRider(), other: server.CreateRider()}
-	crew := r.leaver.CreateCrew(r.other)
-	r.leaver.UploadSession(test.KiteTrickID)
-	r.leaver.SendMessage(crew, "Wind is on")
-	clip := r.leaver.PublishClip(test.BuildVideo(t, 1))
-	r.leaver.Post("/reports", test.JSON{"targetType": "user", "targetId": r.other.UserID, "reason": "spam"}).RequireSuccess()
+	r := riders{server: server, target: server.CreateRider(), other: server.CreateRider()}
+	crew := r.target.CreateCrew(r.other)
+	r.target.UploadSession(test.KiteTrickID)
+	r.target.SendMessage(crew, "Wind is on")
+	clip := r.target.PublishClip(test.BuildVideo(t, 1))
+	r.target.Post("/reports", test.JSON{"targetType": "user", "targetId": r.other.UserID, "reason": "spam"}).RequireSuccess()
 	r.other.Post("/reports", test.JSON{"targetType": "clip", "targetId": clip.ID, "reason": "spam"}).RequireSuccess()
 
 	r.deleteAndPurge(t)
 
 	for _, table := range r.listTables(t, allTablesQuery) {
-		assert.Empty(t, r.listLeaverRows(t, table), "table %s", table)
+		assert.Empty(t, r.listTargetRows(t, table), "table %s", table)
 	}
 	assert.Empty(t, server.ListMediaFiles())
 	messages := r.other.ListMessages(crew)

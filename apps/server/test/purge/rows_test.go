@@ -9,17 +9,17 @@ import (
 	"spindrift/server/test/fakes"
 )
 
-// riders is the fixture of the purge tests: leaver's account is deleted, and other's stays.
+// riders is the fixture of the purge tests: target's account is deleted, and other's stays.
 type riders struct {
 	server *test.Server
-	leaver *test.Client
+	target *test.Client
 	other  *test.Client
 	google *fakes.IdentityProvider
 }
 
 var rowCreators []func(t *testing.T, r riders)
 
-// registerRows adds a function that gives r.leaver a row in each of a feature's tables, and a file
+// registerRows adds a function that gives r.target a row in each of a feature's tables, and a file
 // of each kind that it stores. It must store no file for r.other.
 func registerRows(createRows func(t *testing.T, r riders)) {
 	rowCreators = append(rowCreators, createRows)

@@ -117,7 +117,7 @@ test("no forecast, then loading", async ({ openPhone }) => {
   await page.getByRole("button", { name: "Try again" }).last().waitFor();
   await captureScreen(page, "conditions", "offline");
   await navigateTo(page, "Spots");
-  await expect(page.getByText("Changes sync later")).toBeVisible();
+  await expect(page.getByText("Home · No forecast yet.")).toBeVisible();
   await captureScreen(page, "spots", "offline");
   await setConnected(page, true);
 

@@ -18,8 +18,8 @@ test("subscription", async ({ openPhone }) => {
   await joinButton.waitFor();
   await captureScreen(page, "subscription", "default");
   await page
-    .getByRole("heading", { name: "What members get" })
-    .evaluate((heading) => heading.scrollIntoView({ block: "start" }));
+    .getByRole("radiogroup")
+    .evaluate((offers) => offers.scrollIntoView({ block: "start" }));
   await captureScreen(page, "subscription", "benefits");
   await page.getByRole("button", { name: "Privacy" }).scrollIntoViewIfNeeded();
   await captureScreen(page, "subscription", "terms");

@@ -2,7 +2,7 @@ import { formatLocalTime, getDeviceTimeZone } from "@spindrift/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Text } from "../../components";
+import { Stat, Text } from "../../components";
 import { InsightPanel, WithheldNote } from "../analytics";
 import { BriefingTrickRow } from "./BriefingTrickRow";
 import type { BriefingView } from "./briefingView";
@@ -26,9 +26,12 @@ export function BailsPanel({ view: { briefing, bag } }: { view: BriefingView }):
             day: formatLocalTime(lastAttemptAt, getDeviceTimeZone(), "D MMM"),
           })}
           trailing={
-            <Text variant="numberSmall" tone="danger">
-              {t("bails.count", { count: attemptCount - landedCount })}
-            </Text>
+            <Stat
+              label={t("bails.count")}
+              value={attemptCount - landedCount}
+              tone="danger"
+              className="items-end"
+            />
           }
         >
           <CoachingCue trick={trick} />

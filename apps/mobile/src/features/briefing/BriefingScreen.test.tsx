@@ -67,7 +67,7 @@ it("lists a bail of the last 30 days with its coaching cue", async () => {
   await openBriefing(HISTORY);
 
   expect(screen.getByText("3 attempts, last on 13 Jun")).toBeOnTheScreen();
-  expect(screen.getByText("1 bail")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Bails 1")).toBeOnTheScreen();
   expect(screen.getByText(getTrick("kite-back-roll").coachingCue)).toBeOnTheScreen();
 });
 

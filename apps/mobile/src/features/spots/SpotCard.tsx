@@ -6,7 +6,7 @@ import { Pressable, View } from "react-native";
 
 import { Badge, Hero, IconButton, Panel, Skeleton, Text } from "../../components";
 import { useProfile } from "../../hooks/riderData";
-import { describeSummary, useSpotConditions, VerdictBars } from "../conditions";
+import { describeReason, describeSummary, useSpotConditions, VerdictBars } from "../conditions";
 import { WindDial } from "./WindDial";
 
 type SpotCardProps = { spot: Spot; onOpen: () => void; onEdit: () => void };
@@ -14,7 +14,8 @@ type SpotCardProps = { spot: Spot; onOpen: () => void; onEdit: () => void };
 /** A spot's wind, its best sport's verdict and the next 24 hours. The home spot stands out. */
 export function SpotCard({ spot, onOpen, onEdit }: SpotCardProps): ReactElement | null {
   const { t } = useTranslation("spots");
-  const isHome = useProfile().homeSpotId === spot.id;
+  const { homeSpotId, units } = useProfile();
+  const isHome = homeSpotId === spot.id;
   const conditions = useSpotConditions(useMemo(() => ({ ...spot, isTravel: false }), [spot]));
   if (!conditions) return null;
 
@@ -25,24 +26,27 @@ export function SpotCard({ spot, onOpen, onEdit }: SpotCardProps): ReactElement 
   const content = (
     <>
       <Pressable role="button" onPress={() => onOpen()} className="gap-2 active:opacity-60">
+        <Text variant="heading" numberOfLines={2} className="pr-9">
+          {spot.name}
+        </Text>
         <View className="flex-row items-center gap-3">
           <WindDial wind={currentHour ?? null} goodDirs={best.windRange?.goodDirs ?? []} />
-          <View className="flex-1 gap-1">
-            <Text variant="heading" numberOfLines={2} className="pr-8">
-              {spot.name}
+          <View className="flex-1 items-start gap-0.5">
+            {isLoading ? <Skeleton height={22} width={52} /> : <Badge kind={best.verdict} />}
+            <Text variant="label">
+              {[isHome && t("home"), headline].filter(Boolean).join(" · ")}
             </Text>
-            <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-              {isLoading ? <Skeleton height={22} width={52} /> : <Badge kind={best.verdict} />}
-              <Text variant="caption" tone="muted" className="shrink">
-                {[isHome && t("home"), headline].filter(Boolean).join(" · ")}
+            {currentHour && (
+              <Text variant="caption" tone="muted">
+                {describeReason(best, units)}
               </Text>
-            </View>
+            )}
           </View>
         </View>
         {isLoading && <Skeleton height={64} radius={12} />}
         {currentHour && <VerdictBars outlook={best} clock={clock} />}
       </Pressable>
-      <View className="absolute right-2 top-3">
+      <View className="absolute right-2 top-1.5">
         <IconButton
           icon={Pencil}
           variant="plain"

@@ -17,7 +17,7 @@ const TRANSFORMED_PACKAGES = [
 
 // Files of those packages that are plain CommonJS already.
 const COMPILED_PATHS = [
-  "/node_modules/[^/]+/lib/commonjs/",
+  "/node_modules/[^/]+/lib/commonjs/.*\\.js$",
   "/node_modules/react-native-css-interop/dist/runtime/",
   "/node_modules/react-native/Libraries/Renderer/implementations/",
 ];

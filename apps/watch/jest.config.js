@@ -4,7 +4,7 @@ module.exports = {
   testTimeout: 60_000,
   transformIgnorePatterns: [
     "/node_modules/(?!((jest-)?react-native[^/]*|@react-native[^/]*|expo[^/]*|@expo[^/]*|uuid)/)",
-    "/node_modules/[^/]+/lib/commonjs/",
+    "/node_modules/[^/]+/lib/commonjs/.*\\.js$",
   ],
   moduleNameMapper: {
     "^lucide-react-native/icons/(.*)$":

@@ -113,3 +113,8 @@ export function summarizeConditions(
     .sort((first, second) => first.startsAt - second.startsAt);
   return { best, others, window };
 }
+
+/** Every sport's outlook, best first. */
+export function listOutlooks({ best, others }: ConditionsSummary): SportOutlook[] {
+  return [best, ...others];
+}

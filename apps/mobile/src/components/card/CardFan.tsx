@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { useIsShortScreen } from "../useIsShortScreen";
+import { useIsShortScreen } from "../screenSize";
 import type { CardTrick } from "./art/poses";
 import { CardArt } from "./CardArt";
 import { CardFrame } from "./CardFrame";

@@ -1,8 +1,8 @@
 import { BANDS } from "@spindrift/domain";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 
+import { describeSportAndBand } from "../../i18n/details";
 import type { CardTrick } from "./art/poses";
 import { fitCardName } from "./fitCardName";
 
@@ -10,7 +10,6 @@ const MIN_CAPTION_WIDTH = 140;
 
 /** The name and band marks. They scale with `width`, like the artwork, not with the text size. */
 export function CardLabel({ trick, width }: { trick: CardTrick; width: number }): ReactElement {
-  const { t } = useTranslation();
   const scale = width / 200;
   const fontSize = fitCardName(trick.name).fontSize * scale;
   const markSize = 7 * scale;
@@ -42,7 +41,7 @@ export function CardLabel({ trick, width }: { trick: CardTrick; width: number })
             className="flex-1 font-strong uppercase text-white"
             style={{ fontSize: 12 * scale, letterSpacing: scale }}
           >
-            {t(`sport.${trick.sport}`)} · {t(`band.${trick.band}`)}
+            {describeSportAndBand(trick)}
           </Text>
         )}
         {BANDS.slice(0, BANDS.indexOf(trick.band) + 1).map((band) => (

@@ -1,8 +1,9 @@
 import { useWindowDimensions } from "react-native";
 
+import { SCREEN_PADDING } from "../screenSize";
+
 export const CARD_GAP = 10;
 
-const SCREEN_PADDING = 16;
 const MAX_CELL_WIDTH = 150;
 const MIN_COLUMN_COUNT = 3;
 

@@ -11,6 +11,7 @@ import {
   CARD_GAP,
   EmptyState,
   IconButton,
+  SCREEN_PADDING,
   Screen,
   Text,
   TrickCard,
@@ -21,8 +22,6 @@ import { BagHeader } from "./BagHeader";
 import { type BagCard, DEFAULT_FILTER } from "./bagCards";
 import { CardViewer } from "./history/CardViewer";
 import { useBagScreen } from "./useBagScreen";
-
-const SCREEN_PADDING = 16;
 
 /** Each cell has half a gap on both sides, so the list's own padding is that much smaller. */
 const LIST_STYLE = {

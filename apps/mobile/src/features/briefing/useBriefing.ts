@@ -1,5 +1,11 @@
 import { getSportTricks } from "@spindrift/catalog";
-import { createBriefing, getDeviceTimeZone, getLocalDayKey, type Sport } from "@spindrift/domain";
+import {
+  createBriefing,
+  getDeviceTimeZone,
+  getLocalDayKey,
+  listOutlooks,
+  type Sport,
+} from "@spindrift/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -46,7 +52,7 @@ export function useBriefing(): BriefingState {
 
   function createView(): BriefingView | null {
     if (!history.data || !tallies.data) return null;
-    const outlooks = conditions ? [conditions.summary.best, ...conditions.summary.others] : [];
+    const outlooks = conditions ? listOutlooks(conditions.summary) : [];
     const outlook = outlooks.find((candidate) => candidate.sport === sport) ?? null;
     const briefing = createBriefing({
       sport,

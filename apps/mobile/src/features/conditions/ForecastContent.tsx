@@ -1,3 +1,4 @@
+import { listOutlooks } from "@spindrift/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -31,7 +32,7 @@ export function ForecastContent({ conditions }: { conditions: SpotConditions }):
     <>
       <RefreshNotice conditions={conditions} />
       <SectionHeader title={t("nextHours")} detail={formatSnapshotAge(snapshot, clock.now)} />
-      <VerdictPanel outlooks={[summary.best, ...summary.others]} clock={clock} />
+      <VerdictPanel outlooks={listOutlooks(summary)} clock={clock} />
       <ForecastCharts conditions={conditions} />
     </>
   );

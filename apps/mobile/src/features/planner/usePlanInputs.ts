@@ -1,5 +1,5 @@
 import { getSportTricks } from "@spindrift/catalog";
-import type { PlanInput, Sport, SportOutlook } from "@spindrift/domain";
+import { listOutlooks, type PlanInput, type Sport, type SportOutlook } from "@spindrift/domain";
 
 import { useBag, useGoals } from "../../hooks/riderData";
 import { useIsPaid } from "../../hooks/useIsPaid";
@@ -29,7 +29,7 @@ export function usePlanInputs(): PlanInputs {
     read: (reader) => findRecentlyBailedIds(reader, clock.getTime()),
   });
 
-  const outlooks = conditions ? [conditions.summary.best, ...conditions.summary.others] : [];
+  const outlooks = conditions ? listOutlooks(conditions.summary) : [];
   const findOutlook = (sport: Sport): SportOutlook | undefined =>
     outlooks.find((outlook) => outlook.sport === sport);
 

@@ -5,14 +5,13 @@ import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 
-import { SectionHeader, Text, TrickCard } from "../../components";
+import { SCREEN_PADDING, SectionHeader, Text, TrickCard } from "../../components";
 import type { ProfileCard } from "./ProfileHero";
 
 const CARD_COUNT = 4;
 const CARD_GAP = 8;
 /** In a narrower row, cards with the full gap would be too small for their names. */
 const MIN_FULL_GAP_ROW_WIDTH = 300;
-const SCREEN_PADDING = 16;
 
 type RankedCard = ProfileCard & { trick: Trick };
 

@@ -6,8 +6,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Panel, Text } from "../../components";
-import { useIsNarrowWindow } from "../../hooks/useIsNarrowWindow";
+import { Panel, Text, useIsNarrowScreen } from "../../components";
 import { useThemeColors } from "../../theme";
 
 const LINKS = [
@@ -21,7 +20,7 @@ export function ProfileLinks(): ReactElement {
   const navigation = useNavigation();
   const colors = useThemeColors();
   // Equal widths would truncate a label.
-  const basisClass = useIsNarrowWindow() ? "basis-auto" : "basis-0";
+  const basisClass = useIsNarrowScreen() ? "" : "basis-0";
   return (
     <View className="flex-row gap-2">
       {LINKS.map(({ name, Icon, routeName }) => (

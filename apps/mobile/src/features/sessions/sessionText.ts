@@ -16,8 +16,3 @@ export function getSessionTitle(
 export function getTrickName(trickId: string): string {
   return findTrick(trickId)?.name ?? i18n.t("sessions:attempts.unknownTrick");
 }
-
-/** Joins the parts that are present: "Kite · Los Lances · 14:05". */
-export function joinDetails(parts: readonly (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(" · ");
-}

@@ -4,9 +4,17 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Banner, Dialog, DiscardDialog, Hero, IconButton, Text, TextField } from "../../components";
+import {
+  Banner,
+  Dialog,
+  DiscardDialog,
+  Hero,
+  IconButton,
+  Text,
+  TextField,
+  useIsNarrowScreen,
+} from "../../components";
 import { useProfile } from "../../hooks/riderData";
-import { useIsNarrowWindow } from "../../hooks/useIsNarrowWindow";
 import { useLocalWrite } from "../../hooks/useLocalWrite";
 import { updateProfile } from "../../repositories/profile";
 import { OwnAvatar } from "../profile";
@@ -57,7 +65,7 @@ function NameDialog({ onClose }: { onClose: () => void }): ReactElement {
 export function NamePanel(): ReactElement {
   const { t } = useTranslation("settings");
   const { displayName, email } = useProfile();
-  const isNarrow = useIsNarrowWindow();
+  const isNarrow = useIsNarrowScreen();
   const [isEditing, setIsEditing] = useState(false);
   return (
     <>

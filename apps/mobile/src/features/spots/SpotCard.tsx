@@ -6,6 +6,7 @@ import { Pressable, View } from "react-native";
 
 import { Badge, Hero, IconButton, Panel, Skeleton, Text } from "../../components";
 import { useProfile } from "../../hooks/riderData";
+import { joinDetails } from "../../i18n/details";
 import { describeReason, describeSummary, useSpotConditions, VerdictBars } from "../conditions";
 import { WindDial } from "./WindDial";
 
@@ -33,9 +34,7 @@ export function SpotCard({ spot, onOpen, onEdit }: SpotCardProps): ReactElement 
           <WindDial wind={currentHour ?? null} goodDirs={best.windRange?.goodDirs ?? []} />
           <View className="flex-1 items-start gap-0.5">
             {isLoading ? <Skeleton height={22} width={52} /> : <Badge kind={best.verdict} />}
-            <Text variant="label">
-              {[isHome && t("home"), headline].filter(Boolean).join(" · ")}
-            </Text>
+            <Text variant="label">{joinDetails([isHome && t("home"), headline])}</Text>
             {currentHour && (
               <Text variant="caption" tone="muted">
                 {describeReason(best, units)}

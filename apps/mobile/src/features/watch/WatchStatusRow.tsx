@@ -6,6 +6,7 @@ import { Pressable } from "react-native";
 
 import { Text } from "../../components";
 import { useTodaysPlan } from "../../hooks/useTodaysPlan";
+import { joinDetails } from "../../i18n/details";
 import { useThemeColors } from "../../theme";
 import { useLinkLabel } from "./link/useLinkLabel";
 import { usePairing } from "./link/usePairing";
@@ -27,7 +28,7 @@ function usePlanLabel(): string | null {
 export function WatchStatusRow(): ReactElement | null {
   const navigation = useNavigation();
   const colors = useThemeColors();
-  const label = [useLinkLabel(), usePlanLabel()].filter(Boolean).join(" · ");
+  const label = joinDetails([useLinkLabel(), usePlanLabel()]);
   if (!usePairing()) return null;
   return (
     <Pressable

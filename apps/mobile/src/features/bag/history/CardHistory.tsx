@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { BrandMark, Button, CardFrame, SkeletonList, Stat, Text } from "../../../components";
+import { describeSportAndBand } from "../../../i18n/details";
 import { FIXED_COLORS, SPORT_COLORS } from "../../../theme";
 import type { BagCard } from "../bagCards";
 import { GoldProgress } from "../GoldProgress";
@@ -53,7 +54,7 @@ export function CardHistory({ card, width }: { card: BagCard; width: number }): 
         <View className="flex-row items-center gap-2 border-b border-white/15 pb-3">
           <View className="flex-1">
             <Text variant="overline" tone={isGold ? "gold" : "muted"}>
-              {t(`shared:sport.${trick.sport}`)} · {t(`shared:band.${trick.band}`)}
+              {describeSportAndBand(trick)}
             </Text>
             <Text variant="titleSmall">{trick.name}</Text>
           </View>

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
 
 import { CardArt, Text } from "../../../components";
+import { describeSportAndBand } from "../../../i18n/details";
 import { FIXED_COLORS, ThemeScope } from "../../../theme";
 import { MAX_DURATION_S } from "../limits";
 import { DurationPill } from "../list/ClipTile";
@@ -24,7 +25,6 @@ type FrameProps = { trick: Trick; picture: ReactNode; children?: ReactNode };
 
 /** `picture` fills the frame, and `children` follow the trick's name. */
 function Frame({ trick, picture, children }: FrameProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <ThemeScope palette="hero" className="grow justify-end overflow-hidden rounded-panel bg-ink">
       <View className="absolute inset-0">{picture}</View>
@@ -35,7 +35,7 @@ function Frame({ trick, picture, children }: FrameProps): ReactElement {
           style={StyleSheet.absoluteFill}
         />
         <Text variant="overline" tone="muted">
-          {`${t(`sport.${trick.sport}`)} · ${t(`band.${trick.band}`)}`}
+          {describeSportAndBand(trick)}
         </Text>
         <Text variant="titleSmall">{trick.name}</Text>
         {children}

@@ -7,14 +7,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { Avatar, MediaImage, Skeleton, Text } from "../../../components";
+import { Avatar, MediaImage, SCREEN_PADDING, Skeleton, Text } from "../../../components";
 import { FIXED_COLORS } from "../../../theme";
 import type { Clip, ClipSource } from "../queries";
 
 export const COLUMN_COUNT = 3;
 export const TILE_GAP = 8;
 
-const SCREEN_PADDING = 16;
 const TILE_ASPECT_RATIO = 1.4;
 const SCRIM_COLORS = [`${FIXED_COLORS.ink}00`, `${FIXED_COLORS.ink}E6`] as const;
 

@@ -6,12 +6,13 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Avatar, Divider, ListRow, TrickCard } from "../../../components";
+import { describeSportAndBand } from "../../../i18n/details";
 import type { Clip } from "../queries";
 
 const LEADING_WIDTH = 40;
 
 export function ClipCaption({ clip }: { clip: Clip }): ReactElement {
-  const { t } = useTranslation(["clips", "shared"]);
+  const { t } = useTranslation("clips");
   const navigation = useNavigation();
   const { userId, displayName, trickId } = clip;
   const trick = findTrick(trickId);
@@ -30,7 +31,7 @@ export function ClipCaption({ clip }: { clip: Clip }): ReactElement {
           <ListRow
             leading={<TrickCard trick={trick} state="landed" width={LEADING_WIDTH} />}
             title={trick.name}
-            subtitle={`${t(`shared:sport.${trick.sport}`)} · ${t(`shared:band.${trick.band}`)}`}
+            subtitle={describeSportAndBand(trick)}
             accessibilityLabel={t("player.openTrick", { name: trick.name })}
             onPress={() => navigation.dispatch(StackActions.push("TrickDetail", { trickId }))}
           />

@@ -1,4 +1,4 @@
-import { formatLocalTime } from "@spindrift/domain";
+import { formatLocalTime, listOutlooks } from "@spindrift/domain";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -32,11 +32,7 @@ export function ForecastCharts({
           message={t("spotTime", { time: formatLocalTime(clock.now, clock.timeZone) })}
         />
       )}
-      <WindPanel
-        view={view}
-        outlooks={[summary.best, ...summary.others]}
-        sportRanges={spot.sportRanges}
-      />
+      <WindPanel view={view} outlooks={listOutlooks(summary)} sportRanges={spot.sportRanges} />
       <SwellPanel view={view} />
       <TidePanel view={view} />
     </>

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { getSportTricks } from "@spindrift/catalog";
-import type { Sport } from "@spindrift/domain";
+import { listOutlooks, type Sport } from "@spindrift/domain";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -34,7 +34,7 @@ function SportSummary({ sport }: { sport: Sport }): ReactElement {
   const { t } = useTranslation(["recording", "conditions", "shared"]);
   const { units } = useProfile();
   const conditions = useActiveConditions();
-  const outlooks = conditions ? [conditions.summary.best, ...conditions.summary.others] : [];
+  const outlooks = conditions ? listOutlooks(conditions.summary) : [];
   const outlook = outlooks.find((item) => item.sport === sport && item.verdict !== "unknown");
   return (
     <View className="flex-1 gap-0.5">

@@ -7,9 +7,9 @@ import {
 } from "@spindrift/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
-import { Hero, Skeleton, Stat, Text } from "../../../components";
+import { Hero, Skeleton, Stat, Text, useIsNarrowScreen } from "../../../components";
 import { BarSeries, ChartFrame } from "../../../components/charts";
 import { useProfile } from "../../../hooks/riderData";
 import { FIXED_COLORS, SPORT_COLORS } from "../../../theme";
@@ -18,15 +18,12 @@ import { useRecentActivity } from "./useRecentActivity";
 
 const CHART_HEIGHT = 40;
 const SUMMARY_HEIGHT = 114;
-/** In a narrower window, relative to the text size, the figures are small so that they fit one row. */
-const MIN_REGULAR_STAT_WIDTH = 340;
 const REST_DAY_STYLE = { color: FIXED_COLORS.white, opacity: 0.25 };
 
 function ActivitySummary({ activity }: { activity: RecentActivity }): ReactElement {
   const { t } = useTranslation("sessions");
   const { units } = useProfile();
-  const { width, fontScale } = useWindowDimensions();
-  const size = width / fontScale < MIN_REGULAR_STAT_WIDTH ? "small" : "regular";
+  const size = useIsNarrowScreen() ? "small" : "regular";
   const { days, sessionCount, durationMs, distanceM } = activity;
   if (sessionCount === 0) return <Text variant="titleSmall">{t("recent.none")}</Text>;
 

@@ -16,10 +16,11 @@ import { View } from "react-native";
 import { Badge, Panel, Text } from "../../../components";
 import { useProfile } from "../../../hooks/riderData";
 import type { AggregateSyncState } from "../../../hooks/useOutbox";
+import { joinDetails } from "../../../i18n/details";
 import { useThemeColors } from "../../../theme";
 import { LandingBar } from "../LandingBar";
 import type { HistorySession } from "../queries";
-import { getSessionTitle, joinDetails } from "../sessionText";
+import { getSessionTitle } from "../sessionText";
 import { useSpotName } from "../useSpotName";
 import { RouteThumbnail } from "./RouteThumbnail";
 

@@ -15,7 +15,8 @@ import { Pressable, View } from "react-native";
 
 import { Badge, ListRow, TrickCard } from "../../../components";
 import { useProfile } from "../../../hooks/riderData";
-import { getTrickName, joinDetails } from "../sessionText";
+import { joinDetails } from "../../../i18n/details";
+import { getTrickName } from "../sessionText";
 
 type AttemptRowProps = {
   attempt: Attempt;

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { Panel, SectionHeader } from "../../../components";
 import { AxisLabels, ChartFrame, LineSeries } from "../../../components/charts";
-import { joinDetails } from "../sessionText";
+import { joinDetails } from "../../../i18n/details";
 
 const CHART_HEIGHT = 88;
 const LABEL_FRACTIONS = [0, 0.27, 0.54, 0.81];

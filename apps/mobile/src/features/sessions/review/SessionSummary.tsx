@@ -6,8 +6,9 @@ import { useWindowDimensions, View } from "react-native";
 
 import { IconButton, Panel, Stat, Text } from "../../../components";
 import { useProfile } from "../../../hooks/riderData";
+import { joinDetails } from "../../../i18n/details";
 import { type StatName, selectSessionStats } from "../sessionStats";
-import { getSessionTitle, joinDetails } from "../sessionText";
+import { getSessionTitle } from "../sessionText";
 import { useSpotName } from "../useSpotName";
 import { SessionDetailsDialog } from "./SessionDetailsDialog";
 

@@ -5,7 +5,7 @@ import { View } from "react-native";
 
 import { Panel, SectionHeader, Stat } from "../../../components";
 import { useProfile } from "../../../hooks/riderData";
-import { joinDetails } from "../sessionText";
+import { joinDetails } from "../../../i18n/details";
 
 export function StartConditions({ conditions }: { conditions: Conditions }): ReactElement {
   const { t } = useTranslation("sessions");

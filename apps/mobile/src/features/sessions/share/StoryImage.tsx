@@ -6,11 +6,12 @@ import { StyleSheet, View } from "react-native";
 
 import { BrandMark } from "../../../components";
 import { useProfile } from "../../../hooks/riderData";
+import { joinDetails } from "../../../i18n/details";
 import { FIXED_COLORS, SPORT_COLORS, ThemeScope } from "../../../theme";
 import { AwardFan, listLandedCards } from "../AwardFan";
 import type { SessionContents } from "../queries";
 import { type StatName, selectSessionStats } from "../sessionStats";
-import { getSessionTitle, joinDetails } from "../sessionText";
+import { getSessionTitle } from "../sessionText";
 import { StoryMap, type StoryMapContent } from "./StoryMap";
 import { StoryText } from "./StoryText";
 import { toPoints } from "./storyLayout";

@@ -6,8 +6,7 @@ import { View } from "react-native";
 
 import { useAccount } from "../../../account/AccountContext";
 import { callApi } from "../../../api/client";
-import { Banner, Hero, Skeleton, Stat, Text } from "../../../components";
-import { useIsNarrowWindow } from "../../../hooks/useIsNarrowWindow";
+import { Banner, Hero, Skeleton, Stat, Text, useIsNarrowScreen } from "../../../components";
 import { useIsOffline } from "../../../hooks/useIsOffline";
 
 const KINDS = ["cards", "sessions", "clips", "spots", "plans", "crews"] as const;
@@ -16,7 +15,7 @@ export function DataCounts(): ReactElement {
   const { t } = useTranslation(["settings", "shared"]);
   const { api } = useAccount();
   const isOffline = useIsOffline();
-  const columnClass = useIsNarrowWindow() ? "w-1/2" : "w-1/3";
+  const columnClass = useIsNarrowScreen() ? "w-1/2" : "w-1/3";
   const query = useQuery({
     queryKey: ["dataCounts"],
     queryFn: () => callApi(api.GET("/me/data-counts")),

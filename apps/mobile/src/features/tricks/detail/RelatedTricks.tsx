@@ -1,9 +1,9 @@
 import { getTrick } from "@spindrift/catalog";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { SectionHeader, TrickRow } from "../../../components";
+import { describeSportAndBand } from "../../../i18n/details";
 import { useTrickStates } from "../useTrickStates";
 
 type RelatedTricksProps = {
@@ -19,7 +19,6 @@ export function RelatedTricks({
   onOpen,
   showsSport = false,
 }: RelatedTricksProps): ReactElement | null {
-  const { t } = useTranslation();
   const getState = useTrickStates();
   if (trickIds.length === 0) return null;
   return (
@@ -30,9 +29,7 @@ export function RelatedTricks({
           key={trick.id}
           trick={trick}
           state={getState(trick)}
-          subtitle={
-            showsSport ? `${t(`sport.${trick.sport}`)} · ${t(`band.${trick.band}`)}` : undefined
-          }
+          subtitle={showsSport ? describeSportAndBand(trick) : undefined}
           onPress={() => onOpen(trick.id)}
         />
       ))}

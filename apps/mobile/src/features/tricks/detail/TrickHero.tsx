@@ -20,6 +20,7 @@ import { useWindowDimensions, View } from "react-native";
 
 import { Badge, Hero, IconButton, type IconComponent, Text, TrickCard } from "../../../components";
 import { useBag, useProfile } from "../../../hooks/riderData";
+import { describeSportAndBand } from "../../../i18n/details";
 import { FIXED_COLORS, SPORT_COLORS } from "../../../theme";
 import { useTrickHistory } from "../../bag";
 import { useTrickStates } from "../useTrickStates";
@@ -110,8 +111,7 @@ export function TrickHero({ trick }: { trick: Trick }): ReactElement {
         </View>
         <View className="flex-1 gap-1">
           <Text variant="overline" tone="muted">
-            {tShared(`sport.${trick.sport}`)} · {tShared(`band.${trick.band}`)} ·{" "}
-            {tShared("points", { count: BAND_POINTS[trick.band] })}
+            {describeSportAndBand(trick)} · {tShared("points", { count: BAND_POINTS[trick.band] })}
           </Text>
           <Text variant={isTitleLarge ? "title" : "titleSmall"} role="heading">
             {trick.name}

@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 
 import { Badge, EmptyState, TrickRow } from "../../../components";
 import { useBag } from "../../../hooks/riderData";
+import { joinDetails } from "../../../i18n/details";
 import { useTrickStates } from "../useTrickStates";
 
 type SearchResultsProps = {
@@ -44,7 +45,7 @@ export function SearchResults({
       t(`shared:band.${trick.band}`),
       alias ? t("search.alias", { alias }) : getDeck(trick.deckId).name,
     ];
-    return details.filter(Boolean).join(" · ");
+    return joinDetails(details);
   }
 
   return (

@@ -9,7 +9,7 @@ import { apiUrl } from "./support/environment";
 import { expect, test } from "./support/fixtures";
 import { signInByEmail } from "./support/onboarding";
 import { navigateTo, openTab, setConnected } from "./support/phone";
-import { endSession, fetchServerSessions, rideFor, startSession } from "./support/recording";
+import { endSession, fetchServerSessions, simulateRide, startSession } from "./support/recording";
 import { createRider } from "./support/riders";
 import { uploadRide, waitForSharedItem } from "./support/sessions";
 
@@ -39,7 +39,7 @@ test("a session queued on a second phone does not return in a new account", asyn
   await openTab(page, "Home");
   await setConnected(page, false);
   await startSession(page);
-  await rideFor(page, 60);
+  await simulateRide(page, 60);
   await endSession(page);
   await rider.api.DELETE("/me");
   const newRider = await createRider({ preset: "new", email: rider.email });

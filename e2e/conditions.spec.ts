@@ -1,7 +1,7 @@
 import type { Locator, Page } from "@playwright/test";
 
 import { expect, test } from "./support/fixtures";
-import { createHomeSpot, fixForecast } from "./support/forecast";
+import { createHomeSpot, stubForecast } from "./support/forecast";
 import { navigateTo, setConnected } from "./support/phone";
 import { createPlans, listServerPlans } from "./support/plans";
 import { createRider } from "./support/riders";
@@ -35,7 +35,7 @@ test("dragging on the wind chart scrubs the swell chart too", async ({ openPhone
     gustKt: 22,
     waveM: index < 30 ? 1 : 2,
   }));
-  await fixForecast(await createHomeSpot(rider), { hours });
+  await stubForecast(await createHomeSpot(rider), { hours });
   const page = await openPhone(rider);
   await navigateTo(page, "Conditions");
 
@@ -64,7 +64,7 @@ test("a plan keeps the order that the rider dragged", async ({ openPhone }) => {
 
 test("the plan scrolls when a row is dragged to the bottom edge", async ({ openPhone }) => {
   const rider = await createRider({ preset: "beginner" });
-  await fixForecast(await createHomeSpot(rider));
+  await stubForecast(await createHomeSpot(rider));
   const page = await openPhone(rider);
   await navigateTo(page, "Planner");
   await pressAndHold(page, page.getByRole("button", { name: /^Reorder .*, 1 of 8/ }));

@@ -1,12 +1,12 @@
 import { expect, test } from "./support/fixtures";
-import { createHomeSpot, fixForecast } from "./support/forecast";
+import { createHomeSpot, stubForecast } from "./support/forecast";
 import { navigateTo, openTab, setClock, setConnected } from "./support/phone";
 import { createRider } from "./support/riders";
 import { uploadRide } from "./support/sessions";
 
 test("a member starts a session from the briefing while offline", async ({ openPhone }) => {
   const rider = await createRider({ preset: "beginner", isPaid: true });
-  await fixForecast(await createHomeSpot(rider));
+  await stubForecast(await createHomeSpot(rider));
   const page = await openPhone(rider);
   await expect(page.getByRole("heading", { name: "Go", exact: true })).toBeVisible();
   await setConnected(page, false);

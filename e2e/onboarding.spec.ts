@@ -6,8 +6,8 @@ import {
   pickSports,
   pressContinue,
   requestCode,
+  selectTricks,
   signInByEmail,
-  tickTricks,
 } from "./support/onboarding";
 import { openTab, setConnected } from "./support/phone";
 import { createEmail, createRider, getMailedCode, type Rider } from "./support/riders";
@@ -59,7 +59,7 @@ test("a resumed step can go back to the earlier answers", async ({ openPhone }) 
   const page = await openPhone(await createRider({ preset: "new" }));
   await pickSports(page, ["Kiteboarding"]);
   await pressContinue(page);
-  await tickTricks(page, FIRST_KITE_TRICK_IDS);
+  await selectTricks(page, FIRST_KITE_TRICK_IDS);
   // The draft is written after the screen has changed.
   await expect
     .poll(() => hasLocalData(page, `"trickIds":["${FIRST_KITE_TRICK_IDS[0]}"`))

@@ -6,7 +6,7 @@ import {
   fetchServerSessions,
   holdButton,
   logAttempt,
-  rideFor,
+  simulateRide,
   startSession,
 } from "./support/recording";
 
@@ -18,13 +18,13 @@ test("a session resumed after a crash uploads as one session with nothing missin
   await page.waitForFunction(() => window.spindrift);
   await page.evaluate(() => window.spindrift.location.store.setState({ playbackRate: 0 }));
   await startSession(page);
-  await rideFor(page, 60);
+  await simulateRide(page, 60);
   await logAttempt(page, "Bailed");
 
   await page.reload();
   await page.getByRole("button", { name: "Resume session" }).click();
   await expect(page.getByText("Bailed · ")).toBeVisible();
-  await rideFor(page, 40);
+  await simulateRide(page, 40);
   await logAttempt(page, "Landed");
   await endSession(page);
 
@@ -37,7 +37,7 @@ test("a session ended an hour after a crash ends at its last fix", async ({ open
   const rider = await createEmptyRider();
   const page = await openPhone(rider);
   await startSession(page);
-  await rideFor(page, 60);
+  await simulateRide(page, 60);
   await page.evaluate(() => window.spindrift.location.store.setState({ playbackRate: 0 }));
   await advanceClock(page, 3_600_000);
 

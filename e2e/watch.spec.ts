@@ -28,9 +28,9 @@ test("a session recorded while disconnected reaches the phone and the server", a
 
   await watch.holdKey();
   await watch.waitForLiveScreen();
-  await watch.ride(100);
+  await watch.simulateRide(100);
   await watch.doubleClickKey();
-  await watch.ride(150);
+  await watch.simulateRide(150);
   await watch.clickKey();
   await watch.waitForText("New card");
   await watch.endSession();
@@ -67,7 +67,7 @@ test("a session recorded while disconnected reaches the phone and the server", a
   await expect(phone.getByText(String(session.avgHr), { exact: true }).last()).toBeVisible();
 });
 
-test("a ride works with the crown alone, and ignores stray touches", async ({ openPhone }) => {
+test("a ride works with the crown alone, and ignores accidental touches", async ({ openPhone }) => {
   const watch = await pairWatch(await openPhone(await createMemberWithPlan(["kite-back-roll"])));
   await watch.face.getByRole("button").click();
   await watch.waitForLiveScreen();

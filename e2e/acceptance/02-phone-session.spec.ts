@@ -1,6 +1,12 @@
 import { expect, test } from "../support/fixtures";
 import { openTab } from "../support/phone";
-import { endSession, logAttempt, pickTrick, rideFor, startSession } from "../support/recording";
+import {
+  endSession,
+  logAttempt,
+  pickTrick,
+  simulateRide,
+  startSession,
+} from "../support/recording";
 import { createRider } from "../support/riders";
 
 test("a first landing in a phone session gets a pin on the review map and a new card", async ({
@@ -8,10 +14,10 @@ test("a first landing in a phone session gets a pin on the review map and a new 
 }) => {
   const page = await openPhone(await createRider({ preset: "beginner" }));
   await startSession(page);
-  await rideFor(page, 180);
+  await simulateRide(page, 180);
   await pickTrick(page, "Front roll");
   await logAttempt(page, "Landed");
-  await rideFor(page, 60);
+  await simulateRide(page, 60);
   await endSession(page);
 
   await expect(page.getByTestId("map-pin")).toHaveAccessibleName(/^Landed Front roll at /);

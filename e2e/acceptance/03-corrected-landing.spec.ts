@@ -1,6 +1,12 @@
 import { expect, test } from "../support/fixtures";
 import { openTab } from "../support/phone";
-import { endSession, logAttempt, pickTrick, rideFor, startSession } from "../support/recording";
+import {
+  endSession,
+  logAttempt,
+  pickTrick,
+  simulateRide,
+  startSession,
+} from "../support/recording";
 import { createRider } from "../support/riders";
 
 test("changing the only landing of a trick to bailed removes its card from the bag", async ({
@@ -13,7 +19,7 @@ test("changing the only landing of a trick to bailed removes its card from the b
     (await rider.api.GET("/bag")).data?.entries.map(({ trickId }) => trickId);
 
   await startSession(page);
-  await rideFor(page, 60);
+  await simulateRide(page, 60);
   await pickTrick(page, "Back roll");
   await logAttempt(page, "Landed");
   await endSession(page);

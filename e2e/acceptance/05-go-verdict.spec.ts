@@ -1,5 +1,5 @@
 import { expect, test } from "../support/fixtures";
-import { createHomeSpot, fixForecast } from "../support/forecast";
+import { createHomeSpot, stubForecast } from "../support/forecast";
 import { createRider } from "../support/riders";
 
 test("18 kt gusting 22 at a spot with a kite range of 15-25 kt is Go", async ({ openPhone }) => {
@@ -7,7 +7,7 @@ test("18 kt gusting 22 at a spot with a kite range of 15-25 kt is Go", async ({ 
   const spot = await createHomeSpot(rider, {
     sportRanges: [{ sport: "kite", minKt: 15, maxKt: 25, goodDirs: [] }],
   });
-  await fixForecast(spot, { hours: [{ windKt: 18, gustKt: 22, windDir: 270 }] });
+  await stubForecast(spot, { hours: [{ windKt: 18, gustKt: 22, windDir: 270 }] });
 
   const page = await openPhone(rider);
 

@@ -6,7 +6,7 @@ import {
   fetchServerSessions,
   logAttempt,
   pickTrick,
-  rideFor,
+  simulateRide,
   startSession,
 } from "../support/recording";
 
@@ -19,7 +19,7 @@ test("a session recorded in airplane mode reaches the history and then the serve
   await setConnected(page, false);
 
   await startSession(page);
-  await rideFor(page, 120);
+  await simulateRide(page, 120);
   await pickTrick(page, "Back roll");
   await logAttempt(page, "Landed");
   await endSession(page);

@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 import { HOUR_MS, offsetPosition } from "@spindrift/domain";
 
 import { expect, test } from "../support/fixtures";
-import { createHomeSpot, fixForecast } from "../support/forecast";
+import { createHomeSpot, stubForecast } from "../support/forecast";
 import { advanceClock, navigateTo, openTab, setConnected } from "../support/phone";
 import { createRider } from "../support/riders";
 import { captureScreen } from "../support/screenshots";
@@ -35,7 +35,7 @@ async function waitForVerdict(page: Page, name: string): Promise<void> {
 
 test("a Go day, then offline and stale", async ({ openPhone }) => {
   const rider = await createRider({ preset: "expert", displayName: "Mia Keller" });
-  await fixForecast(await createHomeSpot(rider), { hours: createHours(18) });
+  await stubForecast(await createHomeSpot(rider), { hours: createHours(18) });
   const page = await openPhone(rider);
   await waitForVerdict(page, "Go");
   await captureBothScreens(page, "default");
@@ -68,7 +68,7 @@ test("a marginal day without swell or tide, in another time zone", async ({ open
     periodS: null,
     tideM: null,
   }));
-  await fixForecast(spot, { hours, timeZone: "America/Fortaleza" });
+  await stubForecast(spot, { hours, timeZone: "America/Fortaleza" });
   const page = await openPhone(rider);
   await waitForVerdict(page, "Marginal");
   await captureBothScreens(page, "marginal");
@@ -80,7 +80,7 @@ test("a marginal day without swell or tide, in another time zone", async ({ open
 test("a No go day, then travel mode", async ({ openPhone }) => {
   const rider = await createRider({ preset: "beginner" });
   const spot = await createHomeSpot(rider);
-  await fixForecast(spot, { hours: [...createHours(6).slice(0, 16), ...createHours(20)] });
+  await stubForecast(spot, { hours: [...createHours(6).slice(0, 16), ...createHours(20)] });
   const page = await openPhone(rider);
   await waitForVerdict(page, "No go");
   await page.evaluate(() => window.spindrift.location.setAccess("denied"));
@@ -106,7 +106,7 @@ test("a No go day, then travel mode", async ({ openPhone }) => {
 
 test("no forecast, then loading", async ({ openPhone }) => {
   const rider = await createRider({ preset: "beginner" });
-  await fixForecast(await createHomeSpot(rider), { isFailing: true });
+  await stubForecast(await createHomeSpot(rider), { isFailing: true });
   const page = await openPhone(rider);
   await waitForVerdict(page, "Unknown");
   await captureScreen(page, "home", "error");
@@ -146,7 +146,7 @@ test("spots", async ({ openPhone }) => {
     lon: -5.77,
     sportRanges,
   });
-  await fixForecast(spot, { hours: createHours(18) });
+  await stubForecast(spot, { hours: createHours(18) });
   const page = await openPhone(rider);
   await navigateTo(page, "Spots");
   await expect(page.getByText(/^Home · /)).toBeVisible();

@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { expect, test } from "../support/fixtures";
-import { createHomeSpot, fixForecast } from "../support/forecast";
+import { createHomeSpot, stubForecast } from "../support/forecast";
 import { navigateTo, openTab, setConnected } from "../support/phone";
 import { createEmptyRider } from "../support/recording";
 import { createRider } from "../support/riders";
@@ -65,7 +65,7 @@ test("a member with a full season", async ({ openPhone }) => {
 test("a member with three sessions, offline and online", async ({ openPhone }) => {
   test.slow();
   const rider = await createRider({ preset: "beginner", isPaid: true });
-  await fixForecast(await createHomeSpot(rider));
+  await stubForecast(await createHomeSpot(rider));
   const page = await openPhone(rider);
   await openBriefing(page);
   await expect(page.getByText("Best window")).toBeVisible();
@@ -99,7 +99,7 @@ test("a member without sessions or spots", async ({ openPhone }) => {
 
 test("an unreadable history, then a loading forecast", async ({ openPhone }) => {
   const rider = await createRider({ preset: "beginner", isPaid: true });
-  await fixForecast(await createHomeSpot(rider), { isFailing: true });
+  await stubForecast(await createHomeSpot(rider), { isFailing: true });
   const page = await openPhone(rider);
   await expect(page.getByRole("button", { name: "Briefing" })).toBeVisible();
   const restoreTable = await breakTable(page, rider, "attempts");

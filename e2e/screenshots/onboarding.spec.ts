@@ -1,5 +1,10 @@
 import { test } from "../support/fixtures";
-import { FIRST_KITE_TRICK_IDS, pickSports, pressContinue, tickTricks } from "../support/onboarding";
+import {
+  FIRST_KITE_TRICK_IDS,
+  pickSports,
+  pressContinue,
+  selectTricks,
+} from "../support/onboarding";
 import { setConnected } from "../support/phone";
 import { createRider } from "../support/riders";
 import { captureScreen } from "../support/screenshots";
@@ -12,12 +17,12 @@ test("every step", async ({ openPhone }) => {
   await captureScreen(page, "onboarding", "sports");
 
   await pressContinue(page);
-  await tickTricks(page, FIRST_KITE_TRICK_IDS);
+  await selectTricks(page, FIRST_KITE_TRICK_IDS);
   await captureScreen(page, "onboarding", "tricks");
   await page.getByRole("searchbox").fill("zzzz");
   await captureScreen(page, "onboarding", "no-match");
   await page.getByRole("searchbox").fill("back roll");
-  await tickTricks(page, ["kite-back-roll"]);
+  await selectTricks(page, ["kite-back-roll"]);
   await captureScreen(page, "onboarding", "prerequisite-offer");
   await page.getByRole("button", { name: "Tick them too" }).click();
   await page.getByRole("button", { name: "Next: Surf" }).click();

@@ -1,5 +1,5 @@
 import { expect, test } from "../support/fixtures";
-import { createHomeSpot, fixForecast } from "../support/forecast";
+import { createHomeSpot, stubForecast } from "../support/forecast";
 import { navigateTo, setConnected } from "../support/phone";
 import { createPlans } from "../support/plans";
 import { createRider } from "../support/riders";
@@ -7,7 +7,7 @@ import { captureScreen } from "../support/screenshots";
 
 test("an expert's plan", async ({ openPhone }) => {
   const rider = await createRider({ preset: "expert" });
-  await fixForecast(await createHomeSpot(rider));
+  await stubForecast(await createHomeSpot(rider));
   const page = await openPhone(rider);
   await navigateTo(page, "Planner", { sport: "kite" });
   await expect(page.getByRole("heading", { name: "8 tricks" })).toBeVisible();
@@ -31,7 +31,7 @@ test("an expert's plan", async ({ openPhone }) => {
 
 test("a calm day", async ({ openPhone }) => {
   const rider = await createRider({ preset: "beginner" });
-  await fixForecast(await createHomeSpot(rider), { hours: [{ windKt: 4, gustKt: 6 }] });
+  await stubForecast(await createHomeSpot(rider), { hours: [{ windKt: 4, gustKt: 6 }] });
   const page = await openPhone(rider);
   await navigateTo(page, "Planner");
   await expect(page.getByText("Fewer than three")).toBeVisible();
@@ -51,7 +51,7 @@ test("a calm day", async ({ openPhone }) => {
 
 test("unknown conditions and a draft", async ({ openPhone }) => {
   const rider = await createRider({ preset: "beginner" });
-  await fixForecast(await createHomeSpot(rider), { isFailing: true });
+  await stubForecast(await createHomeSpot(rider), { isFailing: true });
   const page = await openPhone(rider);
   await navigateTo(page, "Planner");
   await expect(page.getByText("Conditions are unknown")).toBeVisible();

@@ -6,8 +6,8 @@ import {
   holdButton,
   logAttempt,
   pickTrick,
-  rideFor,
   setLocationAccess,
+  simulateRide,
   startSession,
 } from "../support/recording";
 import { createRider } from "../support/riders";
@@ -47,7 +47,7 @@ for (const [access, stateName, warning] of [
     await captureScreen(page, "start-session", stateName);
 
     await startSession(page, access);
-    await rideFor(page, 75);
+    await simulateRide(page, 75);
     await expect(page.getByRole("timer")).toContainText("1:");
     await captureScreen(page, "live-session", stateName);
   });
@@ -157,7 +157,7 @@ test("live session", async ({ openPhone }) => {
   await startSession(page);
   await captureScreen(page, "live-session", "started");
 
-  await rideFor(page, 2530);
+  await simulateRide(page, 2530);
   await pickTrick(page, "Back roll");
   await logAttempt(page, "Bailed");
   await captureScreen(page, "live-session", "default");
@@ -168,7 +168,7 @@ test("live session", async ({ openPhone }) => {
   await captureScreen(page, "live-session", "new-card");
   await expect(page.getByText("New card")).toBeHidden();
 
-  await rideFor(page, 1800);
+  await simulateRide(page, 1800);
   await page.getByRole("button", { name: "Lock the screen" }).click();
   await captureScreen(page, "live-session", "locked");
   await holdButton(page, "Hold to unlock");

@@ -4,7 +4,7 @@ import { confirmDeletion, waitForDeletionNotice } from "../support/account";
 import { apiUrl } from "../support/environment";
 import { test } from "../support/fixtures";
 import { navigateTo, setConnected } from "../support/phone";
-import { endSession, rideFor, startSession } from "../support/recording";
+import { endSession, simulateRide, startSession } from "../support/recording";
 import { createRider } from "../support/riders";
 import { captureScreen } from "../support/screenshots";
 
@@ -22,7 +22,7 @@ async function failRequests(page: Page, path: string, status: number, code: stri
 async function recordSessionOffline(page: Page): Promise<void> {
   await setConnected(page, false);
   await startSession(page);
-  await rideFor(page, 60);
+  await simulateRide(page, 60);
   await endSession(page);
 }
 

@@ -123,7 +123,7 @@ test("a paired watch", async ({ openPhone }) => {
 
   await watch.holdKey();
   await watch.waitForLiveScreen();
-  await watch.ride(7_200);
+  await watch.simulateRide(7_200);
   await watch.endSession();
   await watch.clickKey();
   await setWatchLink(phone, { isInRange: true, frameDelayMs: 700 });
@@ -187,7 +187,7 @@ test("the watch during a ride", async ({ openPhone }) => {
 
   await hold();
   await watch.waitForLiveScreen();
-  await watch.ride(2_530);
+  await watch.simulateRide(2_530);
   await wait(1_000);
   await captureWatch(watch, "live", "km/h");
   await doubleClick();

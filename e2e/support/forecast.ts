@@ -5,7 +5,7 @@ import type { Conditions, Position, Spot } from "@spindrift/domain";
 import { apiUrl } from "./environment";
 import type { Rider } from "./riders";
 
-type FixedForecast = {
+type ForecastStub = {
   /** They repeat from the current hour. The default is 18 kt gusting 22, without waves or tide. */
   hours?: Partial<Conditions>[];
   timeZone?: string;
@@ -13,7 +13,7 @@ type FixedForecast = {
 };
 
 /** Replaces the dev server's simulated forecast at `position`. */
-export async function fixForecast(position: Position, forecast: FixedForecast = {}): Promise<void> {
+export async function stubForecast(position: Position, forecast: ForecastStub = {}): Promise<void> {
   const response = await fetch(`${apiUrl}/dev/forecast`, {
     method: "PUT",
     headers: { "Content-Type": "application/json" },

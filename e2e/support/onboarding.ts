@@ -26,7 +26,7 @@ export async function pickSports(page: Page, sportNames: string[]): Promise<void
   await page.getByLabel("Your name").fill("Alex");
 }
 
-export async function tickTricks(page: Page, trickIds: string[]): Promise<void> {
+export async function selectTricks(page: Page, trickIds: string[]): Promise<void> {
   for (const trickId of trickIds) {
     await page.getByRole("checkbox", { name: getTrick(trickId).name, exact: true }).click();
   }
@@ -40,7 +40,7 @@ export function pressContinue(page: Page): Promise<void> {
 export async function completeOnboarding(page: Page, trickIds: string[]): Promise<void> {
   await pickSports(page, ["Kiteboarding"]);
   await pressContinue(page);
-  await tickTricks(page, trickIds);
+  await selectTricks(page, trickIds);
   await pressContinue(page);
   await page.getByRole("button", { name: "Use my location" }).click();
   await page.getByLabel("Spot name").fill("Los Lances");

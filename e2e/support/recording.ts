@@ -48,8 +48,8 @@ export async function startSession(page: Page, access: LocationAccess = "always"
 }
 
 /** Simulates `durationS` of riding at once, and waits until its fixes are stored. */
-export function rideFor(page: Page, durationS: number): Promise<void> {
-  return page.evaluate((value) => window.spindrift.location.ride(value), durationS);
+export function simulateRide(page: Page, durationS: number): Promise<void> {
+  return page.evaluate((value) => window.spindrift.location.simulateRide(value), durationS);
 }
 
 export async function pickTrick(page: Page, trickName: string): Promise<void> {

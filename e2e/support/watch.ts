@@ -47,8 +47,11 @@ export class Watch {
   }
 
   /** Simulates `durationS` of riding at once. */
-  ride(durationS: number): Promise<void> {
-    return this.page.evaluate((value) => window.spindriftWatch.sensors.ride(value), durationS);
+  simulateRide(durationS: number): Promise<void> {
+    return this.page.evaluate(
+      (value) => window.spindriftWatch.sensors.simulateRide(value),
+      durationS,
+    );
   }
 
   async endSession(): Promise<void> {

@@ -30,7 +30,7 @@ export function launchWatch(phone: TestPhone) {
     /** A 30 s ride with one landing. Returns the session as the watch stores it. */
     recordSession: (trickId = "kite-back-roll") => {
       recorder.start({ accountId: phone.userId, sport: "kite", shortlistIds: [trickId] });
-      controls.sensors.ride(30);
+      controls.sensors.simulateRide(30);
       recorder.logAttempt(trickId, "landed");
       recorder.end();
       return data.sessions.store.getState().at(-1)!;

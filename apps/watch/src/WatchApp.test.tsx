@@ -25,7 +25,7 @@ it("tells an unpaired rider where to pair", async () => {
 
 it("shows live values in the rider's units", async () => {
   const watch = await renderRide({ rider: buildRider({ units: "imperial" }) });
-  watch.sensors.ride(60);
+  watch.sensors.simulateRide(60);
   await act(() => watch.wait(1_000));
 
   expect(screen.getByText("mph")).toBeOnTheScreen();

@@ -30,7 +30,7 @@ describe("starting", () => {
     expect(watch.getScreen()).toMatchObject({ name: "permission", missing: "location" });
 
     await watch.choose("Ride anyway");
-    watch.sensors.ride(10);
+    watch.sensors.simulateRide(10);
     await watch.click();
     expect(watch.getSessions()[0].attempts).toMatchObject([{ lat: null, lon: null }]);
   });
@@ -101,12 +101,15 @@ describe("with one key", () => {
     expect(watch.getResults()).toEqual(["landed front-roll"]);
   });
 
-  it.each(["tap", "buttonTap", "longPress"])("ignores a stray %s in the menu", async (gesture) => {
-    const watch = await launchRide();
-    await watch.hold();
-    await watch.touch(gesture);
-    expect(watch.getScreen().name).toBe("menu");
-  });
+  it.each(["tap", "buttonTap", "longPress"])(
+    "ignores an accidental %s in the menu",
+    async (gesture) => {
+      const watch = await launchRide();
+      await watch.hold();
+      await watch.touch(gesture);
+      expect(watch.getScreen().name).toBe("menu");
+    },
+  );
 });
 
 it("logs bailed with the second key", async () => {

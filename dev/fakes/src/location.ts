@@ -41,7 +41,7 @@ export type FakeLocation = LocationService & {
   setAccess: (access: LocationAccess) => void;
   setPosition: (position: Position) => void;
   /** Advances the clock by `durationS`, with one fix per second. Resolves when they are handled. */
-  ride: (durationS: number) => Promise<void>;
+  simulateRide: (durationS: number) => Promise<void>;
   emitFixes: (fixes: LocationFix[]) => Promise<void>;
   /** Calls `listener` before each simulated second's fix. */
   subscribeToSeconds: (listener: () => void) => () => void;
@@ -99,7 +99,7 @@ export function createFakeLocation(clock: FakeClock, storage: KeyValueStorage): 
     await handleFixes([access === "approximate" ? { ...fix, accuracyM: 3000 } : fix]);
   }
 
-  async function ride(durationS: number): Promise<void> {
+  async function simulateRide(durationS: number): Promise<void> {
     const deliveries = Array.from({ length: durationS }, () => {
       clock.advance(1000);
       return emitSecond();
@@ -111,7 +111,7 @@ export function createFakeLocation(clock: FakeClock, storage: KeyValueStorage): 
     const { playbackRate } = store.getState();
     if (playbackRate === 0) return;
     void emitSecond();
-    void ride(playbackRate - 1);
+    void simulateRide(playbackRate - 1);
   }
 
   async function answerPrompt(answer: Partial<FakeLocationState>): Promise<LocationPermission> {
@@ -121,7 +121,7 @@ export function createFakeLocation(clock: FakeClock, storage: KeyValueStorage): 
 
   return {
     store,
-    ride,
+    simulateRide,
     emitFixes: (fixes) => handleFixes(fixes),
     setAccess: (access) =>
       store.setState({ access, isForegroundAnswered: true, isBackgroundAnswered: true }),

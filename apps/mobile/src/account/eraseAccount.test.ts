@@ -254,7 +254,7 @@ describe("a signed-out account that is deleted elsewhere", () => {
     expect(phone.api.listRequests("POST /auth/sign-out").at(-1)?.token).toBe("second");
   });
 
-  it("has its watch wiped", async () => {
+  it("has its watch erased", async () => {
     const pairings = await pairWatch();
     await store.signOut();
     await store.checkFormerAccounts();

@@ -23,7 +23,7 @@ async function connectAsOwner(watch) {
 
 async function launchWithEndedSession() {
   const watch = await launchRide();
-  watch.sensors.ride(30);
+  watch.sensors.simulateRide(30);
   await watch.endSession();
   return { watch, sessionId: watch.getSessions()[0].id };
 }

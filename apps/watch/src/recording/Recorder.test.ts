@@ -15,7 +15,7 @@ function readFixes(watch) {
 
 it("stores position, speed and heart rate, and pins an attempt", async () => {
   const watch = await launchRide();
-  watch.sensors.ride(45);
+  watch.sensors.simulateRide(45);
   await watch.click();
 
   const lastFix = readFixes(watch).at(-1);
@@ -26,13 +26,13 @@ it("stores position, speed and heart rate, and pins an attempt", async () => {
 
 it("continues the same session after a restart, with nothing missing", async () => {
   const watch = await launchRide();
-  watch.sensors.ride(23);
+  watch.sensors.simulateRide(23);
   await watch.click();
   const { distanceM } = watch.controller.recorder.getLiveValues(0);
 
   const restarted = restartWatch(watch, 10_000);
   expect(restarted.controller.recorder.getLiveValues(0).distanceM).toBe(distanceM);
-  restarted.sensors.ride(5);
+  restarted.sensors.simulateRide(5);
 
   expect(restarted.getSessions()).toEqual(watch.getSessions());
   expect(readFixes(restarted)).toHaveLength(28);
@@ -40,7 +40,7 @@ it("continues the same session after a restart, with nothing missing", async () 
 
 it("ends a long-interrupted session at its last point", async () => {
   const watch = await launchRide();
-  watch.sensors.ride(30);
+  watch.sensors.simulateRide(30);
 
   const restarted = restartWatch(watch, HOUR_MS);
   await restarted.choose("End and save");
@@ -51,7 +51,7 @@ it("ends a long-interrupted session at its last point", async () => {
 it("resumes a long-interrupted session on request", async () => {
   const restarted = restartWatch(await launchRide(), HOUR_MS);
   await restarted.choose("Resume");
-  restarted.sensors.ride(3);
+  restarted.sensors.simulateRide(3);
   expect(readFixes(restarted)).toHaveLength(3);
 });
 
@@ -66,14 +66,14 @@ it("keeps recording after a fix with a time far in the future", async () => {
   const watch = await launchRide();
   const t = watch.clock.getTime() + 1_000 * HOUR_MS;
   watch.sensors.getListener().onFixes([{ t, lat: 36, lon: -5.6, speed: 1, accuracyM: 4 }]);
-  watch.sensors.ride(3);
+  watch.sensors.simulateRide(3);
   expect(readFixes(watch)).toHaveLength(3);
 });
 
 it("records heart rate without a position", async () => {
   const watch = await launchRide();
   watch.sensors.store.setState({ accuracyM: null });
-  watch.sensors.ride(10);
+  watch.sensors.simulateRide(10);
   await watch.endSession();
   expect(watch.getScreen().summary).toMatchObject({ distanceM: 0, avgHr: expect.any(Number) });
 });
@@ -81,9 +81,9 @@ it("records heart rate without a position", async () => {
 it("writes the points of a failed write with the next one", async () => {
   const watch = await launchRide();
   watch.device.setState({ isStorageFull: true });
-  watch.sensors.ride(30);
+  watch.sensors.simulateRide(30);
   watch.device.setState({ isStorageFull: false });
-  watch.sensors.ride(1);
+  watch.sensors.simulateRide(1);
   expect(readFixes(watch)).toHaveLength(31);
 });
 
@@ -96,9 +96,9 @@ it("tells the rider when an attempt was not saved", async () => {
 
 it("ends a session that passes 48 hours at its last point", async () => {
   const watch = await launchRide();
-  watch.sensors.ride(10);
+  watch.sensors.simulateRide(10);
   watch.clock.advance(48 * HOUR_MS);
-  watch.sensors.ride(1);
+  watch.sensors.simulateRide(1);
 
   const [{ startedAt, endedAt }] = watch.getSessions();
   expect(endedAt - startedAt).toBe(10_000);
@@ -118,7 +118,7 @@ it("keeps a session without sensors within 48 hours", async () => {
 it("stores no time before the start when the clock is set back", async () => {
   const watch = await launchRide();
   watch.clock.advance(-2 * HOUR_MS);
-  watch.sensors.ride(5);
+  watch.sensors.simulateRide(5);
   await watch.click();
 
   const [{ startedAt, attempts }] = watch.getSessions();

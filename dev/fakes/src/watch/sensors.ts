@@ -17,7 +17,7 @@ type FakeSensorState = {
 export type FakeSensors = SensorService & {
   store: StoreApi<FakeSensorState>;
   /** Advances the clock by `durationS`, with one fix and one heart rate a second. */
-  ride: (durationS: number) => void;
+  simulateRide: (durationS: number) => void;
   /** Emits the readings of the current second. */
   emitSecond: () => void;
   getListener: () => SensorListener | null;
@@ -46,7 +46,7 @@ export function createFakeSensors(clock: FakeClock): FakeSensors {
     store,
     emitSecond,
     getListener: () => listener,
-    ride: (durationS) => {
+    simulateRide: (durationS) => {
       for (let second = 0; second < durationS; second++) {
         clock.advance(1000);
         emitSecond();

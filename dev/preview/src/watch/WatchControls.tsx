@@ -38,7 +38,7 @@ export function WatchControls({ controls }: { controls: FakeWatchControls }): Re
         isOn={isInForeground}
         onChange={(isOn) => device.setState({ isInForeground: isOn })}
       />
-      <button type="button" onClick={() => sensors.ride(300)}>
+      <button type="button" onClick={() => sensors.simulateRide(300)}>
         Ride 5 minutes
       </button>
       <button type="button" onClick={() => window.location.reload()}>

@@ -123,11 +123,11 @@ export const analyticsStrings = {
     label: "Heatmap of {{spot}}",
     pin: "Pin of {{spot}}",
     peak: {
-      ride: "You ride the most {{place}}.",
-      landed: "You log the most landings {{place}}.",
-      bailed: "You log the most bails {{place}}.",
+      ride: "You ride the most {{location}}.",
+      landed: "You log the most landings {{location}}.",
+      bailed: "You log the most bails {{location}}.",
     },
-    place: "about {{distance}} {{direction}} of the spot’s pin",
+    location: "about {{distance}} {{direction}} of the spot’s pin",
     scattered: "No single place stands out yet.",
     atPin: "right by the spot’s pin",
     sample: {

@@ -39,7 +39,7 @@ async function openHomeSpotStep() {
   return app;
 }
 
-async function tickBackRoll() {
+async function selectBackRoll() {
   fireEvent.changeText(screen.getByLabelText("Search all kite tricks"), "back-roll");
   await toggleCheckbox(backRoll.name);
 }
@@ -75,13 +75,13 @@ describe("landed tricks", () => {
 
   it("ticks only the chosen trick until the offer is accepted", async () => {
     await openTricksStep();
-    await tickBackRoll();
+    await selectBackRoll();
     expect(screen.getByText("1 card")).toBeOnTheScreen();
   });
 
   it("ticks the prerequisites on request", async () => {
     const { database } = await openTricksStep();
-    await tickBackRoll();
+    await selectBackRoll();
     await pressButton("Tick them too");
     await waitFor(async () => {
       const draft = await draftQuery.read(database);

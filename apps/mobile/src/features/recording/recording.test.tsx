@@ -211,7 +211,7 @@ describe("Live session", () => {
     act(() => app.controls.network.setConnected(false));
     act(() => app.controls.network.setConnected(true));
     await waitFor(async () => expect(await app.services.credentials.load()).toBeNull());
-    await act(() => app.controls.location.ride(3));
+    await act(() => app.controls.location.simulateRide(3));
     expect((await getRecorder(app.services).endSession()).pointCount).toBe(3);
   });
 });

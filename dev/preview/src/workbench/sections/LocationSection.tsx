@@ -92,7 +92,7 @@ export function LocationSection({ phone: { location, map } }: SectionProps): Rea
           ))}
         </select>
       </label>
-      <button type="button" onClick={() => void location.ride(300)}>
+      <button type="button" onClick={() => void location.simulateRide(300)}>
         Ride 5 min
       </button>
       <label>

@@ -36,10 +36,10 @@ export function HeatmapView({ heatmap, spot, layer }: HeatmapViewProps): ReactEl
   }, [heatmap, spot]);
 
   const distanceM = Math.round(peak.distanceM / DISTANCE_STEP_M) * DISTANCE_STEP_M;
-  const place =
+  const location =
     distanceM === 0
       ? t("heatmap.atPin")
-      : t("heatmap.place", {
+      : t("heatmap.location", {
           distance: joinMeasurement(
             units === "metric" && distanceM < 1000
               ? { value: String(distanceM), unit: t("unit.metres") }
@@ -62,7 +62,7 @@ export function HeatmapView({ heatmap, spot, layer }: HeatmapViewProps): ReactEl
         />
       </View>
       <Takeaway
-        text={peak.isDistinct ? t(`heatmap.peak.${layer}`, { place }) : t("heatmap.scattered")}
+        text={peak.isDistinct ? t(`heatmap.peak.${layer}`, { location }) : t("heatmap.scattered")}
       />
     </>
   );

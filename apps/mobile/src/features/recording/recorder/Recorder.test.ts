@@ -45,7 +45,7 @@ async function readStored(phone: TestPhone, sessionId: string) {
 describe("recording", () => {
   it("ends with the statistics that the live screen showed", async () => {
     const { recorder, location, clock } = await startRecording();
-    await location.ride(120);
+    await location.simulateRide(120);
     const { distanceM } = recorder.state.getState().recording!.getLiveReading(clock.getTime());
 
     expect(distanceM).toBeGreaterThan(800);
@@ -76,7 +76,7 @@ describe("recording", () => {
 
   it("pins an attempt at the latest fix", async () => {
     const { phone, recorder, location, session } = await startRecording();
-    await location.ride(5);
+    await location.simulateRide(5);
     await recorder.logAttempt("kite-pop", "landed");
     const { points, attempts } = await readStored(phone, session.id);
     expect(attempts).toMatchObject([{ lat: points[4]!.lat, lon: points[4]!.lon }]);
@@ -84,7 +84,7 @@ describe("recording", () => {
 
   it("logs an attempt without a pin when location is denied", async () => {
     const { phone, recorder, location, session } = await startRecording("denied");
-    await location.ride(5);
+    await location.simulateRide(5);
     await recorder.logAttempt("kite-pop", "landed");
     expect(await readStored(phone, session.id)).toMatchObject({
       points: [],
@@ -101,10 +101,10 @@ describe("recording", () => {
     const { phone, recorder, location, session } = await startRecording();
     const database = await openAccountDatabase(phone.sqlite, phone.userId);
     jest.spyOn(database, "write").mockRejectedValueOnce(new Error("disk full"));
-    await location.ride(1);
+    await location.simulateRide(1);
     expect(recorder.sensors.state.getState().hasSaveFailed).toBe(true);
 
-    await location.ride(1);
+    await location.simulateRide(1);
     expect((await readStored(phone, session.id)).points).toHaveLength(2);
     expect(recorder.sensors.state.getState().hasSaveFailed).toBe(false);
   });
@@ -118,16 +118,16 @@ describe("recording", () => {
 
   it("stops tracking after 24 hours and ends at the last activity", async () => {
     const { recorder, location, clock, session } = await startRecording();
-    await location.ride(10);
+    await location.simulateRide(10);
     clock.advance(50 * HOUR_MS);
-    await location.ride(1);
+    await location.simulateRide(1);
     expect(location.store.getState().isTracking).toBe(false);
     expect((await recorder.endSession()).endedAt).toBe(session.startedAt + 10_000);
   });
 
   it("removes a discarded session", async () => {
     const { phone, recorder, location, session } = await startRecording();
-    await location.ride(3);
+    await location.simulateRide(3);
     await recorder.logAttempt("kite-pop", "landed");
     await recorder.discardSession();
     expect(await readStored(phone, session.id)).toEqual({
@@ -141,7 +141,7 @@ describe("recording", () => {
 describe("after the process is terminated", () => {
   it("restores the same session with its 3 fixes and its attempt", async () => {
     const first = await startRecording();
-    await first.location.ride(3);
+    await first.location.simulateRide(3);
     await first.recorder.logAttempt("kite-pop", "landed");
 
     const { phone, recorder } = relaunch(first.phone);
@@ -157,17 +157,17 @@ describe("after the process is terminated", () => {
 
   it("stores the fixes of a background launch", async () => {
     const first = await startRecording();
-    await first.location.ride(3);
+    await first.location.simulateRide(3);
     const { phone, location } = relaunch(first.phone);
-    await location.ride(4);
+    await location.simulateRide(4);
     expect((await readStored(phone, first.session.id)).points).toHaveLength(7);
   });
 
   it("does not extend a session with fixes from the next day", async () => {
     const first = await startRecording();
-    await first.location.ride(3);
+    await first.location.simulateRide(3);
     const { recorder, location } = relaunch(first.phone, 20 * HOUR_MS);
-    await location.ride(4);
+    await location.simulateRide(4);
     expect(await recorder.endSession()).toMatchObject({
       pointCount: 3,
       endedAt: first.session.startedAt + 3000,
@@ -179,7 +179,7 @@ describe("after the process is terminated", () => {
     await first.recorder.endSession();
     await first.location.startTracking({ title: "", body: "" });
     const { location } = relaunch(first.phone);
-    await location.ride(1);
+    await location.simulateRide(1);
     expect(location.store.getState().isTracking).toBe(false);
   });
 });
@@ -216,7 +216,7 @@ describe("heart rate", () => {
 
   it.each([undefined, "denied" as const])("is recorded with location access %s", async (access) => {
     const { recorder, location } = await startWithSensor(access);
-    await location.ride(10);
+    await location.simulateRide(10);
     expect(await recorder.endSession()).toMatchObject({ avgHr: 148, pointCount: 10 });
   });
 
@@ -235,7 +235,7 @@ describe("heart rate", () => {
     const { monitor, heartRate, location } = await startWithSensor();
     heartRate.store.setState({ isInRange: false });
     heartRate.store.setState({ isInRange: true });
-    await location.ride(1);
+    await location.simulateRide(1);
     expect(monitor.state.getState().isConnected).toBe(true);
   });
 

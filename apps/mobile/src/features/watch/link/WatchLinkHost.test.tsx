@@ -133,7 +133,7 @@ describe("from the watch", () => {
   });
 });
 
-it("wipes the watch at its next contact after the account is deleted, while signed out", async () => {
+it("erases the watch at its next contact after the account is deleted, while signed out", async () => {
   const { app, watch, setInRange } = await renderAppWithWatch();
   await act(async () => setInRange(false));
   watch.recordSession();

@@ -1,9 +1,9 @@
 -- +goose Up
--- Returns "trick_id:epoch_ms" pairs, separated by spaces: the latest landing of each trick in the 32
--- days up to the rider's latest landing. A landing is at most 25 hours ahead of the server's clock,
--- so that covers the leaderboard's 30 days at any later time.
+-- Returns "trick_id:epoch_ms" pairs, newest first and separated by spaces: the latest landing of each
+-- trick in the 32 days up to the rider's latest landing. A landing is at most 25 hours ahead of the
+-- server's clock, so that covers the leaderboard's 30 days at any later time.
 CREATE FUNCTION summarize_recent_landings(rider_id uuid) RETURNS text LANGUAGE sql STABLE RETURN (
-    SELECT coalesce(string_agg(trick_id || ':' || landed_at, ' '), '') FROM (
+    SELECT coalesce(string_agg(trick_id || ':' || landed_at, ' ' ORDER BY landed_at DESC), '') FROM (
         SELECT trick_id, max(at) AS landed_at FROM attempts
         WHERE user_id = rider_id AND result = 'landed' AND at >= (
             SELECT max(at) - 32 * 86400000::bigint FROM attempts WHERE user_id = rider_id AND result = 'landed')

@@ -61,7 +61,7 @@ func (e *LeaderboardEntry) addLandings(recentLandings string, periodStartMs int6
 			return fmt.Errorf("parse users.recent_landings: %w", err)
 		}
 		if landedAtMs < periodStartMs {
-			continue
+			break
 		}
 		if trick, err := catalog.FindTrick(trickID); err == nil && (sport == "" || trick.Sport == sport) {
 			e.Points += trick.Band.Weight()

@@ -2,6 +2,7 @@ package crews
 
 import (
 	"context"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -9,7 +10,6 @@ import (
 
 	"spindrift/server/internal/bag"
 	"spindrift/server/internal/database"
-	"spindrift/server/internal/user"
 )
 
 // MessagePreview is the start of a crew's last message that the caller can see.
@@ -101,13 +101,12 @@ const (
 )
 
 // scanMember scans memberColumns, and any further columns into otherColumns.
-func (s *service) scanMember(row pgx.Row, otherColumns ...any) (CrewMember, error) {
-	var account user.User
-	err := row.Scan(append([]any{database.ScanUUID(&account.ID), &account.DisplayName, &account.AvatarKey, &account.Points}, otherColumns...)...)
-	return CrewMember{
-		UserID: account.ID, DisplayName: account.DisplayName, AvatarURL: s.Users.BuildAvatarURL(account.AvatarKey),
-		Level: bag.ComputeLevel(account.Points),
-	}, err
+func (s *service) scanMember(row pgx.Row, otherColumns ...any) (member CrewMember, err error) {
+	var avatarKey *string
+	var points float64
+	err = row.Scan(slices.Concat([]any{database.ScanUUID(&member.UserID), &member.DisplayName, &avatarKey, &points}, otherColumns)...)
+	member.AvatarURL, member.Level = s.Users.BuildAvatarURL(avatarKey), bag.ComputeLevel(points)
+	return member, err
 }
 
 func (s *service) listMembers(ctx context.Context, userID, crewID uuid.UUID) (MemberList, error) {

@@ -45,6 +45,7 @@ type ReportRange struct {
 
 // buildReportsQuery joins each report to its content. The subqueries around the parameters let
 // PostgreSQL reuse one plan, and LIMIT 1 lets it skip the tables of the other target types.
+// The unique report_id stops it from memoizing the content, which costs more than it saves.
 func buildReportsQuery(targets Targets) string {
 	var contentQueries []string
 	for targetType, target := range targets {
@@ -52,7 +53,9 @@ func buildReportsQuery(targets Targets) string {
 	}
 	return `
 		SELECT id, user_id, target_type, target_id, reason, created_at, content.author_id, text, media_key
-		FROM reports LEFT JOIN LATERAL (` + strings.Join(contentQueries, " UNION ALL ") + ` LIMIT 1) content ON true
+		FROM reports LEFT JOIN LATERAL (
+			SELECT reports.id AS report_id, * FROM (` + strings.Join(contentQueries, " UNION ALL ") + `) candidates LIMIT 1
+		) content ON true
 		WHERE status = (SELECT $1::text) AND id > (SELECT $2::uuid) ORDER BY id LIMIT (SELECT $3::int)`
 }
 

@@ -113,6 +113,21 @@ it("removes on foregrounding the text of a message that was hidden in the backgr
   expect(await screen.findByText("Removed by a moderator")).toBeOnTheScreen();
 });
 
+it("repeats a failed reload when a live message arrives", async () => {
+  const app = await openChat();
+  const route = "GET /crews/{crewId}/messages";
+  app.api.handle(route, () => createErrorResponse(500, "internal"));
+  app.socketServer.setRedactionCount(1);
+  act(app.socketServer.dropSocket);
+  await screen.findByRole("button", { name: "Try again" });
+  const messages = [buildMessage(1, { status: "hidden", text: "" }), buildMessage(2)];
+  app.api.handle(route, () => ({ messages, hasMore: false }));
+
+  act(() => app.socketServer.sendEvent({ type: "message:new", message: buildMessage(2) }));
+
+  expect(await screen.findByText("Removed by a moderator")).toBeOnTheScreen();
+});
+
 it("removes the text of a message that a moderator hides", async () => {
   const app = await openChat();
 

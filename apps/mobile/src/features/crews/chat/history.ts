@@ -106,7 +106,10 @@ export async function appendMessage(access: HistoryAccess, message: Message): Pr
   const hasGap = message.sequenceNumber > lastNumber + 1;
   if (hasGap && !query.isActive()) return;
   const received = hasGap ? await fetchMessagesAfter(access, crewId, lastNumber) : [message];
+  const hasFailedRefetch = query.state.status === "error";
   addMessages(access, crewId, received);
+  // Adding clears the error, but the refetch may have been for a message that is now hidden.
+  if (hasFailedRefetch) await reloadQueries(access.queryClient, getHistoryKey(crewId));
 }
 
 /**

@@ -6,6 +6,7 @@ import { createHomeSpot, stubForecast } from "../support/forecast";
 import { advanceClock, navigateTo, openTab, setConnected } from "../support/phone";
 import { createRider } from "../support/riders";
 import { captureScreen } from "../support/screenshots";
+import { breakTable } from "../support/sqlite";
 
 /** A day that starts at `windKt` and fades, with a building swell and a tide. */
 function createHours(windKt: number, gustFactor = 1.25) {
@@ -162,6 +163,12 @@ test("spots", async ({ openPhone }) => {
   await captureScreen(page, "spot-editor", "directions");
   await page.getByRole("button", { name: "Delete spot" }).click();
   await captureScreen(page, "spot-editor", "delete");
+
+  await breakTable(page, rider, "spots");
+  const dialog = page.getByRole("dialog");
+  await dialog.getByRole("button", { name: "Delete", exact: true }).click();
+  await expect(dialog.getByText("That wasn’t saved. Try again.")).toBeVisible();
+  await captureScreen(page, "spot-editor", "delete-failed");
 });
 
 test("no spot, then a new one", async ({ openPhone }) => {

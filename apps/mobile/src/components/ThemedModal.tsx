@@ -1,16 +1,10 @@
-import { type ReactElement, type ReactNode, useLayoutEffect } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { Modal } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
-import { create } from "zustand";
 
 import { type PaletteName, ThemeScope } from "../theme";
-
-const useOpenModalCount = create<number>(() => 0);
-
-/** A Modal is a native window of its own, so it covers every overlay of the app's window. */
-export function useIsModalOpen(): boolean {
-  return useOpenModalCount((count) => count > 0);
-}
+import { useModalId } from "./openModals";
+import { ToastOutlet } from "./Toast";
 
 type ThemedModalProps = {
   isOpen: boolean;
@@ -30,12 +24,7 @@ export function ThemedModal({
   children,
 }: ThemedModalProps): ReactElement {
   const isMotionReduced = useReducedMotion();
-
-  useLayoutEffect(() => {
-    if (!isOpen) return;
-    useOpenModalCount.setState((count) => count + 1);
-    return () => useOpenModalCount.setState((count) => count - 1);
-  }, [isOpen]);
+  const modalId = useModalId(isOpen);
 
   return (
     <Modal
@@ -52,6 +41,7 @@ export function ThemedModal({
         className={`flex-1 ${className}`}
       >
         {children}
+        <ToastOutlet modalId={modalId} />
       </ThemeScope>
     </Modal>
   );

@@ -8,29 +8,35 @@ import { create } from "zustand";
 
 import { FIXED_COLORS, ThemeScope } from "../theme";
 import { Button } from "./Button";
+import { useOpenModalIds } from "./openModals";
 import { Text } from "./Text";
 
 type ToastOptions = { kind?: "success" | "error"; action?: { label: string; onPress: () => void } };
 
-type Toast = ToastOptions & { message: string };
+type Toast = ToastOptions & {
+  message: string;
+  /** The top Modal at the time of `showToast`; null without one. */
+  modalId: string | null;
+};
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
 
 const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
-/** Replaces the current toast. An open Dialog covers it, so a Dialog shows its errors inline. */
+/** Replaces the current toast. It appears over the Modal that is open, if any. */
 export function showToast(message: string, options: ToastOptions = {}): void {
-  useToastStore.setState({ toast: { message, ...options } });
+  const modalId = useOpenModalIds.getState().at(-1) ?? null;
+  useToastStore.setState({ toast: { message, modalId, ...options } });
 }
 
 export function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
 
-export function ToastHost(): ReactElement | null {
+/** Announces and times each toast. Mounted once, in the app's window. */
+export function ToastHost(): ReactElement {
   const toast = useToastStore((state) => state.toast);
-  const insets = useSafeAreaInsets();
 
   useEffect(() => {
     if (!toast) return;
@@ -40,7 +46,16 @@ export function ToastHost(): ReactElement | null {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  if (!toast) return null;
+  return <ToastOutlet modalId={null} />;
+}
+
+/** Draws the toast of the Modal `modalId`. Null is the app's window, which takes over when that Modal closes. */
+export function ToastOutlet({ modalId }: { modalId: string | null }): ReactElement | null {
+  const toast = useToastStore((state) => state.toast);
+  const targetModalId = useOpenModalIds((ids) => ids.find((id) => id === toast?.modalId) ?? null);
+  const insets = useSafeAreaInsets();
+
+  if (!toast || targetModalId !== modalId) return null;
   const { message, kind, action } = toast;
   return (
     <ThemeScope

@@ -5,10 +5,10 @@ import {
   useNavigation,
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { AccessibilityInfo } from "react-native";
+import { act, fireEvent, render, screen, within } from "@testing-library/react-native";
+import { AccessibilityInfo, Modal } from "react-native";
 
-import { Avatar, Button, Stepper, showToast, Text, TextField, useDiscardGuard } from ".";
+import { Avatar, Button, Dialog, Stepper, showToast, Text, TextField, useDiscardGuard } from ".";
 import { ToastHost } from "./Toast";
 
 describe("Button", () => {
@@ -53,7 +53,35 @@ describe("Avatar", () => {
   });
 });
 
+function DialogWithToastHost({ isOpen }: { isOpen: boolean }) {
+  return (
+    <>
+      <Dialog isOpen={isOpen} title="Rename" onClose={jest.fn()}>
+        <Text>Name</Text>
+      </Dialog>
+      <ToastHost />
+    </>
+  );
+}
+
 describe("showToast", () => {
+  it("shows the toast inside the Modal of an open dialog", () => {
+    render(<DialogWithToastHost isOpen />);
+
+    act(() => showToast("Not saved", { kind: "error" }));
+
+    expect(within(screen.UNSAFE_getByType(Modal)).getByText("Not saved")).toBeOnTheScreen();
+  });
+
+  it("keeps the toast after its dialog closes", () => {
+    render(<DialogWithToastHost isOpen />);
+    act(() => showToast("Renamed"));
+
+    screen.rerender(<DialogWithToastHost isOpen={false} />);
+
+    expect(screen.getByText("Renamed")).toBeOnTheScreen();
+  });
+
   it("hides the toast after 3 seconds", () => {
     jest.useFakeTimers();
     render(<ToastHost />);

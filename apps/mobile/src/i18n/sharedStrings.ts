@@ -14,8 +14,8 @@ export const sharedStrings = {
     member: "Member",
     gold: "Gold",
   },
-  points_one: "{{count}} point",
-  points_other: "{{count}} points",
+  points_one: "{{count}}\u00a0point",
+  points_other: "{{count}}\u00a0points",
   tabs: { Home: "Home", Tricks: "Tricks", Bag: "Bag", Sessions: "Sessions", Crews: "Crews" },
   action: {
     back: "Back",

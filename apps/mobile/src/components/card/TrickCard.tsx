@@ -18,6 +18,8 @@ type CardFaceProps = {
   width: number;
   /** For the detail and reveal screens; a list keeps the sheen static. */
   hasMovingSheen?: boolean;
+  /** False for a partly covered card, which would show only a fragment of its name. */
+  hasLabel?: boolean;
 };
 
 const CardFace = memo(function CardFace({
@@ -25,13 +27,14 @@ const CardFace = memo(function CardFace({
   state,
   width,
   hasMovingSheen = false,
+  hasLabel = true,
 }: CardFaceProps): ReactElement {
   const isGold = state === "mastered";
   return (
     <CardFrame width={width} isGold={isGold}>
       <CardArt trick={trick} state={state} />
       {isGold && <GoldSheen width={width} isMoving={hasMovingSheen} />}
-      {width >= MIN_LABEL_WIDTH && <CardLabel trick={trick} width={width} />}
+      {hasLabel && width >= MIN_LABEL_WIDTH && <CardLabel trick={trick} width={width} />}
     </CardFrame>
   );
 });

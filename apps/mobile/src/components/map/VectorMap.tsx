@@ -5,8 +5,9 @@ import Svg from "react-native-svg";
 import type { MapViewProps } from "../../services/map";
 import { MAP_COLORS } from "../../theme/mapColors";
 import { CenterPin } from "./CenterPin";
+import { layOutCaptions } from "./captionLayout";
 import { useMapViewport } from "./useMapViewport";
-import { PinButton, ZoomButtons } from "./VectorMapControls";
+import { listCoveredAreas, PinButton, PinCaption, ZoomButtons } from "./VectorMapControls";
 import { GridLayer, HeatLayer, type MapLayerProps, RouteLayer } from "./VectorMapLayers";
 import { projectPosition, type Size, unprojectPoint } from "./viewport";
 
@@ -21,6 +22,8 @@ export function VectorMap({ Background, ...props }: VectorMapProps): ReactElemen
   const [size, setSize] = useState<Size | null>(null);
   const { viewport, panHandlers, changeZoom } = useMapViewport(props, size ?? INITIAL_SIZE);
   const isInteractive = mode === "interactive";
+  const bottomInset = props.bottomInset ?? 0;
+  const captions = layOutCaptions(pins, viewport, listCoveredAreas(viewport, bottomInset));
 
   const hasLayout = size !== null;
   const reportReady = useEffectEvent(() => props.onReady?.());
@@ -73,10 +76,11 @@ export function VectorMap({ Background, ...props }: VectorMapProps): ReactElemen
           onPress={() => props.onPinPress?.(pin.id)}
         />
       ))}
+      {captions.map(({ pinId, text, bounds }) => (
+        <PinCaption key={pinId} text={text} bounds={bounds} />
+      ))}
       {props.hasCenterPin ? <CenterPin /> : null}
-      {isInteractive ? (
-        <ZoomButtons bottomInset={props.bottomInset ?? 0} onZoom={changeZoom} />
-      ) : null}
+      {isInteractive ? <ZoomButtons bottomInset={bottomInset} onZoom={changeZoom} /> : null}
     </View>
   );
 }

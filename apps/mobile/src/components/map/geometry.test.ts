@@ -1,7 +1,9 @@
 import { describe, expect, it } from "@jest/globals";
 import fc from "fast-check";
 
+import type { MapPin } from "../../services/map";
 import { MAP_COLORS } from "../../theme/mapColors";
+import { layOutCaptions } from "./captionLayout";
 import { createRouteSegments } from "./routeSegments";
 import { createViewport, MAX_ZOOM, projectPosition, unprojectPoint } from "./viewport";
 
@@ -47,5 +49,38 @@ describe("createRouteSegments", () => {
       MAP_COLORS.speeds[0],
       MAP_COLORS.speeds.at(-1),
     ]);
+  });
+});
+
+describe("layOutCaptions", () => {
+  const viewport = createViewport({ center: CENTER, zoom: 10 }, SIZE);
+  const coveredAreas = [{ x: 0, y: 350, width: 100, height: 50 }];
+
+  function createPin(id: string, x: number, y: number): MapPin {
+    const position = unprojectPoint(viewport, { x, y });
+    return { ...position, id, kind: "spot", caption: "Los Lances", accessibilityLabel: id };
+  }
+
+  function getCaptionTops(pins: MapPin[]): Record<string, number> {
+    const captions = layOutCaptions(pins, viewport, coveredAreas);
+    return Object.fromEntries(captions.map(({ pinId, bounds }) => [pinId, Math.round(bounds.y)]));
+  }
+
+  it("positions a caption below its pin", () => {
+    expect(getCaptionTops([createPin("a", 200, 200)])).toEqual({ a: 220 });
+  });
+
+  it("positions a caption above its pin when another pin is below", () => {
+    const pins = [createPin("a", 200, 200), createPin("b", 230, 230)];
+    expect(getCaptionTops(pins)).toEqual({ a: 160, b: 250 });
+  });
+
+  it("positions a caption above its pin when a covered area is below", () => {
+    expect(getCaptionTops([createPin("a", 120, 340)])).toEqual({ a: 300 });
+  });
+
+  it("omits a caption when earlier captions occupy both sides", () => {
+    const pins = ["a", "b", "c"].map((id) => createPin(id, 200, 200));
+    expect(getCaptionTops(pins)).toEqual({ a: 220, b: 160 });
   });
 });

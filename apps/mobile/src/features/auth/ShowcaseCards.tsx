@@ -45,6 +45,7 @@ export function ShowcaseCards(): ReactElement {
                 trick={getTrick(trickId)}
                 state={offset === 0 ? "mastered" : "landed"}
                 width={centerWidth}
+                hasLabel={offset === 0}
               />
             </Animated.View>
           </View>

@@ -37,7 +37,7 @@ export function CurrentReadings({ hours }: { hours: readonly OutlookHour[] }): R
         label={`${t("conditions:wind.title")} · ${getCompassPoint(hour.windDir)}`}
         value={Math.round(hour.windKt)}
         unit={t("gusts", { gust: Math.round(hour.gustKt) })}
-        className="shrink"
+        className="min-w-[40%] shrink"
       />
       {wave ? (
         <Stat

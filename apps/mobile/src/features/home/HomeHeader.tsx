@@ -5,7 +5,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
-import { Badge, Text } from "../../components";
+import { Badge, Text, useIsNarrowScreen } from "../../components";
 import { useProfile } from "../../hooks/riderData";
 import { useThemeColors } from "../../theme";
 import { OwnAvatar } from "../profile";
@@ -15,6 +15,9 @@ export function HomeHeader({ spotName }: { spotName: string }): ReactElement {
   const navigation = useNavigation();
   const colors = useThemeColors();
   const { travelMode } = useProfile();
+  const isNarrowScreen = useIsNarrowScreen();
+  // On a narrow screen the badge would truncate the name, so the icon shows travel mode.
+  const SpotIcon = travelMode && isNarrowScreen ? Plane : MapPin;
   return (
     <View className="flex-row items-center justify-between gap-3">
       <Pressable
@@ -23,11 +26,11 @@ export function HomeHeader({ spotName }: { spotName: string }): ReactElement {
         onPress={() => navigation.navigate("Spots")}
         className="min-h-11 shrink flex-row items-center gap-2 active:opacity-60"
       >
-        <MapPin size={18} color={colors.text} />
+        <SpotIcon size={18} color={colors.text} />
         <Text variant="heading" numberOfLines={1} className="shrink">
           {spotName}
         </Text>
-        {travelMode && <Badge kind="neutral" icon={Plane} label={t("travel")} />}
+        {travelMode && !isNarrowScreen && <Badge kind="neutral" icon={Plane} label={t("travel")} />}
       </Pressable>
       <Pressable
         role="button"

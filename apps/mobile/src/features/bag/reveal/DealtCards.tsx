@@ -23,6 +23,7 @@ const FLIP_DELAY_MS = 380;
 type DealtCardProps = {
   trick: Trick;
   isGold: boolean;
+  isOnTop: boolean;
   width: number;
   offsetX: number;
   tiltDeg: number;
@@ -46,6 +47,7 @@ function CardBack({ width }: { width: number }): ReactElement {
 function DealtCard({
   trick,
   isGold,
+  isOnTop,
   width,
   offsetX,
   tiltDeg,
@@ -80,6 +82,7 @@ function DealtCard({
             state={isGold ? "mastered" : "landed"}
             width={width}
             hasMovingSheen
+            hasLabel={isOnTop}
           />
         }
         back={
@@ -128,6 +131,7 @@ export function DealtCards({
               key={trick.id}
               trick={trick}
               isGold={isGold}
+              isOnTop={index === 0}
               width={width}
               offsetX={stepsFromCenter * spacing}
               tiltDeg={isSingle ? 3 : stepsFromCenter * FAN_STEP_DEG}

@@ -3,17 +3,18 @@ import Video from "lucide-react-native/icons/video";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "../../../components";
+import { Button, useIsNarrowScreen } from "../../../components";
 
 type AddClipButtonProps = { trickId: string; variant: "primary" | "outline" };
 
 export function AddClipButton({ trickId, variant }: AddClipButtonProps): ReactElement {
   const { t } = useTranslation("clips");
   const navigation = useNavigation();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <Button
       label={t("add.title")}
-      icon={Video}
+      icon={isNarrowScreen ? undefined : Video}
       variant={variant}
       onPress={() => navigation.navigate("AddClip", { trickId })}
       className="flex-1"

@@ -4,7 +4,7 @@ import Sparkles from "lucide-react-native/icons/sparkles";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "../../../components";
+import { Button, useIsNarrowScreen } from "../../../components";
 import { useLocalWrite } from "../../../hooks/useLocalWrite";
 import { markTricksLanded } from "../../../repositories/bag";
 import { useServices } from "../../../services/ServicesContext";
@@ -19,6 +19,7 @@ export function LandedButton({ trick, entry, isPreview }: LandedButtonProps): Re
   const { clock } = useServices();
   const markLanded = useLocalWrite(markTricksLanded);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const isNarrowScreen = useIsNarrowScreen();
 
   function markTrick(): void {
     markLanded.mutate([{ trickId: trick.id, source: "manual", markedAt: clock.getTime() }], {
@@ -50,10 +51,10 @@ export function LandedButton({ trick, entry, isPreview }: LandedButtonProps): Re
       ) : (
         <Button
           label={t("detail.markLanded")}
-          icon={Check}
+          icon={isNarrowScreen ? undefined : Check}
           isBusy={markLanded.isPending}
           onPress={markTrick}
-          className="flex-1"
+          className={isNarrowScreen ? "max-w-[60%]" : "flex-1"}
         />
       )}
       <UnmarkDialog

@@ -21,7 +21,7 @@ test("subscription", async ({ openPhone }) => {
     .getByRole("radiogroup")
     .evaluate((offers) => offers.scrollIntoView({ block: "start" }));
   await captureScreen(page, "subscription", "benefits");
-  await page.getByRole("button", { name: "Privacy" }).scrollIntoViewIfNeeded();
+  await page.getByRole("button", { name: "Terms of Use" }).scrollIntoViewIfNeeded();
   await captureScreen(page, "subscription", "terms");
 
   await navigateTo(page, "Tabs");

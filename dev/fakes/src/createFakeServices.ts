@@ -101,6 +101,7 @@ export function createFakeServices(options: FakeServicesOptions): {
     preferences: createFakePreferenceStore(options.storage),
     socket: createFakeSocket(network, options.socket),
     sqlite: options.sqlite,
+    termsUrl: "https://example.com/terms",
     videoPlayer: fakeVideoPlayer,
   };
 

@@ -52,6 +52,7 @@ export function createNativeServices(): Services {
     sqlite: sqliteService,
     staging: stagingService,
     subscription: subscriptionService,
+    termsUrl: settings.termsUrl,
     videoPlayer: videoPlayerService,
     watchLink: watchLinkService,
   };

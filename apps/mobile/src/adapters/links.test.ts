@@ -7,6 +7,7 @@ jest.mock("expo-linking", () => ({
   addEventListener: jest.fn(),
   clearInitialURL: jest.fn(),
   getLinkingURL: () => "spindrift://launch",
+  openURL: jest.fn(),
 }));
 
 it("reports the launch URL and later URLs", () => {
@@ -16,4 +17,10 @@ it("reports the launch URL and later URLs", () => {
   jest.mocked(Linking.addEventListener).mock.lastCall?.[1]({ url: "spindrift://later" });
 
   expect(listener.mock.calls).toEqual([["spindrift://launch"], ["spindrift://later"]]);
+});
+
+it("passes a web URL to the system", async () => {
+  await linkService.openInBrowser("https://example.com/terms");
+
+  expect(Linking.openURL).toHaveBeenCalledWith("https://example.com/terms");
 });

@@ -7,6 +7,7 @@ export type Settings = {
   googleClientId: string | undefined;
   mapboxToken: string | undefined;
   sentryDsn: string | undefined;
+  termsUrl: string | undefined;
 };
 
 /** Expo inlines each `EXPO_PUBLIC_` variable when it bundles. */
@@ -22,5 +23,6 @@ export function readSettings(): Settings {
     }),
     mapboxToken: process.env.EXPO_PUBLIC_MAPBOX_TOKEN,
     sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
+    termsUrl: process.env.EXPO_PUBLIC_TERMS_URL,
   };
 }

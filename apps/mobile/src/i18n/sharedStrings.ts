@@ -33,6 +33,10 @@ export const sharedStrings = {
   errorTitle: "That didn’t land",
   offlineTitle: "You’re offline",
   saveFailed: "That wasn’t saved. Try again.",
+  terms: {
+    title: "Terms of Use",
+    failed: "The terms couldn’t be opened. Check that this phone has a web browser.",
+  },
   discard: {
     title: "Discard your changes?",
     message: "What you entered here hasn’t been saved.",

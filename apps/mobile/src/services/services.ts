@@ -48,6 +48,8 @@ export type Services = {
   sqlite: SqliteService;
   staging: StagingService;
   subscription: SubscriptionService;
+  /** The operator's terms of use, if the build sets them. */
+  termsUrl: string | undefined;
   videoPlayer: VideoPlayerService;
   watchLink: WatchLinkService;
 };

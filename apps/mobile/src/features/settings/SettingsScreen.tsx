@@ -1,7 +1,9 @@
 import Ban from "lucide-react-native/icons/ban";
+import ExternalLink from "lucide-react-native/icons/external-link";
 import FileText from "lucide-react-native/icons/file-text";
 import HeartPulse from "lucide-react-native/icons/heart-pulse";
 import MapPin from "lucide-react-native/icons/map-pin";
+import ScrollText from "lucide-react-native/icons/scroll-text";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import Watch from "lucide-react-native/icons/watch";
@@ -12,6 +14,7 @@ import { View } from "react-native";
 import { BrandMark, ListRow, Screen, Text } from "../../components";
 import { useSpots } from "../../hooks/riderData";
 import { useIsPaid } from "../../hooks/useIsPaid";
+import { useOpenTerms } from "../../hooks/useOpenTerms";
 import type { RootScreenProps } from "../../navigation/params";
 import { useServices } from "../../services/ServicesContext";
 import { useThemeColors } from "../../theme";
@@ -27,12 +30,13 @@ import { SyncRow } from "./sync/SyncRow";
 import { UnitsRow } from "./UnitsRow";
 
 export function SettingsScreen({ navigation }: RootScreenProps<"Settings">): ReactElement {
-  const { t } = useTranslation("settings");
+  const { t } = useTranslation(["settings", "shared"]);
   const colors = useThemeColors();
   const { appVersion } = useServices();
   const spotCount = useSpots().length;
   const isPaid = useIsPaid();
   const pairing = usePairing();
+  const openTerms = useOpenTerms();
 
   return (
     <Screen title={t("title")} onBack={navigation.goBack}>
@@ -87,6 +91,14 @@ export function SettingsScreen({ navigation }: RootScreenProps<"Settings">): Rea
           title={t("privacy.title")}
           onPress={() => navigation.navigate("Privacy")}
         />
+        {openTerms && (
+          <ListRow
+            icon={ScrollText}
+            title={t("shared:terms.title")}
+            trailing={<ExternalLink size={18} color={colors.textMuted} />}
+            onPress={openTerms}
+          />
+        )}
         <ListRow
           icon={FileText}
           title={t("licences.title")}

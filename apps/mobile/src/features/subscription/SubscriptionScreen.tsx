@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { Banner, Button, Panel, Screen, SectionHeader, Skeleton, Text } from "../../components";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useIsPaid } from "../../hooks/useIsPaid";
+import { useOpenTerms } from "../../hooks/useOpenTerms";
 import type { RootScreenProps } from "../../navigation/params";
 import { BenefitGrid } from "./BenefitGrid";
 import { MembershipHero } from "./MembershipHero";
@@ -23,6 +24,7 @@ export function SubscriptionScreen({ navigation }: RootScreenProps<"Subscription
   const { t } = useTranslation(["subscription", "watch", "shared"]);
   const isPaid = useIsPaid();
   const isOffline = useIsOffline();
+  const openTerms = useOpenTerms();
   const { offers, entitlement, planId, selectPlan, runAction, runningAction, notice } =
     useSubscriptionScreen();
   const offer = offers.data?.find((candidate) => candidate.planId === planId);
@@ -117,6 +119,7 @@ export function SubscriptionScreen({ navigation }: RootScreenProps<"Subscription
           label={t("privacy")}
           onPress={() => navigation.navigate("Privacy")}
         />
+        {openTerms && <Button variant="text" label={t("shared:terms.title")} onPress={openTerms} />}
       </View>
     </Screen>
   );

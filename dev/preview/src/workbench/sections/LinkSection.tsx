@@ -1,9 +1,11 @@
 import { type ReactElement, useState } from "react";
+import { useStore } from "zustand";
 
 import { Section, type SectionProps } from "../Section";
 
 export function LinkSection({ phone: { links } }: SectionProps): ReactElement {
   const [url, setUrl] = useState("spindrift://join/DAWN24");
+  const { browserUrl } = useStore(links.store);
   return (
     <Section title="Links">
       <label>
@@ -13,6 +15,7 @@ export function LinkSection({ phone: { links } }: SectionProps): ReactElement {
       <button type="button" onClick={() => links.openUrl(url)}>
         Open link
       </button>
+      {browserUrl && <p>Opened in the browser: {browserUrl}</p>}
     </Section>
   );
 }

@@ -7,7 +7,7 @@ import { holdThenFailRequests } from "../support/requests";
 import { createRider } from "../support/riders";
 import { captureScreen } from "../support/screenshots";
 
-function pressButton(page: Page, name: string): Promise<void> {
+function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole("button", { name, exact: true }).last().click();
 }
 
@@ -58,7 +58,7 @@ test("crews: a first crew", async ({ openPhone }) => {
 
   await page.evaluate(() => window.spindrift.push.store.setState({ promptResult: "denied" }));
   await page.getByRole("tab", { name: "Members" }).click();
-  await pressButton(page, "Turn on");
+  await pressButton(page, /^Turn on/);
   await page.getByText(/Notifications are off/).waitFor();
   await captureScreen(page, "crew-members", "push-denied");
   await pressButton(page, "Delete crew");
@@ -135,7 +135,7 @@ test("crews: list, leaderboard and members", async ({ openPhone }) => {
   await page.getByText("Dawn Raiders").waitFor();
   await captureScreen(page, "crews", "default");
 
-  await pressButton(page, "Turn on");
+  await pressButton(page, /^Turn on/);
   await navigateTo(page, "Crew", { crewId: crew.crewId, tab: "leaderboard" });
   await page.getByText("Points in the last 30 days").waitFor();
   await captureScreen(page, "crew-leaderboard", "default");
@@ -176,7 +176,7 @@ test("crews: chat and moderation", async ({ openPhone }) => {
   });
   await page.reload();
   await navigateTo(page, "Crew", { crewId: crew.crewId });
-  await pressButton(page, "Turn on");
+  await pressButton(page, /^Turn on/);
   await getMessage(page, "Only took 31 tries").waitFor();
   await captureScreen(page, "crew-chat", "default");
 

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import Plus from "lucide-react-native/icons/plus";
 import Ticket from "lucide-react-native/icons/ticket";
+import Users from "lucide-react-native/icons/users";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
@@ -13,6 +14,7 @@ import {
   QueryPlaceholder,
   Screen,
   SkeletonList,
+  useIsShortScreen,
 } from "../../components";
 import { useNow } from "../../hooks/useNow";
 import { ConnectionBanner } from "./ConnectionBanner";
@@ -27,6 +29,7 @@ export function CrewsScreen(): ReactElement {
   const navigation = useNavigation();
   const query = useCrews();
   const now = useNow();
+  const isShortScreen = useIsShortScreen();
   const [isCreating, setIsCreating] = useState(false);
   const crews = [...(query.data ?? [])].sort((a, b) => getActivityTime(b) - getActivityTime(a));
   const createAction = { label: t("create.title"), icon: Plus, onPress: () => setIsCreating(true) };
@@ -54,6 +57,7 @@ export function CrewsScreen(): ReactElement {
           <View>
             <EmptyState
               artwork={<CrewArtwork />}
+              icon={isShortScreen ? Users : undefined}
               title={t("list.emptyTitle")}
               message={t("list.emptyMessage")}
               action={createAction}

@@ -126,6 +126,7 @@ export const crewsStrings = {
     channelName: "Crew messages",
     prompt: "Know when your crew writes.",
     enable: "Turn on",
+    enableNotifications: "Turn on notifications",
     denied: "Notifications are off. Chat works while the app is open.",
     openSettings: "Settings",
   },

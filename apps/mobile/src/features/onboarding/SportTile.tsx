@@ -5,7 +5,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
-import { CardArt, Text } from "../../components";
+import { CardArt, Text, useIsNarrowScreen } from "../../components";
 import { FIXED_COLORS, SPORT_COLORS } from "../../theme";
 
 const ARTWORK_TRICK_IDS: Record<Sport, string> = {
@@ -18,7 +18,8 @@ const ARTWORK_TRICK_IDS: Record<Sport, string> = {
 type SportTileProps = { sport: Sport; isSelected: boolean; onPress: () => void };
 
 export function SportTile({ sport, isSelected, onPress }: SportTileProps): ReactElement {
-  const { t } = useTranslation("onboarding");
+  const { t } = useTranslation(["onboarding", "shared"]);
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <Pressable
       role="checkbox"
@@ -38,7 +39,7 @@ export function SportTile({ sport, isSelected, onPress }: SportTileProps): React
         </View>
         <View className="px-3 pb-2.5 pt-2">
           <Text variant="bodyStrong" tone="white" numberOfLines={1} adjustsFontSizeToFit>
-            {t(`sports.name.${sport}`)}
+            {isNarrowScreen ? t(`shared:sport.${sport}`) : t(`sports.name.${sport}`)}
           </Text>
           <Text variant="caption" tone="white" className="opacity-80">
             {t("sports.trickCount", { count: getSportTricks(sport).length })}

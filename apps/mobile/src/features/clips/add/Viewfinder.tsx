@@ -31,7 +31,7 @@ function Frame({ trick, picture, children }: FrameProps): ReactElement {
       <View className="mt-20 gap-0.5 px-7 pb-7 pt-14">
         <LinearGradient
           colors={SCRIM_COLORS}
-          locations={[0, 0.4, 1]}
+          locations={[0, 0.3, 1]}
           style={StyleSheet.absoluteFill}
         />
         <Text variant="overline" tone="muted">

@@ -7,7 +7,14 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { Avatar, MediaImage, SCREEN_PADDING, Skeleton, Text } from "../../../components";
+import {
+  Avatar,
+  MediaImage,
+  SCREEN_PADDING,
+  Skeleton,
+  Text,
+  useIsNarrowScreen,
+} from "../../../components";
 import { FIXED_COLORS } from "../../../theme";
 import type { Clip, ClipSource } from "../queries";
 
@@ -40,6 +47,7 @@ export function ClipTile({ clip, source }: { clip: Clip; source: ClipSource }): 
   const navigation = useNavigation();
   const trickName = findTrick(clip.trickId)?.name ?? t("unknownTrick");
   const showsRider = "trickId" in source;
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <Pressable
       role="button"
@@ -57,7 +65,9 @@ export function ClipTile({ clip, source }: { clip: Clip; source: ClipSource }): 
       <View className="flex-1 items-end justify-between p-2">
         <DurationPill durationMs={clip.durationS * 1000} />
         <View className="flex-row items-center gap-1.5 self-stretch">
-          {showsRider && <Avatar name={clip.displayName} url={clip.avatarUrl} size={22} />}
+          {showsRider && !isNarrowScreen && (
+            <Avatar name={clip.displayName} url={clip.avatarUrl} size={22} />
+          )}
           <Text
             variant="captionStrong"
             tone="white"

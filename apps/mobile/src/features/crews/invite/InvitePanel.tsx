@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Button, IconButton, Seascape, Text } from "../../../components";
+import { Button, IconButton, Seascape, Text, useIsNarrowScreen } from "../../../components";
 import { copyText } from "../copyText";
 import type { Crew } from "../crewList";
 import { useShareInvite } from "./useShareInvite";
@@ -12,6 +12,7 @@ import { useShareInvite } from "./useShareInvite";
 function InviteCode({ crewName, code }: { crewName: string; code: string }): ReactElement {
   const { t } = useTranslation("crews");
   const shareInvite = useShareInvite();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <>
       <View className="flex-row items-center">
@@ -20,7 +21,7 @@ function InviteCode({ crewName, code }: { crewName: string; code: string }): Rea
             {t("invite.code")}
           </Text>
           <Text
-            variant="numberMedium"
+            variant={isNarrowScreen ? "number" : "numberMedium"}
             numberOfLines={1}
             adjustsFontSizeToFit
             className="tracking-[6px]"

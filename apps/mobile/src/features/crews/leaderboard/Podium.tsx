@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { Avatar, Hero, Text } from "../../../components";
-import { FIXED_COLORS } from "../../../theme";
+import { FIXED_COLORS, type GradientColors, HERO_GRADIENT } from "../../../theme";
 import { type Entry, useEntryActions } from "./useEntryActions";
 
 export const PODIUM_SIZE = 3;
@@ -13,6 +13,8 @@ export const PODIUM_SIZE = 3;
 const STEP_ORDER = [1, 0, 2];
 const STEP_HEIGHTS = [116, 96, 80];
 const STEP_CLASSES = "w-full items-center rounded-t-2xl bg-white/15 py-2";
+/** Omits the lightest stop, on which the captions of the steps have a contrast below 4.5:1. */
+const PODIUM_GRADIENT: GradientColors = [HERO_GRADIENT[0], HERO_GRADIENT[1]];
 
 function PodiumStep({ entry }: { entry: Entry }): ReactElement {
   const { t } = useTranslation("crews");
@@ -65,7 +67,7 @@ function OpenStep({ index }: { index: number }): ReactElement {
 export function Podium({ leaders }: { leaders: Entry[] }): ReactElement {
   const { t } = useTranslation("crews");
   return (
-    <Hero shape="panel" className="gap-3">
+    <Hero shape="panel" colors={PODIUM_GRADIENT} className="gap-3">
       <Text variant="overline" tone="muted" role="heading" className="text-center">
         {t("leaderboard.period")}
       </Text>

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Banner } from "../../../components";
+import { Banner, Button, useIsNarrowScreen } from "../../../components";
 import { useProfile } from "../../../hooks/riderData";
 import { usePushPermission } from "./usePushPermission";
 
@@ -15,9 +15,23 @@ export function PushBanner({ isRefusalShown, className }: PushBannerProps): Reac
   const { t } = useTranslation("crews");
   const { notifyCrewMessages } = useProfile();
   const { permission, enablePush } = usePushPermission();
+  const isNarrowScreen = useIsNarrowScreen();
   const isDenied = permission === "denied";
   const isShown = permission === "undetermined" || (isDenied && isRefusalShown);
   if (!notifyCrewMessages || !isShown) return null;
+  // On a narrow screen the banner wraps to three lines, which cover half of the chat.
+  if (isNarrowScreen && !isDenied) {
+    return (
+      <Button
+        variant="outline"
+        size="small"
+        icon={Bell}
+        label={t("push.enableNotifications")}
+        onPress={enablePush}
+        className={className}
+      />
+    );
+  }
   return (
     <View className={className}>
       <Banner

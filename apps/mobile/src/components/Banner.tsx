@@ -42,7 +42,7 @@ export function Banner({ kind, message, icon, action }: BannerProps): ReactEleme
           variant="label"
           role={kind === "error" ? "alert" : undefined}
           aria-live="polite"
-          className="min-w-[160px] flex-1 py-2.5"
+          className="shrink grow basis-[160px] py-2.5"
         >
           {message}
         </Text>

@@ -72,6 +72,7 @@ export const strings = {
   "trick.inBag": "In your bag",
   "trick.landCount_one": "You’ve landed it once",
   "trick.landCount_other": "You’ve landed it {{count}} times",
+  "trick.heading": "{{sport}} · {{band}}",
   "trick.tally": "{{landCount}} of {{attemptCount}} today",
   "suggestion.next": "Up next",
   "suggestion.reset": "Reset with",

@@ -21,7 +21,10 @@ function createTrickOption(trick: WatchTrick, bag: Bag): Option {
   return {
     id: trick.id,
     label: trick.name,
-    heading: translate(`band.${trick.band}`),
+    heading: translate("trick.heading", {
+      sport: translate(`sport.${trick.sport}`),
+      band: translate(`band.${trick.band}`),
+    }),
     detail: describeLandCount(trick.id, bag),
     action: { type: "select", trickId: trick.id },
   };

@@ -4,10 +4,15 @@ import { G, Line, Text as SvgText } from "react-native-svg";
 import { FONTS, useThemeColors } from "../../theme";
 import type { ChartScale } from "./chartScale";
 
-type GridLinesProps = { scale: ChartScale; lines: readonly { value: number; label: string }[] };
+type GridLinesProps = {
+  scale: ChartScale;
+  lines: readonly { value: number; label: string }[];
+  /** The distance from a line to its label's baseline. */
+  labelOffset?: number;
+};
 
 /** Horizontal lines, each labelled above its right end. */
-export function GridLines({ scale, lines }: GridLinesProps): ReactElement {
+export function GridLines({ scale, lines, labelOffset = 3 }: GridLinesProps): ReactElement {
   const colors = useThemeColors();
   return (
     <G>
@@ -15,7 +20,7 @@ export function GridLines({ scale, lines }: GridLinesProps): ReactElement {
         const y = scale.getY(value);
         const textProps = {
           x: scale.width - 2,
-          y: y - 3,
+          y: y - labelOffset,
           textAnchor: "end",
           fontFamily: FONTS.strong,
           fontSize: 11,

@@ -171,8 +171,9 @@ export const analyticsStrings = {
     ready_other:
       "{{remaining}} to go, about {{count}} more sessions. Your sessions earned {{earned}} in the last {{days}}.",
     sample: "{{sessions}} in {{days}}",
-    tooFewSessions: "A date needs {{minSessionCount}} sessions within {{paceDayCount}} days.",
-    tooFewDays: "A date needs {{minDayCount}} days of riding history.",
+    tooFewSessions:
+      "Ride {{minSessionCount}} sessions in {{paceDayCount}} days to get your level-up date.",
+    tooFewDays: "After {{minDayCount}} days of riding history, your level-up date shows here.",
     noPoints: "Land a new trick in a session, or turn one gold, to get a date.",
     tooFar: "At this pace it’s more than two years away. New tricks score the most.",
   },

@@ -47,7 +47,8 @@ export function formatWindow({ startsAt, endsAt }: GoWindow, clock: ForecastCloc
   };
   const day =
     dayNames[getLocalDayKey(startsAt, timeZone)] ?? formatLocalTime(startsAt, timeZone, "dddd");
-  return `${day} ${formatLocalTime(startsAt, timeZone)}–${formatLocalTime(endsAt, timeZone)}`;
+  // U+2060 WORD JOINER prevents a line break inside the time range.
+  return `${day} ${formatLocalTime(startsAt, timeZone)}–\u2060${formatLocalTime(endsAt, timeZone)}`;
 }
 
 /** "Updated 12 min ago". */

@@ -49,7 +49,7 @@ describe("HomeScreen", () => {
     await renderApp(phone);
 
     expect(await screen.findByText("Kite is on, but it’s dark.")).toBeOnTheScreen();
-    expect(screen.getByText("Next kite window tomorrow 07:00–22:00.")).toBeOnTheScreen();
+    expect(screen.getByText("Next kite window tomorrow 07:00–\u206022:00.")).toBeOnTheScreen();
   });
 
   it("names the day on which a window ends under the midnight sun", async () => {

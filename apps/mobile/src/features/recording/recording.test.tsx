@@ -66,6 +66,16 @@ describe("Start session", () => {
     await waitFor(() => expect(app.controls.location.store.getState().isTracking).toBe(true));
   });
 
+  it("shows no GPS when tracking fails to start", async () => {
+    const app = await openApp();
+    app.controls.location.setAccess("always");
+    jest.spyOn(app.services.location, "startTracking").mockRejectedValue(new Error("no provider"));
+    await app.navigate("StartSession");
+    await pressButton("Start kite session");
+
+    expect(await screen.findByText("No GPS")).toBeOnTheScreen();
+  });
+
   it("shows the reason for the chosen sport's verdict", async () => {
     const profile = buildProfile({ sports: ["kite", "wake"] });
     const app = await openApp(createForecastPhone({ profile }));

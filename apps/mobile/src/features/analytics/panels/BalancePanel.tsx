@@ -5,7 +5,7 @@ import { View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 
 import { Text } from "../../../components";
-import { SPORT_COLORS } from "../../../theme";
+import { SPORT_COLORS, useSystemPalette } from "../../../theme";
 import {
   describeSessionCount,
   formatPercent,
@@ -23,7 +23,13 @@ const NOTABLE_IDLE_DAY_COUNT = 21;
 
 type BalancePanelProps = { balance: readonly SportShare[] };
 
+/** The base shades have a contrast under 3:1 on the dark surface. */
+function useSportShade(): "light" | "base" {
+  return useSystemPalette() === "dark" ? "light" : "base";
+}
+
 function BalanceRing({ balance }: BalancePanelProps): ReactElement {
+  const shade = useSportShade();
   const center = RING_SIZE / 2;
   return (
     <Svg width={RING_SIZE} height={RING_SIZE}>
@@ -36,7 +42,7 @@ function BalanceRing({ balance }: BalancePanelProps): ReactElement {
             cy={center}
             r={RING_RADIUS}
             fill="none"
-            stroke={SPORT_COLORS[sport].base}
+            stroke={SPORT_COLORS[sport][shade]}
             strokeWidth={RING_WIDTH}
             strokeDasharray={[Math.max(0, share * RING_LENGTH - ARC_GAP), RING_LENGTH]}
             transform={`rotate(${start * 360 - 90} ${center} ${center})`}
@@ -49,6 +55,7 @@ function BalanceRing({ balance }: BalancePanelProps): ReactElement {
 
 export function BalancePanel({ balance }: BalancePanelProps): ReactElement {
   const { t } = useTranslation(["analytics", "shared"]);
+  const shade = useSportShade();
   const sessionCount = balance.reduce((sum, { totals }) => sum + totals.sessionCount, 0);
   const [leading] = balance;
   const panelProps = { title: t("balance.title"), sample: describeSessionCount(sessionCount) };
@@ -81,7 +88,7 @@ export function BalancePanel({ balance }: BalancePanelProps): ReactElement {
             <View key={sport} accessible className="flex-row items-center gap-2">
               <View
                 className="h-3 w-3 rounded-full"
-                style={{ backgroundColor: SPORT_COLORS[sport].base }}
+                style={{ backgroundColor: SPORT_COLORS[sport][shade] }}
               />
               <Text variant="label" className="flex-1">
                 {t(`shared:sport.${sport}`)}

@@ -66,19 +66,19 @@ export function CalendarGrid(props: CalendarGridProps): ReactElement {
   });
 
   return (
-    <View className="-mb-2 flex-row gap-1.5">
+    <View className="flex-row gap-1.5">
       <View aria-hidden>
         {WEEKDAY_INDEXES.map((index) => (
-          <Text
-            key={index}
-            variant="caption"
-            tone="muted"
-            allowFontScaling={false}
-            className="text-center"
-            style={{ fontSize: 11, lineHeight: rowHeight }}
-          >
-            {weekdayLetters[index]}
-          </Text>
+          <View key={index} className="items-center justify-center" style={{ height: rowHeight }}>
+            <Text
+              variant="caption"
+              tone="muted"
+              allowFontScaling={false}
+              style={{ fontSize: 11, lineHeight: 14 }}
+            >
+              {weekdayLetters[index]}
+            </Text>
+          </View>
         ))}
       </View>
       <View className="flex-1">

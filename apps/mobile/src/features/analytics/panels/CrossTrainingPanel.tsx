@@ -5,7 +5,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
-import { Text, TrickCard } from "../../../components";
+import { Text, TrickCard, useIsNarrowScreen } from "../../../components";
 import { useThemeColors } from "../../../theme";
 import { getLowerSportName } from "../formatFigures";
 import { InsightPanel, WithheldNote } from "../InsightPanel";
@@ -17,20 +17,21 @@ function LinkRow({ link }: { link: CrossTrainingLink }): ReactElement {
   const { t } = useTranslation(["analytics", "shared"]);
   const navigation = useNavigation();
   const colors = useThemeColors();
+  const isNarrow = useIsNarrowScreen();
   const { source, sourceEntry, target, missingPrerequisiteCount } = link;
   const isReady = missingPrerequisiteCount === 0;
   return (
     <Pressable
       role="button"
       onPress={() => navigation.navigate("TrickDetail", { trickId: target.id })}
-      className="flex-row items-center gap-3 active:opacity-60"
+      className={`active:opacity-60 ${isNarrow ? "gap-1" : "flex-row items-center gap-3"}`}
     >
       <View aria-hidden className="flex-row items-center gap-1">
         <TrickCard trick={source} state={sourceEntry.state} width={CARD_WIDTH} />
         <ArrowRight size={14} color={colors.textMuted} />
         <TrickCard trick={target} state={isReady ? "available" : "locked"} width={CARD_WIDTH} />
       </View>
-      <View className="flex-1">
+      <View className={isNarrow ? undefined : "flex-1"}>
         <Text variant="bodyStrong">
           {t("links.target", { sport: t(`shared:sport.${target.sport}`), trick: target.name })}
         </Text>

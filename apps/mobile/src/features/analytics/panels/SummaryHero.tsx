@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Hero, Stat, Text } from "../../../components";
+import { Hero, Stat, Text, useIsNarrowScreen } from "../../../components";
 import { useProfile } from "../../../hooks/riderData";
 import {
   formatMetric,
@@ -19,6 +19,7 @@ const SECONDARY_METRICS = ["distance", "topSpeed", "landingRate", "points"] as c
 export function SummaryHero({ analytics }: { analytics: Analytics }): ReactElement {
   const { t } = useTranslation("analytics");
   const { units } = useProfile();
+  const isNarrow = useIsNarrowScreen();
   const { totals, range, winds, spots } = analytics;
   const findings = [
     ...winds.flatMap(({ sport, comparison: { leader } }) =>
@@ -51,6 +52,7 @@ export function SummaryHero({ analytics }: { analytics: Analytics }): ReactEleme
               label={t(`metric.${metric}`)}
               value={value}
               unit={unit || undefined}
+              className={isNarrow ? "grow basis-2/5" : undefined}
             />
           );
         })}

@@ -26,7 +26,9 @@ import { ChartReadout } from "./ChartReadout";
 
 const AXIS_LABEL_COUNT = 4;
 /** Leaves room above the best bucket for its label. */
-const HEADROOM_FACTOR = 1.16;
+const HEADROOM_FACTOR = 1.18;
+/** Clears the marker of a point that lies on the best line. */
+const BEST_LABEL_OFFSET = 8;
 
 const DATE_TEMPLATES: Record<BucketUnit, { axis: string; readout: string }> = {
   day: { axis: "D MMM", readout: "dddd D MMM" },
@@ -119,6 +121,7 @@ export function TrendChart({ analytics, metric }: TrendChartProps): ReactElement
           <>
             <GridLines
               scale={scale}
+              labelOffset={BEST_LABEL_OFFSET}
               lines={[
                 {
                   value: bestValue,

@@ -80,6 +80,7 @@ function WindChart({ sport, comparison: { groups } }: WindPanelProps): ReactElem
             tone="muted"
             maxFontSizeMultiplier={1.15}
             className="flex-1 text-center"
+            style={{ fontSize: 12 }}
           >
             {formatKnotRange(key)}
           </Text>

@@ -5,12 +5,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Button, Text } from "../../../components";
+import { Button, Text, useIsNarrowScreen } from "../../../components";
 
 type LastAttemptBarProps = { attempts: readonly Attempt[]; onUndo: (attemptId: string) => void };
 
 export function LastAttemptBar({ attempts, onUndo }: LastAttemptBarProps): ReactElement {
   const { t } = useTranslation(["recording", "shared"]);
+  const isNarrow = useIsNarrowScreen();
   const attempt = attempts.at(-1);
   if (!attempt) {
     return (
@@ -42,7 +43,7 @@ export function LastAttemptBar({ attempts, onUndo }: LastAttemptBarProps): React
       </Text>
       <Button
         variant="text"
-        icon={Undo2}
+        icon={isNarrow ? undefined : Undo2}
         label={t("live.undo")}
         onPress={() => onUndo(attempt.id)}
       />

@@ -4,6 +4,7 @@ import Satellite from "lucide-react-native/icons/satellite";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
+import { useStore } from "zustand";
 
 import { Text } from "../../../components";
 import { useNow } from "../../../hooks/useNow";
@@ -11,7 +12,7 @@ import { useThemeColors } from "../../../theme";
 import { findLocationProblem } from "../locationProblem";
 import type { Recording } from "../recorder/Recording";
 import { useLocationPermission } from "../useLocationPermission";
-import { useHeartRate } from "../useRecorder";
+import { useHeartRate, useRecorder } from "../useRecorder";
 
 const PILL_CLASSES =
   "h-9 flex-row items-center gap-1.5 rounded-full border border-border bg-surface px-2";
@@ -34,7 +35,9 @@ export function GpsPill({
   const { gpsQuality } = recording.getLiveReading(useNow(1000));
   const { permission } = useLocationPermission();
   const problem = permission && findLocationProblem(permission);
-  const status = problem && problem !== "backgroundDenied" ? "off" : gpsQuality;
+  const { hasTrackingFailed } = useStore(useRecorder().sensors.state);
+  const isOff = hasTrackingFailed || (problem && problem !== "backgroundDenied");
+  const status = isOff ? "off" : gpsQuality;
   const tone = GPS_TONES[status];
   return (
     <View

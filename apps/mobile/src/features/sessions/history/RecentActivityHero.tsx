@@ -25,7 +25,12 @@ function ActivitySummary({ activity }: { activity: RecentActivity }): ReactEleme
   const { units } = useProfile();
   const size = useIsNarrowScreen() ? "small" : "regular";
   const { days, sessionCount, durationMs, distanceM } = activity;
-  if (sessionCount === 0) return <Text variant="titleSmall">{t("recent.none")}</Text>;
+  if (sessionCount === 0)
+    return (
+      <Text variant="titleSmall" className="mb-2">
+        {t("recent.none")}
+      </Text>
+    );
 
   const bars = days.map(({ durationMs: value, sport }, index) => ({
     index,

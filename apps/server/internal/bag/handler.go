@@ -38,7 +38,7 @@ func Register(p *platform.Platform) {
 		OperationID: "getBag", Method: http.MethodGet, Path: "/bag",
 		Summary: "Get the caller's bag, points and level",
 	}, func(ctx context.Context, _ *struct{}) (*httpapi.Response[Bag], error) {
-		entries, err := listEntries(ctx, p.Pool, auth.GetUserID(ctx))
+		entries, err := listEntries(ctx, p.Reader, auth.GetUserID(ctx))
 		points := ComputePoints(entries, catalog.GetBand)
 		return &httpapi.Response[Bag]{Body: Bag{Entries: entries, Points: points, Level: ComputeLevel(points)}}, err
 	})

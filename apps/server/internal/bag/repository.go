@@ -2,7 +2,6 @@ package bag
 
 import (
 	"context"
-	"database/sql"
 	"fmt"
 	"maps"
 	"slices"
@@ -16,11 +15,11 @@ import (
 )
 
 // listEntries returns the user's bag, sorted by trick id.
-func listEntries(ctx context.Context, pool *sql.DB, userID uuid.UUID) ([]BagEntry, error) {
+func listEntries(ctx context.Context, reader *database.Reader, userID uuid.UUID) ([]BagEntry, error) {
 	const query = `
 		SELECT trick_id, state, first_landed_at, land_count, session_count, source
 		FROM bag_entries WHERE user_id = $1 ORDER BY trick_id COLLATE "C"`
-	return database.QueryRows(ctx, pool, func(row pgx.Row) (BagEntry, error) {
+	return database.QueryRows(ctx, reader, func(row pgx.Row) (BagEntry, error) {
 		entry := BagEntry{UserID: userID}
 		err := row.Scan(&entry.TrickID, &entry.State, &entry.FirstLandedAt, &entry.LandCount, &entry.SessionCount, &entry.Source)
 		return entry, err

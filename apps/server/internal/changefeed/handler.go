@@ -11,7 +11,6 @@ import (
 	"github.com/jackc/pgx/v5/pgtype"
 
 	"spindrift/server/internal/auth"
-	"spindrift/server/internal/database"
 	"spindrift/server/internal/platform"
 	"spindrift/server/internal/user"
 )
@@ -59,7 +58,7 @@ func encodePage(ctx context.Context, p *platform.Platform, account *user.User, c
 	page := append(make([]byte, 0, initialPageCapacity), `{"changes":[`...)
 	var kind, id, data pgtype.DriverBytes
 	rowCount := 0
-	err := database.ForEachRow(ctx, p.Pool, func(row pgx.Row) (err error) {
+	err := p.Reader.ForEachRow(ctx, func(row pgx.Row) (err error) {
 		if err := row.Scan(&kind, &id, &cursor, &data); err != nil {
 			return err
 		}

@@ -104,7 +104,7 @@ func (s *service) listMessages(ctx context.Context, userID, crewID uuid.UUID, pa
 	if pageRange.Before == 0 {
 		pageRange.Before = math.MaxInt64
 	}
-	messages, err := database.QueryRows(ctx, s.Pool, func(result pgx.Row) (Message, error) {
+	messages, err := database.QueryRows(ctx, s.Reader, func(result pgx.Row) (Message, error) {
 		row := messageRow{CrewID: crewID}
 		var senderName string
 		var avatarKey *string

@@ -8,7 +8,6 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
-	"spindrift/server/internal/database"
 	"spindrift/server/internal/media"
 	"spindrift/server/internal/user"
 )
@@ -55,7 +54,7 @@ func (s *service) listClips(ctx context.Context, viewerID uuid.UUID, query listQ
 	}
 	page := ClipPage{Clips: make([]Clip, 0, pageSize)}
 	var publishOrder int64
-	err := database.ForEachRow(ctx, s.Pool, func(row pgx.Row) error {
+	err := s.Reader.ForEachRow(ctx, func(row pgx.Row) error {
 		if len(page.Clips) == pageSize {
 			page.NextCursor = &publishOrder
 			return nil

@@ -34,7 +34,7 @@ type Leaderboard struct {
 // getLeaderboard scores each distinct trick landed in a session once. An empty sport means all sports.
 func (s *service) getLeaderboard(ctx context.Context, userID, crewID uuid.UUID, sport catalog.Sport) (Leaderboard, error) {
 	periodStartMs := s.Clock.Now().Add(-scoringPeriod).UnixMilli()
-	entries, err := database.QueryRows(ctx, s.Pool, func(row pgx.Row) (entry LeaderboardEntry, err error) {
+	entries, err := database.QueryRows(ctx, s.Reader, func(row pgx.Row) (entry LeaderboardEntry, err error) {
 		var recentLandings string
 		if entry.CrewMember, err = s.scanMember(row, &recentLandings); err != nil {
 			return entry, err

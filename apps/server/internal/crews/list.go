@@ -74,7 +74,7 @@ const listCrewsQuery = `
 	ORDER BY join_order`
 
 func (s *service) listCrews(ctx context.Context, userID uuid.UUID) (CrewList, error) {
-	summaries, err := database.QueryRows(ctx, s.Pool, func(row pgx.Row) (crew CrewSummary, err error) {
+	summaries, err := database.QueryRows(ctx, s.Reader, func(row pgx.Row) (crew CrewSummary, err error) {
 		var preview MessagePreview
 		var joinedAt time.Time
 		var sentAt *time.Time
@@ -111,7 +111,7 @@ func (s *service) scanMember(row pgx.Row, otherColumns ...any) (member CrewMembe
 
 func (s *service) listMembers(ctx context.Context, userID, crewID uuid.UUID) (MemberList, error) {
 	scanRow := func(row pgx.Row) (CrewMember, error) { return s.scanMember(row) }
-	members, err := database.QueryRows(ctx, s.Pool, scanRow, "SELECT "+memberColumns+memberSource, crewID.String(), userID.String())
+	members, err := database.QueryRows(ctx, s.Reader, scanRow, "SELECT "+memberColumns+memberSource, crewID.String(), userID.String())
 	if err == nil && len(members) == 0 {
 		err = errCrewNotFound
 	}

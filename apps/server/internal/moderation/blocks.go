@@ -54,7 +54,7 @@ func (s *service) listBlocks(ctx context.Context, blockerID uuid.UUID) (BlockLis
 	const query = `
 		SELECT id, display_name, avatar_key FROM blocks JOIN users ON id = blocked_id
 		WHERE user_id = $1 AND deleted_at IS NULL ORDER BY blocks.created_at DESC, blocked_id`
-	riders, err := database.QueryRows(ctx, s.Pool, func(row pgx.Row) (rider BlockedRider, err error) {
+	riders, err := database.QueryRows(ctx, s.Reader, func(row pgx.Row) (rider BlockedRider, err error) {
 		var avatarKey *string
 		err = row.Scan(database.ScanUUID(&rider.UserID), &rider.DisplayName, &avatarKey)
 		rider.AvatarURL = s.Users.BuildAvatarURL(avatarKey)

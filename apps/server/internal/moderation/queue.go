@@ -63,7 +63,7 @@ func (s *service) listReports(ctx context.Context, moderator *user.User, pageRan
 	if !moderator.IsModerator {
 		return ReportPage{}, errNotStaff
 	}
-	reports, err := database.QueryRows(ctx, s.Pool, s.scanReport, s.reportsQuery, pageRange.Status, pageRange.After.String(), pageRange.Limit+1)
+	reports, err := database.QueryRows(ctx, s.Reader, s.scanReport, s.reportsQuery, pageRange.Status, pageRange.After.String(), pageRange.Limit+1)
 	return ReportPage{Reports: reports[:min(len(reports), pageRange.Limit)], HasMore: len(reports) > pageRange.Limit}, err
 }
 

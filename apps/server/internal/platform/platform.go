@@ -45,6 +45,8 @@ type Platform struct {
 	DB *gorm.DB
 	// Pool is the connection pool under DB.
 	Pool *sql.DB
+	// Reader runs the queries of lists on Pool.
+	Reader *database.Reader
 	// Redis keys and channels start with Config.RedisNamespace and a colon.
 	Redis   *redis.Client
 	Limiter *ratelimit.Limiter
@@ -76,6 +78,7 @@ func New(settings config.Config, clock clock.Clock, logger *slog.Logger) (*Platf
 	if p.DB, p.Pool, err = database.Open(settings.DatabaseURL, settings.DatabasePoolSize); err != nil {
 		return nil, err
 	}
+	p.Reader = database.NewReader(p.Pool, settings.DatabasePoolSize)
 	if p.Jobs, err = jobs.New(settings.RedisURL, settings.RedisNamespace, logger); err != nil {
 		return nil, err
 	}

@@ -28,7 +28,7 @@ type read struct {
 	arguments []any
 	scanRow   func(row pgx.Row) error
 
-	hasStarted, hasSucceeded bool
+	hasScannedRow, hasSucceeded bool
 }
 
 // NewReader returns a Reader on a pool of poolSize connections.
@@ -49,10 +49,10 @@ func (r *Reader) ForEachRow(ctx context.Context, scanRow func(row pgx.Row) error
 	switch {
 	case item.hasSucceeded:
 		return nil
-	case item.hasStarted:
+	case item.hasScannedRow:
 		return err
 	default:
-		// A batch ends at its first error, which may be that of another request.
+		// A batch ends at its first error or at its timeout, which another request may have caused.
 		return ForEachRow(ctx, r.pool, scanRow, query, arguments...)
 	}
 }
@@ -61,8 +61,10 @@ func (r *Reader) sendReads(ctx context.Context, reads []*read) error {
 	var queries pgx.Batch
 	for _, item := range reads {
 		queries.Queue(item.query, item.arguments...).Query(func(rows pgx.Rows) error {
-			item.hasStarted = true
-			err := scanRows(rows, item.scanRow)
+			err := scanRows(rows, func(row pgx.Row) error {
+				item.hasScannedRow = true
+				return item.scanRow(row)
+			})
 			item.hasSucceeded = err == nil
 			return err
 		})

@@ -25,7 +25,8 @@ func mustCreateCipher(key []byte) secretCipher {
 }
 
 func (c secretCipher) encryptSecret(secret, subject string) []byte {
-	return c.aead.Seal(nil, nil, []byte(secret), []byte(subject)) //nolint:gosec // NewGCMWithRandomNonce generates the nonce and requires an empty one.
+	// NewGCMWithRandomNonce generates the nonce and requires an empty one.
+	return c.aead.Seal(nil, nil, []byte(secret), []byte(subject))
 }
 
 func (c secretCipher) decryptSecret(ciphertext []byte, subject string) (string, error) {

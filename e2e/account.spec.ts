@@ -72,7 +72,7 @@ test("a phone that signed out with unsent data erases it after a deletion elsewh
   await otherDevice.api.DELETE("/me");
   await page.reload();
 
-  await expect.poll(() => hasLocalData(page, rider.profile.id).catch(() => true)).toBe(false);
+  await expect.poll(() => hasLocalData(page, rider.profile.id)).toBe(false);
 });
 
 test("signing out revokes the token and leaves no synced data", async ({ openPhone }) => {

@@ -24,7 +24,16 @@ export function waitForDeletionNotice(page: Page): Promise<void> {
 }
 
 /** Searches the key-value storage and the SQLite files, whose first bytes hold their name. */
-export function hasLocalData(page: Page, searchText: string): Promise<boolean> {
+export async function hasLocalData(page: Page, searchText: string): Promise<boolean> {
+  let isFound = false;
+  // Chromium fails the read of a file that the app writes meanwhile.
+  await expect(async () => {
+    isFound = await searchStorage(page, searchText);
+  }).toPass({ timeout: 15_000 });
+  return isFound;
+}
+
+function searchStorage(page: Page, searchText: string): Promise<boolean> {
   return page.evaluate(async (value) => {
     const texts = [JSON.stringify(localStorage)];
     const directories = [await navigator.storage.getDirectory()];

@@ -15,6 +15,7 @@ import (
 	"spindrift/server/internal/apierror"
 	"spindrift/server/internal/chat"
 	"spindrift/server/internal/crews"
+	"spindrift/server/internal/moderation"
 )
 
 // EventTimeout is how long a test waits for an asynchronous result. It is shorter than the
@@ -54,6 +55,11 @@ func (c *Client) BlockRider(other *Client) {
 	c.Put("/blocks/"+other.UserID.String(), nil).RequireSuccess()
 }
 
+// UnblockRider removes the block of other.
+func (c *Client) UnblockRider(other *Client) {
+	c.Delete("/blocks/" + other.UserID.String()).RequireSuccess()
+}
+
 // ListCrews returns the rider's crews in the order of joining.
 func (c *Client) ListCrews() []crews.CrewSummary {
 	return DecodeBody[crews.CrewList](c.Get("/crews")).Crews
@@ -72,6 +78,23 @@ func (c *Client) SendMessage(crew Crew, text string) chat.Message {
 // ListMessages returns the crew's latest page.
 func (c *Client) ListMessages(crew Crew) []chat.Message {
 	return DecodeBody[chat.MessagePage](c.Get(crew.Path + "/messages")).Messages
+}
+
+// MarkRead marks the crew's messages up to sequenceNumber as read.
+func (c *Client) MarkRead(crew Crew, sequenceNumber int64) Response {
+	return c.Patch(crew.Path+"/membership", JSON{"lastReadSequenceNumber": sequenceNumber})
+}
+
+// HideMessage reports and hides the message as a new moderator.
+func (s *Server) HideMessage(message chat.Message) {
+	moderator := s.CreateRider()
+	moderator.SetUserColumn("is_moderator", true)
+	moderator.Post("/reports", JSON{"targetType": "message", "targetId": message.ID, "reason": "spam"}).RequireSuccess()
+	for _, report := range DecodeBody[moderation.ReportPage](moderator.Get("/staff/reports")).Reports {
+		if report.TargetID == message.ID {
+			moderator.Patch("/staff/reports/"+report.ID.String(), JSON{"status": "hidden"}).RequireSuccess()
+		}
+	}
 }
 
 // RegisterPushDevice registers and returns a new push token.

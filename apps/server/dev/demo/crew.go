@@ -72,7 +72,8 @@ func EnsureCrew(ctx context.Context, p *platform.Platform, ownerID, secondID uui
 	}
 	return p.DB.WithContext(ctx).Transaction(func(db *gorm.DB) error {
 		crew := crews.Crew{
-			ID: CrewID, Name: "Dawn Raiders", OwnerID: ownerID, InviteCode: CrewInviteCode, LastSequenceNumber: int64(len(conversation)),
+			ID: CrewID, Name: "Dawn Raiders", OwnerID: ownerID, InviteCode: CrewInviteCode,
+			LastSequenceNumber: int64(len(conversation)), MemberCount: len(members),
 		}
 		if err := db.Create(&crew).Error; err != nil {
 			return err
@@ -80,6 +81,9 @@ func EnsureCrew(ctx context.Context, p *platform.Platform, ownerID, secondID uui
 		if err := db.Table("crew_members").Create(members).Error; err != nil {
 			return err
 		}
-		return db.Table("messages").Create(messages).Error
+		if err := db.Table("messages").Create(messages).Error; err != nil {
+			return err
+		}
+		return crews.RefreshCrewSummaries(db, CrewID)
 	})
 }

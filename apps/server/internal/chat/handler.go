@@ -15,7 +15,6 @@ import (
 	"spindrift/server/internal/platform"
 	"spindrift/server/internal/push"
 	"spindrift/server/internal/realtime"
-	"spindrift/server/internal/user"
 	"spindrift/server/internal/userdata"
 )
 
@@ -67,9 +66,7 @@ func Register(p *platform.Platform, pushSender push.Sender) moderation.Target {
 }
 
 func registerUserData(registry *userdata.Registry) {
-	registry.RegisterDeletionStep(func(tx *user.Tx) error {
-		return tx.WhereOwned().Model(&messageRow{}).Update("user_id", nil).Error
-	})
+	registry.RegisterDeletionStep(detachMessages)
 	registry.RegisterExportQuery("messages", `
 		SELECT id, crew_id AS "crewId", text, epoch_ms(sent_at) AS "sentAt", is_hidden AS "isHidden"
 		FROM messages WHERE user_id = $1 ORDER BY sent_at, sequence_number`)

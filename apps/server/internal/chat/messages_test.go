@@ -10,7 +10,6 @@ import (
 
 	"spindrift/server/internal/apierror"
 	"spindrift/server/internal/chat"
-	"spindrift/server/internal/moderation"
 	"spindrift/server/test"
 )
 
@@ -25,15 +24,6 @@ func newFixture(t *testing.T, configure ...func(*test.Options)) fixture {
 	server := test.NewServer(t, configure...)
 	owner, member := server.CreateRider(), server.CreateRider()
 	return fixture{server: server, owner: owner, member: member, crew: owner.CreateCrew(member)}
-}
-
-// hideMessage reports the message as the member, and hides it as a moderator.
-func (f fixture) hideMessage(message chat.Message) {
-	f.member.Post("/reports", test.JSON{"targetType": "message", "targetId": message.ID, "reason": "spam"}).RequireSuccess()
-	moderator := f.server.CreateRider()
-	moderator.SetUserColumn("is_moderator", true)
-	report := test.DecodeBody[moderation.ReportPage](moderator.Get("/staff/reports")).Reports[0]
-	moderator.Patch("/staff/reports/"+report.ID.String(), test.JSON{"status": "hidden"}).RequireSuccess()
 }
 
 func listSequenceNumbers(messages []chat.Message) []int64 {
@@ -120,7 +110,7 @@ func TestSendingIsRateLimited(t *testing.T) {
 func TestHiddenMessageLosesItsText(t *testing.T) {
 	f := newFixture(t)
 
-	f.hideMessage(f.owner.SendMessage(f.crew, "Spam"))
+	f.server.HideMessage(f.owner.SendMessage(f.crew, "Spam"))
 
 	actual := f.member.ListMessages(f.crew)[0]
 	assert.Equal(t, chat.StatusHidden, actual.Status)

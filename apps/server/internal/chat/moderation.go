@@ -5,10 +5,12 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"spindrift/server/internal/crews"
 	"spindrift/server/internal/moderation"
 	"spindrift/server/internal/realtime"
+	"spindrift/server/internal/user"
 )
 
 func (s *service) createModerationTarget() moderation.Target {
@@ -22,9 +24,20 @@ func (s *service) createModerationTarget() moderation.Target {
 func (s *service) hideMessage(ctx context.Context, id uuid.UUID) error {
 	var row messageRow
 	db := s.DB.WithContext(ctx)
-	result := db.Raw("UPDATE messages SET is_hidden = true WHERE id = ? RETURNING crew_id", id).Find(&row)
-	if result.Error != nil || result.RowsAffected == 0 {
+	if result := db.Find(&row, "id = ?", id); result.Error != nil || result.RowsAffected == 0 {
 		return result.Error
+	}
+	err := db.Transaction(func(tx *gorm.DB) error {
+		if err := tx.Exec("SELECT FROM crews WHERE id = ? FOR UPDATE", row.CrewID).Error; err != nil {
+			return err
+		}
+		if err := tx.Model(&row).Update("is_hidden", true).Error; err != nil {
+			return err
+		}
+		return crews.RefreshCrewSummaries(tx, row.CrewID)
+	})
+	if err != nil {
+		return fmt.Errorf("hide message: %w", err)
 	}
 	recipientIDs, err := crews.ListAuthSessionIDs(db, row.CrewID)
 	if err != nil {
@@ -35,6 +48,19 @@ func (s *service) hideMessage(ctx context.Context, id uuid.UUID) error {
 		Event: MessageHiddenEvent{Type: "message:hidden", CrewID: row.CrewID, MessageID: id},
 	})
 	return nil
+}
+
+// detachMessages removes tx.User as the sender of their messages. The crews package's deletion step
+// has locked the crews.
+func detachMessages(tx *user.Tx) error {
+	var crewIDs []uuid.UUID
+	err := tx.DB.Raw(`
+		WITH detached AS (UPDATE messages SET user_id = NULL WHERE user_id = ? RETURNING crew_id)
+		SELECT DISTINCT crew_id FROM detached`, tx.User.ID).Scan(&crewIDs).Error
+	if err != nil {
+		return fmt.Errorf("detach messages: %w", err)
+	}
+	return crews.RefreshCrewSummaries(tx.DB, crewIDs...)
 }
 
 const countRedactionsQuery = `

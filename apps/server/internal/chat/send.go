@@ -98,6 +98,9 @@ func (s *service) storeMessage(tx *user.Tx, crewID, messageID uuid.UUID, text st
 	if err != nil {
 		return row, false, fmt.Errorf("store message: %w", err)
 	}
+	if err := crews.AddMessageToSummaries(tx.DB, row.ID); err != nil {
+		return row, false, err
+	}
 	return row, true, tx.DB.Model(&crew).Update("last_sequence_number", row.SequenceNumber).Error
 }
 

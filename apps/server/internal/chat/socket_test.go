@@ -134,7 +134,7 @@ func TestHidingEmitsMessageHidden(t *testing.T) {
 	message := f.owner.SendMessage(f.crew, "Spam")
 	socket := f.owner.OpenSocket(f.crew)
 
-	f.hideMessage(message)
+	f.server.HideMessage(message)
 
 	assert.Equal(t, message.ID, socket.RequireEvent("message:hidden").MessageID)
 }
@@ -149,7 +149,7 @@ func TestJoinCountsAHiddenMessageAsARedaction(t *testing.T) {
 	f := newFixture(t)
 	f.owner.SendMessage(f.crew, "Hello")
 
-	f.hideMessage(f.owner.SendMessage(f.crew, "Spam"))
+	f.server.HideMessage(f.owner.SendMessage(f.crew, "Spam"))
 
 	assert.EqualValues(t, 1, f.getRedactionCount())
 }

@@ -43,6 +43,7 @@ type Crew struct {
 	OwnerID            uuid.UUID
 	InviteCode         string
 	LastSequenceNumber int64
+	MemberCount        int
 }
 
 // CrewChangedEvent tells current and former members to load the crew again.

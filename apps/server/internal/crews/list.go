@@ -53,24 +53,12 @@ type MemberList struct {
 }
 
 const listCrewsQuery = `
-	WITH visible AS NOT MATERIALIZED (
-		SELECT * FROM messages
-		WHERE NOT is_hidden AND (user_id = ANY (ARRAY(SELECT blocked_id FROM blocks WHERE user_id = $1))) IS NOT TRUE
-	)
 	SELECT crews.id, name, owner_id, CASE WHEN owner_id = $1 THEN invite_code END,
-		(SELECT count(*) FROM crew_members WHERE crew_id = crews.id), is_muted, joined_at, last_sequence_number,
-		(SELECT count(*) FROM (
-			SELECT FROM visible
-			WHERE crew_id = crews.id AND sequence_number > last_read_sequence_number AND user_id IS DISTINCT FROM $1
-			ORDER BY sequence_number LIMIT 100
-		) unread),
-		latest.user_id, coalesce((SELECT display_name FROM users WHERE id = latest.user_id), ''),
-		coalesce(left(latest.text, 140), ''), latest.sent_at
+		member_count, is_muted, joined_at, last_sequence_number, unread_count,
+		last_sender_id, coalesce((SELECT display_name FROM users WHERE id = last_sender_id), ''),
+		coalesce(last_preview, ''), last_sent_at
 	FROM crew_members JOIN crews ON crews.id = crew_id
-	LEFT JOIN LATERAL (
-		SELECT user_id, text, sent_at FROM visible WHERE crew_id = crews.id ORDER BY sequence_number DESC LIMIT 1
-	) latest ON true
-	WHERE crew_members.user_id = $1
+	WHERE user_id = $1
 	ORDER BY join_order`
 
 func (s *service) listCrews(ctx context.Context, userID uuid.UUID) (CrewList, error) {

@@ -8,6 +8,7 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"spindrift/server/internal/apierror"
+	"spindrift/server/internal/crews"
 	"spindrift/server/internal/database"
 	"spindrift/server/internal/user"
 )
@@ -41,13 +42,19 @@ func (s *service) blockRider(ctx context.Context, blocker *user.User, blockedID 
 		if otherCount >= maxBlockCount {
 			return apierror.New(apierror.InvalidRequest, "a rider can block at most %d riders", maxBlockCount)
 		}
-		return tx.DB.Exec("INSERT INTO blocks (user_id, blocked_id, created_at) VALUES (?, ?, ?) ON CONFLICT DO NOTHING",
-			blocker.ID, blockedID, s.Clock.Now()).Error
+		return crews.ChangeBlocks(tx, func() error {
+			return tx.DB.Exec("INSERT INTO blocks (user_id, blocked_id, created_at) VALUES (?, ?, ?) ON CONFLICT DO NOTHING",
+				blocker.ID, blockedID, s.Clock.Now()).Error
+		})
 	})
 }
 
 func (s *service) unblockRider(ctx context.Context, blockerID, blockedID uuid.UUID) error {
-	return s.DB.WithContext(ctx).Exec("DELETE FROM blocks WHERE user_id = ? AND blocked_id = ?", blockerID, blockedID).Error
+	return s.Users.RunWrite(ctx, blockerID, func(tx *user.Tx) error {
+		return crews.ChangeBlocks(tx, func() error {
+			return tx.DB.Exec("DELETE FROM blocks WHERE user_id = ? AND blocked_id = ?", blockerID, blockedID).Error
+		})
+	})
 }
 
 func (s *service) listBlocks(ctx context.Context, blockerID uuid.UUID) (BlockList, error) {

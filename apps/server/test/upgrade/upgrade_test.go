@@ -64,6 +64,21 @@ func TestLeaderboardScoresLandingsStoredBeforeTheUpgrade(t *testing.T) {
 	assert.InDelta(t, catalog.GetBand(test.KiteTrickID).Weight(), actual.Points, 0)
 }
 
+func TestUpgradeKeepsTheCrewList(t *testing.T) {
+	t.Parallel()
+	server := test.NewServer(t)
+	rider, sender, blocked := server.CreateRider(), server.CreateRider(), server.CreateRider()
+	crew := rider.CreateCrew(sender, blocked)
+	sender.SendMessage(crew, "Wind is on")
+	blocked.SendMessage(crew, "Spam")
+	rider.BlockRider(blocked)
+	expected := rider.ListCrews()
+
+	upgradeFromFirstRelease(t, server)
+
+	assert.Equal(t, expected, rider.ListCrews())
+}
+
 func TestClipPublishedBeforeTheUpgradeLeavesATombstone(t *testing.T) {
 	t.Parallel()
 	server := test.NewServer(t)

@@ -28,6 +28,17 @@ test("email step", async ({ openPhone }) => {
   await captureScreen(page, "sign-in", "offline");
 });
 
+test("terms and privacy", async ({ openPhone }) => {
+  const page = await openPhone();
+  const privacyButton = page.getByRole("button", { name: "Privacy" });
+  await privacyButton.scrollIntoViewIfNeeded();
+  await captureScreen(page, "sign-in", "terms");
+
+  await privacyButton.click();
+  await page.getByRole("heading", { name: "Only you see" }).waitFor();
+  await captureScreen(page, "sign-in", "privacy");
+});
+
 test("signed out by the server", async ({ openPhone }) => {
   const rider = await createRider({ preset: "new" });
   await rider.api.POST("/auth/sign-out");

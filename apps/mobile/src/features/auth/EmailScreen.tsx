@@ -13,6 +13,7 @@ import type { SignInScreenProps } from "./params";
 import { SignInHero } from "./SignInHero";
 import { SocialButtons } from "./SocialButtons";
 import { MAX_EMAIL_LENGTH, parseEmail } from "./signInInput";
+import { TermsNotice } from "./TermsNotice";
 import { useSendCode } from "./useSendCode";
 
 function StatusBanner(): ReactElement | null {
@@ -87,6 +88,7 @@ export function EmailScreen({ navigation }: SignInScreenProps<"Email">): ReactEl
             <StatusBanner />
             <EmailForm onCodeSent={(email) => navigation.navigate("Code", { email })} />
             <SocialButtons />
+            <TermsNotice onOpenPrivacy={() => navigation.navigate("Privacy")} />
           </View>
         </ScrollView>
       </KeyboardAvoidingView>

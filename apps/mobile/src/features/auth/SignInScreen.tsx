@@ -7,6 +7,7 @@ import { useNavigationTheme } from "../../theme/useNavigationTheme";
 import { CodeScreen } from "./CodeScreen";
 import { EmailScreen } from "./EmailScreen";
 import type { SignInParams } from "./params";
+import { SignInPrivacyScreen } from "./SignInPrivacyScreen";
 
 const Stack = createNativeStackNavigator<SignInParams>();
 
@@ -24,6 +25,7 @@ export function SignInScreen(): ReactElement {
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Email" component={EmailScreen} />
           <Stack.Screen name="Code" component={CodeScreen} />
+          <Stack.Screen name="Privacy" component={SignInPrivacyScreen} />
         </Stack.Navigator>
       </NavigationContainer>
     </QueryClientProvider>

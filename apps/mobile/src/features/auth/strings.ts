@@ -3,6 +3,7 @@ export const authStrings = {
   headline: "Land it. Bag it.",
   tagline: "Collect every trick you land on kite, wing, wake and surf.",
   offline: "You’re offline. Connect to sign in.",
+  termsNotice: "By continuing, you agree to the Terms of Use.",
   signedOut: {
     expired: "You’ve been signed out. Sign in again to pick up where you left off.",
     deleted: "Your account has been deleted.",

@@ -1,0 +1,1 @@
+export { PrivacySummary } from "./about/PrivacySummary";

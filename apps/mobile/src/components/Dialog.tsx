@@ -3,7 +3,6 @@ import { Keyboard, KeyboardAvoidingView, View } from "react-native";
 
 import { useSystemPalette } from "../theme";
 import { DialogCard, type DialogCardProps } from "./DialogCard";
-import { ErrorText } from "./ErrorText";
 import { Text } from "./Text";
 import { ThemedModal } from "./ThemedModal";
 
@@ -52,12 +51,14 @@ function NestedConfirmation({ card }: { card: DialogCardProps }): null {
   return null;
 }
 
-type ConfirmDialogProps = Pick<DialogProps, "isOpen" | "title" | "onClose" | "cancelLabel"> & {
+type ConfirmDialogProps = Pick<
+  DialogProps,
+  "isOpen" | "title" | "onClose" | "cancelLabel" | "error"
+> & {
   message: string;
   confirmLabel: string;
   onConfirm: () => void;
   isBusy?: boolean;
-  error?: string | null;
 };
 
 /** The second step of a destructive action. */
@@ -67,19 +68,13 @@ export function ConfirmDialog({
   confirmLabel,
   onConfirm,
   isBusy,
-  error,
   ...cardProps
 }: ConfirmDialogProps): ReactElement | null {
   const isNested = useContext(ShowConfirmationContext) !== null;
   const card: DialogCardProps = {
     ...cardProps,
     confirm: { label: confirmLabel, variant: "danger", onPress: onConfirm, isBusy },
-    children: (
-      <>
-        <Text>{message}</Text>
-        {!!error && <ErrorText message={error} />}
-      </>
-    ),
+    children: <Text>{message}</Text>,
   };
   if (!isNested) return <Dialog isOpen={isOpen} {...card} />;
   return isOpen ? <NestedConfirmation card={card} /> : null;

@@ -5,6 +5,7 @@ import { Pressable, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button, type ButtonProps } from "./Button";
+import { ErrorText } from "./ErrorText";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
@@ -22,6 +23,8 @@ export type DialogCardProps = {
   cancelLabel?: string;
   /** Replaces the cancel and confirm buttons. */
   footer?: ReactNode;
+  /** Shown above the footer's buttons, where it cannot scroll out of view. */
+  error?: string | null;
 };
 
 /** A dialog's card, centred over a backdrop that closes it. */
@@ -33,6 +36,7 @@ export function DialogCard({
   confirm,
   cancelLabel,
   footer,
+  error,
 }: DialogCardProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -77,7 +81,10 @@ export function DialogCard({
           </ScrollView>
         )}
         {!!footerContent && (
-          <View className="gap-2 border-t border-border bg-surface px-4 py-3">{footerContent}</View>
+          <View className="gap-2 border-t border-border bg-surface px-4 py-3">
+            {!!error && <ErrorText message={error} />}
+            {footerContent}
+          </View>
         )}
       </View>
     </View>

@@ -6,7 +6,7 @@ import { showToast } from "../components";
 import type { Database } from "../db/database";
 import { useServices } from "../services/ServicesContext";
 
-/** Runs a repository write. A failure is reported, and shown to the rider as a toast. */
+/** Runs a repository write. A failure is reported and shown as a toast; see `useDialogWrite`. */
 export function useLocalWrite<Input = void, Result = void>(
   write: (database: Database, input: Input) => Promise<Result>,
 ): UseMutationResult<Result, Error, Input> {

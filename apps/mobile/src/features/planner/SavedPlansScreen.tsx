@@ -6,9 +6,9 @@ import { useTranslation } from "react-i18next";
 
 import { Banner, ConfirmDialog, EmptyState, IconButton, Screen } from "../../components";
 import { usePlans } from "../../hooks/riderData";
+import { useDialogWrite } from "../../hooks/useDialogWrite";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useIsPaid } from "../../hooks/useIsPaid";
-import { useLocalWrite } from "../../hooks/useLocalWrite";
 import { useTodaysPlan } from "../../hooks/useTodaysPlan";
 import type { RootScreenProps } from "../../navigation/params";
 import { deletePlan } from "../../repositories/plans";
@@ -38,8 +38,8 @@ export function SavedPlansScreen({ navigation }: RootScreenProps<"SavedPlans">):
   const todaysPlan = useTodaysPlan();
   const isPaid = useIsPaid();
   const isOffline = useIsOffline();
-  const deletion = useLocalWrite(deletePlan);
   const [planToDelete, setPlanToDelete] = useState<Plan | null>(null);
+  const deletion = useDialogWrite(deletePlan, planToDelete !== null);
   const createPlan = (): void => navigation.push("Planner");
   const closeDialog = (): void => setPlanToDelete(null);
 
@@ -80,6 +80,7 @@ export function SavedPlansScreen({ navigation }: RootScreenProps<"SavedPlans">):
           message={t("deletion.message")}
           confirmLabel={t("shared:action.delete")}
           isBusy={deletion.isPending}
+          error={deletion.errorMessage}
           onConfirm={() => deletion.mutate(planToDelete.id, { onSuccess: closeDialog })}
           onClose={closeDialog}
         />

@@ -5,7 +5,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import {
-  Banner,
   Dialog,
   DiscardDialog,
   Hero,
@@ -15,14 +14,14 @@ import {
   useIsNarrowScreen,
 } from "../../components";
 import { useProfile } from "../../hooks/riderData";
-import { useLocalWrite } from "../../hooks/useLocalWrite";
+import { useDialogWrite } from "../../hooks/useDialogWrite";
 import { updateProfile } from "../../repositories/profile";
 import { OwnAvatar } from "../profile";
 
 function NameDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation(["settings", "shared"]);
   const { displayName: savedName } = useProfile();
-  const update = useLocalWrite(updateProfile);
+  const update = useDialogWrite(updateProfile);
   const [typedName, setTypedName] = useState(savedName);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -38,6 +37,7 @@ function NameDialog({ onClose }: { onClose: () => void }): ReactElement {
       isOpen
       title={t("name.title")}
       onClose={displayName === savedName ? onClose : () => setIsConfirmingDiscard(true)}
+      error={update.errorMessage}
       confirm={{ label: t("shared:action.save"), isBusy: update.isPending, onPress: saveName }}
     >
       <TextField
@@ -52,7 +52,6 @@ function NameDialog({ onClose }: { onClose: () => void }): ReactElement {
         enterKeyHint="done"
         autoFocus
       />
-      {update.isError && <Banner kind="error" message={t("shared:saveFailed")} />}
       <DiscardDialog
         isOpen={isConfirmingDiscard}
         onDiscard={onClose}

@@ -2,15 +2,15 @@ import Wind from "lucide-react-native/icons/wind";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Banner, Dialog, ErrorText, ListRow, Text } from "../../components";
+import { Dialog, ErrorText, ListRow, Text } from "../../components";
 import { useProfile } from "../../hooks/riderData";
-import { useLocalWrite } from "../../hooks/useLocalWrite";
+import { useDialogWrite } from "../../hooks/useDialogWrite";
 import { updateProfile } from "../../repositories/profile";
 import { SportPicker } from "../onboarding";
 
 function SportsDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation(["settings", "shared"]);
-  const update = useLocalWrite(updateProfile);
+  const update = useDialogWrite(updateProfile);
   const [sports, setSports] = useState(useProfile().sports);
 
   // A new sport goes last, because the order is the rider's preference.
@@ -19,6 +19,7 @@ function SportsDialog({ onClose }: { onClose: () => void }): ReactElement {
       isOpen
       title={t("sports.title")}
       onClose={onClose}
+      error={update.errorMessage}
       confirm={{
         label: t("shared:action.save"),
         isBusy: update.isPending,
@@ -34,7 +35,6 @@ function SportsDialog({ onClose }: { onClose: () => void }): ReactElement {
           {t("sports.hint")}
         </Text>
       )}
-      {update.isError && <Banner kind="error" message={t("shared:saveFailed")} />}
     </Dialog>
   );
 }

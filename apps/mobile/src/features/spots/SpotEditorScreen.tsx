@@ -4,7 +4,9 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, ConfirmDialog, IconButton, Screen, Text, useDiscardGuard } from "../../components";
+import { useDialogWrite } from "../../hooks/useDialogWrite";
 import type { RootScreenProps } from "../../navigation/params";
+import { deleteSpot } from "../../repositories/spots";
 import { PositionStep } from "./PositionStep";
 import { SpotFields } from "./SpotFields";
 import { useSpotEditor } from "./useSpotEditor";
@@ -19,6 +21,7 @@ export function SpotEditorScreen({
   const [isMovingPin, setIsMovingPin] = useState(false);
   const { discardDialog, allowLeaving } = useDiscardGuard(editor.hasChanges && !isMovingPin);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const deletion = useDialogWrite(deleteSpot, isConfirmingDeletion);
 
   // Going back from the map, also by Android's back button or a swipe, returns to the form.
   usePreventRemove(isMovingPin, () => setIsMovingPin(false));
@@ -79,7 +82,9 @@ export function SpotEditorScreen({
         title={t("deletion.title", { name: savedSpot?.name ?? "" })}
         message={t(editor.isSavedAsHome ? "deletion.homeMessage" : "deletion.message")}
         confirmLabel={t("shared:action.delete")}
-        onConfirm={() => editor.removeSpot(closeEditor)}
+        isBusy={deletion.isPending}
+        error={deletion.errorMessage}
+        onConfirm={() => savedSpot && deletion.mutate(savedSpot.id, { onSuccess: closeEditor })}
         onClose={() => setIsConfirmingDeletion(false)}
       />
     </Screen>

@@ -5,7 +5,7 @@ import type { Database } from "../../db/database";
 import { useProfile, useSpots } from "../../hooks/riderData";
 import { useLocalWrite } from "../../hooks/useLocalWrite";
 import type { RootStackParams } from "../../navigation/params";
-import { deleteSpot, saveSpot } from "../../repositories/spots";
+import { saveSpot } from "../../repositories/spots";
 import { useServices } from "../../services/ServicesContext";
 import { spotNameSchema } from "./spotName";
 
@@ -27,7 +27,6 @@ export type SpotEditor = {
   isSaving: boolean;
   updateForm: (changes: Partial<SpotForm>) => void;
   submitForm: (onSaved: () => void) => void;
-  removeSpot: (onDeleted: () => void) => void;
 };
 
 export function useSpotEditor(params: RootStackParams["SpotEditor"] = {}): SpotEditor {
@@ -51,7 +50,6 @@ export function useSpotEditor(params: RootStackParams["SpotEditor"] = {}): SpotE
   const saving = useLocalWrite((database: Database, spot: Spot) =>
     saveSpot(database, spot, { isHome: form.isHome && !isSavedAsHome }),
   );
-  const deletion = useLocalWrite(deleteSpot);
   const name = spotNameSchema.safeParse(form.name);
 
   function submitForm(onSaved: () => void): void {
@@ -78,8 +76,5 @@ export function useSpotEditor(params: RootStackParams["SpotEditor"] = {}): SpotE
     isSaving: saving.isPending,
     updateForm: (changes) => setForm((current) => ({ ...current, ...changes })),
     submitForm,
-    removeSpot: (onDeleted) => {
-      if (savedSpot) deletion.mutate(savedSpot.id, { onSuccess: onDeleted });
-    },
   };
 }

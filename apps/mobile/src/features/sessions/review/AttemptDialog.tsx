@@ -19,6 +19,8 @@ import {
   Panel,
   TrickCard,
 } from "../../../components";
+import { useDialogWrite } from "../../../hooks/useDialogWrite";
+import { deleteAttempt } from "../../../repositories/attempts";
 import { useServices } from "../../../services/ServicesContext";
 import { TrickPickerDialog } from "../../tricks";
 import { getTrickName } from "../sessionText";
@@ -35,6 +37,7 @@ export function AttemptDialog(props: AttemptFormOptions): ReactElement {
   const { DateTimePicker } = useServices().dateTimePicker;
   const form = useAttemptForm(props);
   const [nestedDialog, setNestedDialog] = useState<"trick" | "delete" | null>(null);
+  const deletion = useDialogWrite(deleteAttempt, nestedDialog === "delete");
 
   const trick = form.trickId === null ? undefined : findTrick(form.trickId);
   // A new time moves the pin along the route, so an existing attempt's time needs the track.
@@ -49,6 +52,7 @@ export function AttemptDialog(props: AttemptFormOptions): ReactElement {
       isOpen
       title={t(attempt ? "attempts.editTitle" : "attempts.add")}
       onClose={onClose}
+      error={form.errorMessage}
       confirm={{ label: t("shared:action.save"), isBusy: form.isBusy, onPress: form.submitForm }}
     >
       <View role="radiogroup" className="flex-row gap-2">
@@ -93,7 +97,6 @@ export function AttemptDialog(props: AttemptFormOptions): ReactElement {
       </Panel>
       {form.isTrickMissing && <Banner kind="error" message={t("attempts.trickRequired")} />}
       {form.isTimeOutside && <Banner kind="error" message={t("attempts.timeOutside", timeRange)} />}
-      {form.hasFailed && <Banner kind="error" message={t("shared:saveFailed")} />}
       {attempt && (
         <Panel padding="rows">
           <ListRow
@@ -115,9 +118,9 @@ export function AttemptDialog(props: AttemptFormOptions): ReactElement {
         title={t("attempts.deleteTitle")}
         message={t("attempts.deleteMessage")}
         confirmLabel={t("shared:action.delete")}
-        isBusy={form.isBusy}
-        error={form.hasFailed ? t("shared:saveFailed") : null}
-        onConfirm={form.removeAttempt}
+        isBusy={deletion.isPending}
+        error={deletion.errorMessage}
+        onConfirm={() => attempt && deletion.mutate(attempt.id, { onSuccess: onClose })}
         onClose={() => setNestedDialog(null)}
       />
     </Dialog>

@@ -2,8 +2,8 @@ import { MAX_SESSION_NAME_LENGTH, type Session, sessionNameSchema } from "@spind
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Banner, Dialog, DiscardDialog, TextField } from "../../../components";
-import { useLocalWrite } from "../../../hooks/useLocalWrite";
+import { Dialog, DiscardDialog, TextField } from "../../../components";
+import { useDialogWrite } from "../../../hooks/useDialogWrite";
 import { updateSession } from "../../../repositories/sessions";
 import { SpotChips } from "../SpotChips";
 import { getSessionTitle } from "../sessionText";
@@ -20,7 +20,7 @@ export function SessionDetailsDialog({
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   // Only changed fields are sent, so that an edit on another phone to the other field survives.
-  const update = useLocalWrite((database, name: string) =>
+  const update = useDialogWrite((database, name: string) =>
     updateSession(database, session.id, {
       ...(name !== session.name && { name }),
       ...(spotId !== session.spotId && { spotId }),
@@ -40,6 +40,7 @@ export function SessionDetailsDialog({
       isOpen
       title={t("details.title")}
       onClose={hasChanges ? () => setIsConfirmingDiscard(true) : onClose}
+      error={update.errorMessage}
       confirm={{
         label: t("shared:action.save"),
         isBusy: update.isPending,
@@ -60,7 +61,6 @@ export function SessionDetailsDialog({
         autoFocus
       />
       <SpotChips spotId={spotId} onChange={setSpotId} />
-      {update.isError && <Banner kind="error" message={t("shared:saveFailed")} />}
       <DiscardDialog
         isOpen={isConfirmingDiscard}
         onDiscard={onClose}

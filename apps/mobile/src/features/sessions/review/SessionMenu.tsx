@@ -21,7 +21,7 @@ import {
   Panel,
   showToast,
 } from "../../../components";
-import { useLocalWrite } from "../../../hooks/useLocalWrite";
+import { useDialogWrite } from "../../../hooks/useDialogWrite";
 import { deleteSession } from "../../../repositories/sessions";
 import { useServices } from "../../../services/ServicesContext";
 import { getSessionTitle, getTrickName } from "../sessionText";
@@ -40,7 +40,10 @@ export function SessionMenu({ session, attempts, track, onClose }: SessionMenuPr
   const navigation = useNavigation();
   const { sharing } = useServices();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
-  const deletion = useLocalWrite((database) => deleteSession(database, session.id));
+  const deletion = useDialogWrite(
+    (database) => deleteSession(database, session.id),
+    isConfirmingDelete,
+  );
 
   const gpxExport = useShareAction(() => {
     const name = getSessionTitle(session);
@@ -97,7 +100,7 @@ export function SessionMenu({ session, attempts, track, onClose }: SessionMenuPr
         message={t("menu.deleteMessage")}
         confirmLabel={t("shared:action.delete")}
         isBusy={deletion.isPending}
-        error={deletion.isError ? t("shared:saveFailed") : null}
+        error={deletion.errorMessage}
         onConfirm={confirmDelete}
         onClose={() => setIsConfirmingDelete(false)}
       />

@@ -1,4 +1,4 @@
-import { expect, it } from "@jest/globals";
+import { describe, expect, it, jest } from "@jest/globals";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Modal } from "react-native";
 
@@ -71,6 +71,53 @@ it("refuses a name of 61 characters and keeps the text", async () => {
 
   expect(screen.getByText("Use 60 characters or fewer.")).toBeOnTheScreen();
   expect(screen.getByLabelText("Session name")).toHaveDisplayValue("a".repeat(61));
+});
+
+describe("a failed write in a dialog", () => {
+  const ERROR_MESSAGE = "That wasn’t saved. Try again.";
+
+  async function openReviewWithFullDisk() {
+    const app = await openReview();
+    jest.spyOn(app.database, "write").mockRejectedValue(new Error("disk full"));
+  }
+
+  it("is shown once", async () => {
+    await openReviewWithFullDisk();
+
+    await renameSession("Glassy");
+
+    expect(await screen.findAllByText(ERROR_MESSAGE)).toHaveLength(1);
+  });
+
+  it("is cleared when the dialog closes", async () => {
+    await openReviewWithFullDisk();
+    await pressButton("More");
+    await pressButton("Delete session");
+    await pressButton("Delete");
+    await screen.findByText(ERROR_MESSAGE);
+
+    await pressButton("Cancel");
+    await pressButton("Delete session");
+
+    expect(screen.queryByText(ERROR_MESSAGE)).toBeNull();
+  });
+
+  it("is shown as a toast when the dialog has already closed", async () => {
+    const app = await openReview();
+    let rejectWrite = (_error: Error): void => undefined;
+    jest.spyOn(app.database, "write").mockReturnValue(
+      new Promise((_resolve, reject) => {
+        rejectWrite = reject;
+      }),
+    );
+    await renameSession("Glassy");
+    await pressButton("Cancel");
+    await pressButton("Discard");
+
+    await act(async () => rejectWrite(new Error("disk full")));
+
+    expect(await screen.findByText(ERROR_MESSAGE)).toBeOnTheScreen();
+  });
 });
 
 it("asks before it discards a typed name", async () => {

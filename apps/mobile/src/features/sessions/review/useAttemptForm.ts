@@ -8,8 +8,8 @@ import {
 } from "@spindrift/domain";
 import { useState } from "react";
 
-import { useLocalWrite } from "../../../hooks/useLocalWrite";
-import { deleteAttempt, saveAttempt } from "../../../repositories/attempts";
+import { useDialogWrite } from "../../../hooks/useDialogWrite";
+import { saveAttempt } from "../../../repositories/attempts";
 import { useServices } from "../../../services/ServicesContext";
 import { revealCards } from "../../bag";
 
@@ -28,10 +28,9 @@ export type AttemptForm = AttemptFields & {
   isTrickMissing: boolean;
   isTimeOutside: boolean;
   isBusy: boolean;
-  hasFailed: boolean;
+  errorMessage: string | null;
   changeFields: (changes: Partial<AttemptFields>) => void;
   submitForm: () => void;
-  removeAttempt: () => void;
 };
 
 export function useAttemptForm({
@@ -41,8 +40,7 @@ export function useAttemptForm({
   onClose,
 }: AttemptFormOptions): AttemptForm {
   const { createId } = useServices();
-  const save = useLocalWrite(saveAttempt);
-  const deletion = useLocalWrite(deleteAttempt);
+  const save = useDialogWrite(saveAttempt);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [fields, setFields] = useState<AttemptFields>({
     trickId: attempt?.trickId ?? null,
@@ -84,12 +82,9 @@ export function useAttemptForm({
     ...fields,
     isTrickMissing: isSubmitted && trickId === null,
     isTimeOutside: at === null,
-    isBusy: save.isPending || deletion.isPending,
-    hasFailed: save.isError || deletion.isError,
+    isBusy: save.isPending,
+    errorMessage: save.errorMessage,
     changeFields: (changes) => setFields((previous) => ({ ...previous, ...changes })),
     submitForm,
-    removeAttempt: () => {
-      if (attempt) deletion.mutate(attempt.id, { onSuccess: onClose });
-    },
   };
 }

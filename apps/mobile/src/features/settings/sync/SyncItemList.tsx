@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { ConfirmDialog, SectionHeader } from "../../../components";
-import { useLocalWrite } from "../../../hooks/useLocalWrite";
+import { useDialogWrite } from "../../../hooks/useDialogWrite";
 import { discardAggregate } from "../../../sync/discard";
 import { UploadRow } from "../../clips";
 import { QueuedMessagePanel } from "../../crews";
@@ -14,8 +14,8 @@ import type { OutboxItem, SyncItem } from "./syncItems";
 type DiscardItemDialogProps = { item: OutboxItem; onClose: () => void };
 
 function DiscardItemDialog({ item, onClose }: DiscardItemDialogProps): ReactElement {
-  const { t } = useTranslation(["settings", "shared"]);
-  const discard = useLocalWrite(discardAggregate);
+  const { t } = useTranslation("settings");
+  const discard = useDialogWrite(discardAggregate);
   const isNewSession = item.operationType === "createSession";
   return (
     <ConfirmDialog
@@ -26,7 +26,7 @@ function DiscardItemDialog({ item, onClose }: DiscardItemDialogProps): ReactElem
       })}
       confirmLabel={t("sync.discard.action")}
       isBusy={discard.isPending}
-      error={discard.isError ? t("shared:saveFailed") : null}
+      error={discard.errorMessage}
       onConfirm={() => discard.mutate(item.aggregate, { onSuccess: onClose })}
       onClose={onClose}
     />

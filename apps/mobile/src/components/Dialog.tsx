@@ -20,19 +20,27 @@ export function Dialog({ isOpen, ...cardProps }: DialogProps): ReactElement {
   const palette = useSystemPalette();
   const [confirmation, setConfirmation] = useState<DialogCardProps | null>(null);
   const { onClose } = confirmation ?? cardProps;
+  // A nested list dialog covers the enclosing card, whose backdrop already dims the screen.
+  const hasBackdrop = useContext(ShowConfirmationContext) === null || cardProps.layout !== "list";
   return (
-    <ThemedModal isOpen={isOpen} palette={palette} onClose={onClose} className="bg-black/60">
+    <ThemedModal
+      isOpen={isOpen}
+      palette={palette}
+      onClose={onClose}
+      className={hasBackdrop ? "bg-black/60" : ""}
+    >
+      {/* The card is invisible under a confirmation, but stays mounted to keep its state. */}
       <KeyboardAvoidingView
         aria-hidden={confirmation !== null}
         behavior="padding"
-        style={{ flex: 1 }}
+        style={{ flex: 1, opacity: confirmation ? 0 : 1 }}
       >
         <ShowConfirmationContext value={setConfirmation}>
           <DialogCard {...cardProps} />
         </ShowConfirmationContext>
       </KeyboardAvoidingView>
       {confirmation && (
-        <View className="absolute inset-0 bg-black/60">
+        <View className="absolute inset-0">
           <DialogCard {...confirmation} />
         </View>
       )}
@@ -40,7 +48,7 @@ export function Dialog({ isOpen, ...cardProps }: DialogProps): ReactElement {
   );
 }
 
-/** Shows `card` over the enclosing dialog for as long as it is mounted. */
+/** Shows `card` in place of the enclosing dialog's card for as long as it is mounted. */
 function NestedConfirmation({ card }: { card: DialogCardProps }): null {
   const showConfirmation = useContext(ShowConfirmationContext);
   useEffect(() => Keyboard.dismiss(), []);

@@ -6,9 +6,19 @@ import {
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { act, fireEvent, render, screen, within } from "@testing-library/react-native";
-import { AccessibilityInfo, Modal } from "react-native";
+import { AccessibilityInfo, KeyboardAvoidingView, Modal } from "react-native";
 
-import { Avatar, Button, Dialog, Stepper, showToast, Text, TextField, useDiscardGuard } from ".";
+import {
+  Avatar,
+  Button,
+  ConfirmDialog,
+  Dialog,
+  Stepper,
+  showToast,
+  Text,
+  TextField,
+  useDiscardGuard,
+} from ".";
 import { ToastHost } from "./Toast";
 
 describe("Button", () => {
@@ -50,6 +60,37 @@ describe("Avatar", () => {
     render(<Avatar name={name} />);
 
     expect(screen.getByText(expected, { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+});
+
+function MenuWithConfirmation({ isConfirming }: { isConfirming: boolean }) {
+  return (
+    <Dialog isOpen title="Options" onClose={jest.fn()}>
+      <ConfirmDialog
+        isOpen={isConfirming}
+        title="Delete it?"
+        message="This is permanent."
+        confirmLabel="Delete"
+        onConfirm={jest.fn()}
+        onClose={jest.fn()}
+      />
+    </Dialog>
+  );
+}
+
+describe("ConfirmDialog inside a Dialog", () => {
+  it("makes the enclosing card transparent", () => {
+    render(<MenuWithConfirmation isConfirming />);
+
+    expect(screen.UNSAFE_getByType(KeyboardAvoidingView).props.style.opacity).toBe(0);
+  });
+
+  it("shows the enclosing card again when it closes", () => {
+    render(<MenuWithConfirmation isConfirming />);
+
+    screen.rerender(<MenuWithConfirmation isConfirming={false} />);
+
+    expect(screen.getByText("Options")).toBeVisible();
   });
 });
 

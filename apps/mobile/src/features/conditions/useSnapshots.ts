@@ -4,6 +4,7 @@ import { useQueries } from "@tanstack/react-query";
 import { useAccount } from "../../account/AccountContext";
 import type { LocalQuery } from "../../db/localQuery";
 import { useSpots } from "../../hooks/riderData";
+import { useIsOffline } from "../../hooks/useIsOffline";
 import { useLocalQuery } from "../../hooks/useLocalQuery";
 import { downloadSnapshot } from "./downloadSnapshot";
 import {
@@ -36,6 +37,7 @@ export type SnapshotState = {
 /** Returns the stored snapshot of each of `locations`, in order, and keeps them up to date. */
 export function useSnapshots(locations: readonly ForecastLocation[]): SnapshotState[] {
   const account = useAccount();
+  const isOffline = useIsOffline();
   const stored = useLocalQuery(storedSnapshotsQuery);
   // Two spots can share a location key, and a list of queries must not repeat one.
   const locationsByKey = new Map(locations.map((location) => [getLocationKey(location), location]));
@@ -56,7 +58,7 @@ export function useSnapshots(locations: readonly ForecastLocation[]): SnapshotSt
       download.data ?? stored.data?.find((row) => row.locationKey === key)?.snapshot ?? null;
     return {
       snapshot,
-      isLoading: !snapshot && (stored.isPending || download.isPending),
+      isLoading: !snapshot && (stored.isPending || (download.isPending && !isOffline)),
       isFetching: download.isFetching,
       error: download.error,
       refresh: download.refetch,

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { Skeleton, Text, type TextTone } from "../../components";
+import { useIsOffline } from "../../hooks/useIsOffline";
 import { useThemeColors } from "../../theme";
 import {
   describeSummary,
@@ -38,13 +39,14 @@ export function ConditionsCard({ conditions }: { conditions: SpotConditions }): 
   const { t } = useTranslation(["home", "shared"]);
   const navigation = useNavigation();
   const colors = useThemeColors();
+  const isOffline = useIsOffline();
   const { snapshot, summary, clock, isLoading, isFetching } = conditions;
   if (isLoading) return <CardSkeleton />;
 
   const { best } = summary;
   const { tone, fontSize } = VERDICT_STYLES[best.verdict];
   const { headline, detail } = describeSummary(summary, clock);
-  const isReplacingStaleSnapshot = isFetching && best.reason === "stale";
+  const isReplacingStaleSnapshot = isFetching && !isOffline && best.reason === "stale";
   return (
     // Screen readers get the figures one by one, and the link at the end.
     <Pressable

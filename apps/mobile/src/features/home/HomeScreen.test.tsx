@@ -94,6 +94,27 @@ describe("HomeScreen", () => {
     expect(await screen.findByText("Getting the latest forecast…")).toBeOnTheScreen();
   });
 
+  it("does not say that it is updating offline", async () => {
+    const phone = await restartAfter(7 * HOUR_MS);
+    phone.api.handle("POST /conditions", () => new Promise(() => undefined));
+    await renderApp(phone);
+    await screen.findByText("Getting the latest forecast…");
+
+    await act(async () => phone.controls.network.setConnected(false));
+
+    expect(screen.queryByText("Getting the latest forecast…")).toBeNull();
+  });
+
+  it("does not wait for a first forecast offline", async () => {
+    const phone = createForecastPhone();
+    phone.api.handle("POST /conditions", () => new Promise(() => undefined));
+    await renderApp(phone);
+
+    await act(async () => phone.controls.network.setConnected(false));
+
+    expect(await findVerdict("Unknown")).toBeOnTheScreen();
+  });
+
   it("recovers from an unavailable forecast on Try again", async () => {
     const phone = createForecastPhone();
     phone.api.handle("POST /conditions", () => createErrorResponse(503, "unavailable"));

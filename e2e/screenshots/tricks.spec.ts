@@ -14,6 +14,9 @@ test("path of a beginner", async ({ openPhone }) => {
 
   await page.getByRole("button", { name: /^Next set/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, "path", "linked-sets");
+
+  await openTab(page, "Tricks", { focusTrickId: "kite-contra-loop-front-roll" });
+  await captureScreen(page, "path", "long-labels");
 });
 
 test("path of an expert", async ({ openPhone }) => {

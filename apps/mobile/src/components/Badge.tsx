@@ -24,12 +24,18 @@ const MAX_LABEL_SCALE = 1.3;
 
 type NamedKind = Exclude<keyof typeof BACKGROUND_CLASSES, "neutral">;
 
-type BadgeProps = { icon?: IconComponent; className?: string } & (
+type BadgeProps = { icon?: IconComponent; isMultiline?: boolean; className?: string } & (
   | { kind: NamedKind; label?: string }
   | { kind: "neutral"; label: string }
 );
 
-export function Badge({ kind, label, icon: Icon, className = "" }: BadgeProps): ReactElement {
+export function Badge({
+  kind,
+  label,
+  icon: Icon,
+  isMultiline = false,
+  className = "",
+}: BadgeProps): ReactElement {
   const { t } = useTranslation();
   const colors = useThemeColors();
   const isTinted = kind === "neutral" || kind === "unknown";
@@ -41,8 +47,9 @@ export function Badge({ kind, label, icon: Icon, className = "" }: BadgeProps): 
       <Text
         variant="overline"
         tone={isTinted ? "default" : "ink"}
-        numberOfLines={1}
+        numberOfLines={isMultiline ? undefined : 1}
         maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        className={isMultiline ? "shrink" : ""}
       >
         {kind === "neutral" ? label : (label ?? t(`badge.${kind}`))}
       </Text>

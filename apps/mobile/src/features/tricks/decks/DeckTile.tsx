@@ -15,7 +15,7 @@ function DeckBadge({ deck, isComplete }: { deck: Deck; isComplete: boolean }): R
   const { t } = useTranslation("tricks");
   const getState = useTrickStates();
   if (isComplete) return <Badge kind="landed" icon={Check} label={t("decks.complete")} />;
-  if (deck.earlyAccess) return <Badge kind="member" label={t("decks.earlyAccess")} />;
+  if (deck.earlyAccess) return <Badge kind="member" isMultiline label={t("decks.earlyAccess")} />;
   const count = listDeckTricks(deck).filter((trick) => getState(trick) === "available").length;
   return count > 0 ? <Badge kind="upNext" label={t("path.upNextCount", { count })} /> : null;
 }
@@ -41,7 +41,7 @@ export function DeckTile({ deck, onPress }: { deck: Deck; onPress: () => void })
           <View className="absolute inset-x-0 top-0 aspect-[5/7]">
             {typicalTrick && <CardArt trick={typicalTrick} />}
           </View>
-          <View className="absolute bottom-1 left-2.5 max-[350px]:left-0.5">
+          <View className="absolute inset-x-2.5 bottom-1 items-start">
             <DeckBadge deck={deck} isComplete={progress.fraction === 1} />
           </View>
         </View>

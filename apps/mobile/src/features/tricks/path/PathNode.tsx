@@ -7,8 +7,8 @@ import { Pressable, View } from "react-native";
 import { Text, TrickCard, TrickStateMark } from "../../../components";
 import { useThemeColors } from "../../../theme";
 
-/** Two lines of text at the caption's largest size, and the minimum touch target. */
-export const CAPTION_HEIGHT = 48;
+/** A touch target's height. A caption of more than two lines is taller. */
+export const MIN_CAPTION_HEIGHT = 48;
 
 type PathNodeProps = {
   trick: Trick;
@@ -20,6 +20,7 @@ type PathNodeProps = {
   blockers: Trick[];
   onOpen: (trick: Trick) => void;
   onFocus: (trick: Trick) => void;
+  onCaptionLayout: (height: number) => void;
 };
 
 export function PathNode({
@@ -31,6 +32,7 @@ export function PathNode({
   blockers: [blocker, ...otherBlockers],
   onOpen,
   onFocus,
+  onCaptionLayout,
 }: PathNodeProps): ReactElement {
   const { t } = useTranslation("tricks");
   const colors = useThemeColors();
@@ -63,13 +65,13 @@ export function PathNode({
         <Pressable
           role="link"
           onPress={() => onFocus(blocker)}
-          className="justify-center active:opacity-60"
-          style={{ width: cardWidth + 12, height: CAPTION_HEIGHT }}
+          onLayout={({ nativeEvent }) => onCaptionLayout(nativeEvent.layout.height)}
+          className="justify-center self-stretch p-1 active:opacity-60"
+          style={{ minHeight: MIN_CAPTION_HEIGHT }}
         >
           <Text
             variant="captionStrong"
             tone="link"
-            numberOfLines={2}
             maxFontSizeMultiplier={1.3}
             className="text-center"
           >

@@ -9,7 +9,7 @@ import { useThemeColors } from "../../../theme";
 import { useTrickStates } from "../useTrickStates";
 import { computeGraphGeometry } from "./graphGeometry";
 import { computeGraphLayout } from "./graphLayout";
-import { CAPTION_HEIGHT, PathNode } from "./PathNode";
+import { MIN_CAPTION_HEIGHT, PathNode } from "./PathNode";
 import { listExternalBlockers } from "./setLinks";
 
 type SetGraphProps = {
@@ -38,6 +38,9 @@ export function SetGraph({
   const colors = useThemeColors();
   const { width } = useWindowDimensions();
   const [viewportHeight, setViewportHeight] = useState<number | null>(null);
+  const [captionHeightsByTrickId, setCaptionHeightsByTrickId] = useState<Record<string, number>>(
+    {},
+  );
   const scrollRef = useRef<ScrollView>(null);
   const layout = useMemo(() => computeGraphLayout(set.tricks), [set]);
   const geometry = computeGraphGeometry({
@@ -45,7 +48,9 @@ export function SetGraph({
     width,
     cardAspectRatio: CARD_ASPECT_RATIO,
     getCaptionHeight: ({ trick }) =>
-      listExternalBlockers(trick, bag).length > 0 ? CAPTION_HEIGHT : 0,
+      listExternalBlockers(trick, bag).length > 0
+        ? (captionHeightsByTrickId[trick.id] ?? MIN_CAPTION_HEIGHT)
+        : 0,
   });
 
   const anchorRow = layout.nodes.find((node) => node.trick === anchorTrick)?.row ?? 0;
@@ -97,6 +102,9 @@ export function SetGraph({
               blockers={listExternalBlockers(trick, bag)}
               onOpen={onOpen}
               onFocus={onFocus}
+              onCaptionLayout={(height) =>
+                setCaptionHeightsByTrickId((heights) => ({ ...heights, [trick.id]: height }))
+              }
             />
           </View>
         ))}

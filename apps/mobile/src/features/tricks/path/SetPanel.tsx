@@ -23,11 +23,11 @@ export function SetPanel({ set, onPress }: SetPanelProps): ReactElement {
       accessibilityLabel={t("path.changeSet", { set: set.name, progress: progressLabel })}
       className="flex-1 px-4 py-2.5"
     >
-      <Text variant="overline" tone="muted" numberOfLines={1}>
+      <Text variant="overline" tone="muted">
         {getDeck(set.deckId).name}
       </Text>
       <View className="flex-row items-center gap-1">
-        <Text variant="bodyStrong" numberOfLines={1} className="shrink">
+        <Text variant="bodyStrong" className="shrink">
           {set.name}
         </Text>
         <ChevronDown size={18} color={colors.link} />

@@ -24,7 +24,7 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactEleme
   const isReady = areFontsLoaded || fontError !== null;
   return (
     // While the fonts load it has the splash screen's colour, so a light theme does not flash at launch.
-    <ThemeScope className={`flex-1 ${isReady ? "bg-background" : "bg-ink"}`}>
+    <ThemeScope testID="theme-root" className={`flex-1 ${isReady ? "bg-background" : "bg-ink"}`}>
       <StatusBar style="auto" />
       {isReady && children}
       <ToastHost />

@@ -7,7 +7,7 @@ import { View } from "react-native";
 
 import { useThemeColors } from "../theme";
 import { Button, type ButtonProps, type IconComponent } from "./Button";
-import { CardFan } from "./card/CardFan";
+import { EmptyStateCards } from "./card/EmptyStateCards";
 import { Text } from "./Text";
 
 type EmptyStateProps = {
@@ -23,7 +23,7 @@ type EmptyStateProps = {
 export function EmptyState({
   title,
   message,
-  artwork = <CardFan />,
+  artwork = <EmptyStateCards />,
   icon: Icon,
   action,
 }: EmptyStateProps): ReactElement {

@@ -6,6 +6,7 @@ export { Button, type IconComponent } from "./Button";
 export { Checkbox } from "./Checkbox";
 export { Chip, ChipRow } from "./Chip";
 export { CardArt } from "./card/CardArt";
+export { CardFan } from "./card/CardFan";
 export { CARD_ASPECT_RATIO, CardFrame } from "./card/CardFrame";
 export { Seascape } from "./card/Seascape";
 export { TrickCard } from "./card/TrickCard";

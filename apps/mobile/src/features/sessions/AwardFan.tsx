@@ -1,13 +1,11 @@
 import { findTrick } from "@spindrift/catalog";
 import type { Attempt, CardAward } from "@spindrift/domain";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
-import { TrickCard } from "../../components";
+import { CardFan, TrickCard } from "../../components";
 
 const MAX_CARD_COUNT = 3;
-const ROTATION_STEP_DEG = 8;
-/** How far a neighbour of the middle card hangs below it, relative to the card width. */
+const ANGLE_STEP_DEG = 8;
 const ARC_DROP_FRACTION = 0.07;
 
 /** One card for each trick that `attempts` has a landing of. */
@@ -21,32 +19,18 @@ type AwardFanProps = { cards: readonly CardAward[]; cardWidth: number; overlap: 
 
 /** The last three of `cards`, fanned out with the last one on top. */
 export function AwardFan({ cards, cardWidth, overlap }: AwardFanProps): ReactElement {
-  const visibleCards = cards.slice(-MAX_CARD_COUNT);
-  const middleIndex = (visibleCards.length - 1) / 2;
+  const visibleCards = cards.slice(-MAX_CARD_COUNT).flatMap(({ trickId, kind }) => {
+    const trick = findTrick(trickId);
+    if (!trick) return [];
+    const state = kind === "gold" ? "mastered" : "landed";
+    return <TrickCard key={`${kind}:${trickId}`} trick={trick} state={state} width={cardWidth} />;
+  });
   return (
-    <View className="flex-row">
-      {visibleCards.map(({ trickId, kind }, index) => {
-        const trick = findTrick(trickId);
-        const offset = index - middleIndex;
-        const transform = [
-          { translateY: offset ** 2 * cardWidth * ARC_DROP_FRACTION },
-          { rotate: `${offset * ROTATION_STEP_DEG}deg` },
-        ];
-        return (
-          <View
-            key={`${kind}:${trickId}`}
-            style={{ marginLeft: index > 0 ? -overlap : 0, transform }}
-          >
-            {trick && (
-              <TrickCard
-                trick={trick}
-                state={kind === "gold" ? "mastered" : "landed"}
-                width={cardWidth}
-              />
-            )}
-          </View>
-        );
-      })}
-    </View>
+    <CardFan
+      cards={visibleCards}
+      overlap={overlap}
+      angleStepDeg={ANGLE_STEP_DEG}
+      arcDrop={cardWidth * ARC_DROP_FRACTION}
+    />
   );
 }

@@ -2,32 +2,27 @@ import { getTrick } from "@spindrift/catalog";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { TrickCard } from "../../components";
+import { CardFan, TrickCard } from "../../components";
 
 const ANGLE_STEP_DEG = 10;
 const OVERLAP_FRACTION = 0.3;
+const ARC_DROP_FRACTION = 1 / 14;
 
 type CardHandProps = { trickIds: readonly string[]; cardWidth: number };
 
 /** Decorative cards that overlap and fan out from the middle one. */
 export function CardHand({ trickIds, cardWidth }: CardHandProps): ReactElement {
-  const middleIndex = (trickIds.length - 1) / 2;
+  const cards = trickIds.map((trickId) => (
+    <TrickCard key={trickId} trick={getTrick(trickId)} state="landed" width={cardWidth} />
+  ));
   return (
-    <View aria-hidden className="flex-row">
-      {trickIds.map((trickId, index) => (
-        <View
-          key={trickId}
-          style={{
-            marginLeft: index === 0 ? 0 : -cardWidth * OVERLAP_FRACTION,
-            transform: [
-              { translateY: (Math.abs(index - middleIndex) * cardWidth) / 14 },
-              { rotate: `${(index - middleIndex) * ANGLE_STEP_DEG}deg` },
-            ],
-          }}
-        >
-          <TrickCard trick={getTrick(trickId)} state="landed" width={cardWidth} />
-        </View>
-      ))}
+    <View aria-hidden>
+      <CardFan
+        cards={cards}
+        overlap={cardWidth * OVERLAP_FRACTION}
+        angleStepDeg={ANGLE_STEP_DEG}
+        arcDrop={cardWidth * ARC_DROP_FRACTION}
+      />
     </View>
   );
 }

@@ -144,7 +144,7 @@ describe("a deleted account", () => {
 });
 
 describe("signing out", () => {
-  it("revokes the token and then forgets it", async () => {
+  it("keeps no token once it is revoked", async () => {
     await store.signOut();
     await store.checkFormerAccounts();
 

@@ -57,7 +57,7 @@ it("shows the rider's cards and member badge", async () => {
   expect(screen.getByText("Member")).toBeOnTheScreen();
 });
 
-it("uploads a photo and pulls the changed profile", async () => {
+it("pulls the changed profile after a photo upload", async () => {
   const { api, userId } = await openOwnProfile();
   const profile = buildProfile({ avatarUrl: "/media/avatars/new?signature=a" });
   api.handle("GET /me", () => profile);
@@ -100,7 +100,7 @@ it("shows another rider's level without the owner's controls", async () => {
   expect(screen.queryByRole("button", { name: "Change profile photo" })).toBeNull();
 });
 
-it("ranks gold first within a band and omits unknown tricks", async () => {
+it("ranks gold first among the known tricks of a band", async () => {
   await openOtherProfile();
 
   const cards = within(screen.getByTestId("best-cards")).getAllByRole("button");

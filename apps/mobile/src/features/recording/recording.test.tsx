@@ -252,7 +252,7 @@ describe("relaunch during a session", () => {
 });
 
 describe("Heart-rate sensor", () => {
-  it("pairs a sensor and shows its reading", async () => {
+  it("shows the reading of a newly paired sensor", async () => {
     const app = await openApp();
     app.controls.heartRate.store.setState({ fixedBpm: 131 });
     await app.navigate("HeartRateSensor");

@@ -19,7 +19,7 @@ describe("the card reveal", () => {
     expect(app.controls.haptics.playedPatterns).toEqual(["card"]);
   });
 
-  it("shows a batch, then its level-up", async () => {
+  it("shows the level-up after its batch", async () => {
     await renderApp();
     const proTricks = allTricks.filter(({ band }) => band === "pro").slice(0, 6);
     act(() => revealCards(proTricks.map(({ id }) => ({ trickId: id, kind: "card" }))));

@@ -97,15 +97,25 @@ describe("recording", () => {
     expect(location.store.getState().isTracking).toBe(true);
   });
 
-  it("keeps points that could not be stored, and stores them later", async () => {
-    const { phone, recorder, location, session } = await startRecording();
-    const database = await openAccountDatabase(phone.sqlite, phone.userId);
+  async function failFirstWrite() {
+    const recording = await startRecording();
+    const database = await openAccountDatabase(recording.phone.sqlite, recording.phone.userId);
     jest.spyOn(database, "write").mockRejectedValueOnce(new Error("disk full"));
+    await recording.location.simulateRide(1);
+    return recording;
+  }
+
+  it("stores the points of a failed write with the next write", async () => {
+    const { phone, location, session } = await failFirstWrite();
     await location.simulateRide(1);
+    expect((await readStored(phone, session.id)).points).toHaveLength(2);
+  });
+
+  it("sets hasSaveFailed until a write succeeds", async () => {
+    const { recorder, location } = await failFirstWrite();
     expect(recorder.sensors.state.getState().hasSaveFailed).toBe(true);
 
     await location.simulateRide(1);
-    expect((await readStored(phone, session.id)).points).toHaveLength(2);
     expect(recorder.sensors.state.getState().hasSaveFailed).toBe(false);
   });
 
@@ -116,12 +126,21 @@ describe("recording", () => {
     expect((await readStored(phone, session.id)).attempts[0]?.at).toBe(session.startedAt);
   });
 
-  it("stops tracking after 24 hours and ends at the last activity", async () => {
-    const { recorder, location, clock, session } = await startRecording();
-    await location.simulateRide(10);
-    clock.advance(50 * HOUR_MS);
-    await location.simulateRide(1);
+  async function recordPastTimeLimit() {
+    const recording = await startRecording();
+    await recording.location.simulateRide(10);
+    recording.clock.advance(50 * HOUR_MS);
+    await recording.location.simulateRide(1);
+    return recording;
+  }
+
+  it("stops tracking after 24 hours", async () => {
+    const { location } = await recordPastTimeLimit();
     expect(location.store.getState().isTracking).toBe(false);
+  });
+
+  it("ends a session of over 24 hours at its last activity", async () => {
+    const { recorder, session } = await recordPastTimeLimit();
     expect((await recorder.endSession()).endedAt).toBe(session.startedAt + 10_000);
   });
 
@@ -185,13 +204,16 @@ describe("after the process is terminated", () => {
 });
 
 describe("accounts", () => {
-  it("hides the session from another rider and stops tracking", async () => {
+  it("hides the session from another rider", async () => {
+    const { recorder } = await startRecording();
+    await recorder.openAccount("another-rider");
+    expect(recorder.state.getState().recording).toBeNull();
+  });
+
+  it("stops tracking when another rider signs in", async () => {
     const { recorder, location } = await startRecording();
     await recorder.openAccount("another-rider");
-    expect([recorder.state.getState().recording, location.store.getState().isTracking]).toEqual([
-      null,
-      false,
-    ]);
+    expect(location.store.getState().isTracking).toBe(false);
   });
 
   it("offers the session again when its rider returns", async () => {

@@ -205,7 +205,7 @@ it("loads the track once the phone is back online", async () => {
   expect(await screen.findByText(/^14:06 · 28.8/)).toBeOnTheScreen();
 });
 
-it("shows why the server refused a change, and sends it again on retry", async () => {
+it("sends a refused change again on retry", async () => {
   const app = await openReview();
   app.api.handle("PATCH /sessions/{id}", () => createErrorResponse(400, "invalid_request"));
   await renameSession("Glassy");

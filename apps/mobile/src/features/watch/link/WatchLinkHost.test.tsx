@@ -76,13 +76,20 @@ describe("to the watch", () => {
 });
 
 describe("from the watch", () => {
-  it("stores a session at its spot, and reveals its card", async () => {
+  it("stores a session at its spot", async () => {
     const spot = buildSpot();
     const { app, watch } = await renderAppWithWatch({ spots: [spot] });
 
     const { id } = await recordAndSync(watch);
 
     expect(await findSession(app.database, id)).toMatchObject({ source: "watch", spotId: spot.id });
+  });
+
+  it("reveals the card of a received session", async () => {
+    const { watch } = await renderAppWithWatch();
+
+    await recordAndSync(watch);
+
     expect(await screen.findByRole("button", { name: "Add to bag" })).toBeOnTheScreen();
   });
 

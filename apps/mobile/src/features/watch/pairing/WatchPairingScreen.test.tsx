@@ -30,7 +30,7 @@ async function unpairOnPhone(app) {
   await screen.findByRole("button", { name: "Find my watch" });
 }
 
-it("names the supported watches to a free rider, and offers no scan", async () => {
+it("shows a free rider the supported watches instead of the scan", async () => {
   const app = await renderApp();
   await app.navigate("WatchPairing");
 

@@ -98,6 +98,11 @@ test("review", async ({ openPhone }) => {
   await pressButton(page, "Add attempt");
   await pressButton(page, "Save");
   await captureScreen(page, "session-review", "add-attempt");
+  await pressButton(page, /^Choose/);
+  await page.getByRole("searchbox").waitFor();
+  await captureScreen(page, "session-review", "trick-picker");
+  await pressButton(page, "Close");
+  await page.getByRole("searchbox").waitFor({ state: "hidden" });
   await pressButton(page, "Cancel");
 
   await page.getByRole("tab", { name: "Ride" }).click();
@@ -111,6 +116,11 @@ test("review", async ({ openPhone }) => {
   await captureScreen(page, "session-review", "menu");
   await pressButton(page, "Delete session");
   await captureScreen(page, "session-review", "confirm-delete");
+
+  await breakTable(page, rider, "outbox");
+  await pressButton(page, "Delete");
+  await page.getByText("That wasn’t saved. Try again.").waitFor();
+  await captureScreen(page, "session-review", "delete-failed");
 });
 
 test("review without a track", async ({ openPhone }) => {

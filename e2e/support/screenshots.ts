@@ -31,8 +31,8 @@ async function emulateColorScheme(page: Page, colorScheme: ColorScheme): Promise
  */
 async function applyTheme(page: Page, colorScheme: ColorScheme): Promise<void> {
   const themeRoot = page.getByTestId("theme-root");
-  // The watch has a single theme.
-  if ((await themeRoot.count()) === 0) return;
+  // The watch has no theme root, because it has a single theme.
+  if ((await themeRoot.count()) === 0) return emulateColorScheme(page, colorScheme);
 
   const expectedColor = toCssColor(tokens[colorScheme].background);
   let attemptCount = 0;

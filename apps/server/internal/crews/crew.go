@@ -110,6 +110,20 @@ func lockCrewWhere(db *gorm.DB, condition string, value any) (Crew, error) {
 	return crew, nil
 }
 
+// lockRidersCrews locks the crews of tx.User, and the former ones that hold their messages.
+// Locking in id order prevents a deadlock between two riders.
+func lockRidersCrews(tx *user.Tx) ([]Crew, error) {
+	var lockedCrews []Crew
+	err := tx.DB.Raw(`
+		SELECT * FROM crews
+		WHERE id IN (SELECT crew_id FROM crew_members WHERE user_id = ? UNION SELECT crew_id FROM messages WHERE user_id = ?)
+		ORDER BY id FOR UPDATE`, tx.User.ID, tx.User.ID).Find(&lockedCrews).Error
+	if err != nil {
+		return nil, fmt.Errorf("lock crews: %w", err)
+	}
+	return lockedCrews, nil
+}
+
 // changeCrew runs change under the crew's lock, then notifies those who were members before it.
 func (s *service) changeCrew(ctx context.Context, userID, crewID uuid.UUID, change func(tx *user.Tx, crew Crew) error) error {
 	return s.Users.RunWrite(ctx, userID, func(tx *user.Tx) error {

@@ -84,16 +84,11 @@ func leaveCrew(db *gorm.DB, crew Crew, userID uuid.UUID) error {
 	return db.Model(&crew).Update("owner_id", successorIDs[0]).Error
 }
 
-// leaveAllCrews locks the crews in id order, so that two account deletions cannot deadlock. That
-// includes former crews that hold the rider's messages, because a later deletion step updates them.
+// leaveAllCrews also locks the rider's former crews, because a later deletion step updates their messages.
 func (s *service) leaveAllCrews(tx *user.Tx) error {
-	var lockedCrews []Crew
-	err := tx.DB.Raw(`
-		SELECT * FROM crews
-		WHERE id IN (SELECT crew_id FROM crew_members WHERE user_id = ? UNION SELECT crew_id FROM messages WHERE user_id = ?)
-		ORDER BY id FOR UPDATE`, tx.User.ID, tx.User.ID).Find(&lockedCrews).Error
+	lockedCrews, err := lockRidersCrews(tx)
 	if err != nil {
-		return fmt.Errorf("lock crews: %w", err)
+		return err
 	}
 	for _, crew := range lockedCrews {
 		if err := leaveCrew(tx.DB, crew, tx.User.ID); err != nil {

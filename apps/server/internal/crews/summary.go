@@ -1,8 +1,8 @@
 package crews
 
 // Each crew_members row stores the member's summary of the chat: the result of the SQL function
-// summarize_messages. Whatever changes a message, a block or a read mark locks the crew's row first,
-// and updates the summaries in the same transaction.
+// summarize_messages. Whatever changes a message, a sender's name, a block or a read mark locks the
+// crew's row first, and updates the summaries in the same transaction.
 
 import (
 	"fmt"
@@ -18,11 +18,12 @@ import (
 func AddMessageToSummaries(db *gorm.DB, messageID uuid.UUID) error {
 	err := db.Exec(`
 		UPDATE crew_members member
-		SET unread_count = CASE WHEN member.user_id = message.user_id THEN unread_count ELSE least(unread_count + 1, 100) END,
-			last_sender_id = message.user_id, last_preview = left(message.text, 140), last_sent_at = message.sent_at
-		FROM messages message
+		SET unread_count = CASE WHEN member.user_id = sender.id THEN unread_count ELSE least(unread_count + 1, 100) END,
+			last_sender_id = sender.id, last_sender_name = sender.display_name,
+			last_preview = left(message.text, 140), last_sent_at = message.sent_at
+		FROM messages message JOIN users sender ON sender.id = message.user_id
 		WHERE message.id = ? AND member.crew_id = message.crew_id
-			AND member.user_id NOT IN (SELECT user_id FROM blocks WHERE blocked_id = message.user_id)`, messageID).Error
+			AND member.user_id NOT IN (SELECT user_id FROM blocks WHERE blocked_id = sender.id)`, messageID).Error
 	if err != nil {
 		return fmt.Errorf("add message to summaries: %w", err)
 	}
@@ -34,9 +35,22 @@ func RefreshCrewSummaries(db *gorm.DB, crewIDs ...uuid.UUID) error {
 	return refreshSummariesWhere(db, "crew_id IN ?", crewIDs)
 }
 
+// RefreshSenderName copies the saved name of tx.User into the summaries that show their message.
+func RefreshSenderName(tx *user.Tx) error {
+	lockedCrews, err := lockRidersCrews(tx)
+	if err != nil {
+		return err
+	}
+	crewIDs := make([]uuid.UUID, len(lockedCrews))
+	for index, crew := range lockedCrews {
+		crewIDs[index] = crew.ID
+	}
+	return refreshSummariesWhere(tx.DB, "crew_id IN ? AND last_sender_id = ?", crewIDs, tx.User.ID)
+}
+
 // ChangeBlocks runs change, which adds or removes a block of tx.User, and recomputes their summaries.
 func ChangeBlocks(tx *user.Tx, change func() error) error {
-	// Locking in id order, like leaveAllCrews, prevents a deadlock.
+	// Locking in id order, like lockRidersCrews, prevents a deadlock.
 	err := tx.DB.Exec(`
 		SELECT FROM crews WHERE id IN (SELECT crew_id FROM crew_members WHERE user_id = ?) ORDER BY id FOR SHARE`, tx.User.ID).Error
 	if err != nil {
@@ -55,7 +69,7 @@ func refreshMemberSummary(db *gorm.DB, crewID, userID uuid.UUID) error {
 func refreshSummariesWhere(db *gorm.DB, condition string, arguments ...any) error {
 	err := db.Exec(`
 		UPDATE crew_members
-		SET (unread_count, last_sender_id, last_preview, last_sent_at) = (
+		SET (unread_count, last_sender_id, last_sender_name, last_preview, last_sent_at) = (
 			SELECT * FROM summarize_messages(crew_id, user_id, last_read_sequence_number))
 		WHERE `+condition, arguments...).Error
 	if err != nil {

@@ -17,6 +17,10 @@ import (
 	"spindrift/server/test"
 )
 
+func renameRider(rider *test.Client, name string) {
+	rider.Put("/me", test.JSON{"displayName": name}).RequireSuccess()
+}
+
 func TestUnreadCountHasOthersMessagesAfterTheReadMark(t *testing.T) {
 	f := newFixture(t)
 	first := f.owner.SendMessage(f.crew, "First")
@@ -58,7 +62,7 @@ func TestPreviewHasTheSendersCurrentName(t *testing.T) {
 	f := newFixture(t)
 	f.owner.SendMessage(f.crew, "Hello")
 
-	f.owner.SetUserColumn("display_name", "Noor")
+	renameRider(f.owner, "Noor")
 
 	assert.Equal(t, "Noor", f.member.ListCrews()[0].LastMessage.SenderName)
 }
@@ -109,7 +113,7 @@ func TestSummariesAgreeWithTheChatAfterAnyHistory(t *testing.T) {
 				newMember.JoinCrew(f.crew.InviteCode).RequireSuccess()
 				members[slices.Index(members, member)] = newMember
 			}
-			switch rapid.SampledFrom([]string{"send", "send", "read", "block", "unblock", "hide", "leave", "delete"}).Draw(t, "action") {
+			switch rapid.SampledFrom([]string{"send", "send", "read", "block", "unblock", "hide", "rename", "leave", "delete"}).Draw(t, "action") {
 			case "send":
 				messages = append(messages, member.SendMessage(f.crew, strings.Repeat("é", 130+stepIndex)))
 			case "read":
@@ -120,6 +124,8 @@ func TestSummariesAgreeWithTheChatAfterAnyHistory(t *testing.T) {
 				member.UnblockRider(other)
 			case "hide":
 				server.HideMessage(message)
+			case "rename":
+				renameRider(member, fmt.Sprintf("Rider %d", stepIndex))
 			case "leave":
 				member.RemoveMember(f.crew, member).RequireSuccess()
 				replaceMember()
@@ -138,6 +144,7 @@ func TestSummariesAgreeWithTheChatAfterConcurrentChanges(t *testing.T) {
 			f.member.MarkRead(f.crew, earlier.SequenceNumber).RequireSuccess()
 		},
 		"block":  func(f fixture, _ chat.Message) { f.member.BlockRider(f.owner) },
+		"rename": func(f fixture, _ chat.Message) { renameRider(f.owner, "Noor") },
 		"hiding": func(f fixture, earlier chat.Message) { f.server.HideMessage(earlier) },
 	}
 	for name, change := range changes {

@@ -8,6 +8,7 @@ import (
 
 	"spindrift/server/internal/catalog"
 	"spindrift/server/internal/changefeed"
+	"spindrift/server/internal/crews"
 	"spindrift/server/internal/httpapi"
 	"spindrift/server/internal/spots"
 	"spindrift/server/internal/user"
@@ -34,12 +35,17 @@ type ProfileUpdate struct {
 func UpdateProfile(ctx context.Context, users *user.Store, userID uuid.UUID, update ProfileUpdate) (user.Profile, error) {
 	var profile user.Profile
 	err := users.RunWrite(ctx, userID, func(tx *user.Tx) error {
+		formerName := tx.User.DisplayName
 		if err := applyUpdate(tx, update); err != nil {
 			return err
 		}
 		profile = users.BuildProfile(tx.User)
-		return changefeed.SaveProfile(tx, "display_name", "sports", "home_spot_id", "travel_mode", "units",
+		err := changefeed.SaveProfile(tx, "display_name", "sports", "home_spot_id", "travel_mode", "units",
 			"is_onboarded", "notify_crew_messages", "show_message_previews")
+		if err != nil || tx.User.DisplayName == formerName {
+			return err
+		}
+		return crews.RefreshSenderName(tx)
 	})
 	return profile, err
 }

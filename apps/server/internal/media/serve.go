@@ -3,6 +3,7 @@ package media
 import (
 	"context"
 	"crypto/hmac"
+	"crypto/sha256"
 	"encoding/base64"
 	"hash"
 	"net/http"
@@ -48,19 +49,27 @@ func (s *Store) SignURL(route Route, id string) string {
 	return s.buildSignedURL(route, id, expiresAt.UnixMilli())
 }
 
-// buildSignedURL appends to one buffer, because a list signs up to two URLs in each row.
+// urlSigner is reused, because a list signs up to two URLs in each row, and allocating a signer
+// costs more than signing.
+type urlSigner struct {
+	mac    hash.Hash
+	url    [urlCapacity]byte
+	digest [sha256.Size]byte
+}
+
 func (s *Store) buildSignedURL(route Route, id string, expiresAtMs int64) string {
-	url := append(make([]byte, 0, urlCapacity), route.Prefix...)
+	signer := s.signerPool.Get().(*urlSigner)
+	defer s.signerPool.Put(signer)
+
+	url := append(signer.url[:0], route.Prefix...)
 	url = append(url, id...)
 	url = append(url, "?expires="...)
 	url = strconv.AppendInt(url, expiresAtMs, 10)
 
-	mac := s.macPool.Get().(hash.Hash)
-	defer s.macPool.Put(mac)
-	mac.Reset()
-	mac.Write(url)
+	signer.mac.Reset()
+	signer.mac.Write(url)
 	url = append(url, "&signature="...)
-	return string(base64.RawURLEncoding.AppendEncode(url, mac.Sum(nil)[:signatureLength]))
+	return string(base64.RawURLEncoding.AppendEncode(url, signer.mac.Sum(signer.digest[:0])[:signatureLength]))
 }
 
 func (s *Store) isValidURL(c fiber.Ctx, route Route) bool {

@@ -33,17 +33,16 @@ const (
 
 // Store is the media directory and the key that signs its URLs.
 type Store struct {
-	directory string
-	// macPool holds keyed hashes. Creating one costs more than signing a URL.
-	macPool sync.Pool
-	clock   clock.Clock
+	directory  string
+	signerPool sync.Pool
+	clock      clock.Clock
 }
 
 // Register returns the store, and adds its sweep and its step of the account purge.
 func Register(p *platform.Platform) *Store {
 	store := &Store{directory: p.Config.MediaDirectory, clock: p.Clock}
 	signingKey := p.Config.DeriveKey("media-url")
-	store.macPool.New = func() any { return hmac.New(sha256.New, signingKey) }
+	store.signerPool.New = func() any { return &urlSigner{mac: hmac.New(sha256.New, signingKey)} }
 	p.Jobs.RegisterSweep(SweepName, time.Hour, store.removeStaleTemporaryFiles)
 	p.UserData.RegisterPurgeStep(func(_ context.Context, userID uuid.UUID) error {
 		return os.RemoveAll(store.GetPath(userID, ""))

@@ -7,23 +7,21 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"spindrift/server/internal/catalog"
 	"spindrift/server/internal/database"
 	"spindrift/server/internal/user"
 )
 
+var listEntriesQuery = database.NewListQuery([]string{"user_id uuid"}, `
+	SELECT trick_id, state, first_landed_at, land_count, session_count, source
+	FROM bag_entries WHERE user_id = request.user_id ORDER BY trick_id COLLATE "C"`)
+
 // listEntries returns the user's bag, sorted by trick id.
 func listEntries(ctx context.Context, reader *database.Reader, userID uuid.UUID) ([]BagEntry, error) {
-	const query = `
-		SELECT trick_id, state, first_landed_at, land_count, session_count, source
-		FROM bag_entries WHERE user_id = $1 ORDER BY trick_id COLLATE "C"`
-	return database.QueryRows(ctx, reader, func(row pgx.Row) (BagEntry, error) {
-		entry := BagEntry{UserID: userID}
-		err := row.Scan(&entry.TrickID, &entry.State, &entry.FirstLandedAt, &entry.LandCount, &entry.SessionCount, &entry.Source)
-		return entry, err
-	}, query, userID.String())
+	entry := BagEntry{UserID: userID}
+	destinations := []any{&entry.TrickID, &entry.State, &entry.FirstLandedAt, &entry.LandCount, &entry.SessionCount, &entry.Source}
+	return database.QueryRows(ctx, reader, listEntriesQuery, []any{userID}, destinations, func() (BagEntry, error) { return entry, nil })
 }
 
 // RecomputeEntries derives the entries of trickIDs again and updates the user's points and recent landings.

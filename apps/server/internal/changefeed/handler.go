@@ -1,21 +1,25 @@
 package changefeed
 
 import (
+	"bytes"
 	"context"
 	"encoding/json"
 	"fmt"
 	"net/http"
 
 	"github.com/danielgtaylor/huma/v2"
-	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgtype"
 
 	"spindrift/server/internal/auth"
+	"spindrift/server/internal/database"
 	"spindrift/server/internal/platform"
 	"spindrift/server/internal/user"
 )
 
-const initialPageCapacity = 8 << 10
+var listChangesQuery = database.NewListQuery([]string{"user_id uuid", "cursor bigint", "last_version bigint", "row_limit int"}, `
+	SELECT kind, entity_id, version, data FROM changes
+	WHERE user_id = request.user_id AND version > request.cursor AND version <= request.last_version
+	ORDER BY version LIMIT request.row_limit`)
 
 type listChangesInput struct {
 	Cursor int64 `query:"cursor" minimum:"0" doc:"The cursor of the previous page, or 0."`
@@ -46,47 +50,35 @@ func Register(p *platform.Platform) {
 // The page ends at account.ChangeVersion, so account is as recent as any profile change in it.
 func encodePage(ctx context.Context, p *platform.Platform, account *user.User, cursor int64, limit int) ([]byte, error) {
 	if cursor == account.ChangeVersion {
-		return appendPageEnd([]byte(`{"changes":[`), cursor, false), nil
+		return joinPage(nil, cursor, false), nil
 	}
 	if cursor > account.ChangeVersion {
 		cursor = 0 // The database was restored from a backup, so the client needs a full pull.
 	}
 
-	const query = `
-		SELECT kind, entity_id, version, data FROM changes
-		WHERE user_id = $1 AND version > $2 AND version <= $3 ORDER BY version LIMIT $4`
-	page := append(make([]byte, 0, initialPageCapacity), `{"changes":[`...)
 	var kind, id, data pgtype.DriverBytes
-	rowCount := 0
-	err := p.Reader.ForEachRow(ctx, func(row pgx.Row) (err error) {
-		if err := row.Scan(&kind, &id, &cursor, &data); err != nil {
-			return err
-		}
+	arguments, destinations := []any{account.ID, cursor, account.ChangeVersion, limit}, []any{&kind, &id, &cursor, &data}
+	changes, err := database.QueryRows(ctx, p.Reader, listChangesQuery, arguments, destinations, func() (change []byte, err error) {
 		entity := []byte(data)
 		if entity == nil {
 			entity = []byte("null")
 		} else if Kind(kind) == profileKind {
 			if entity, err = json.Marshal(p.Users.BuildProfile(account)); err != nil {
-				return fmt.Errorf("encode profile: %w", err)
+				return nil, fmt.Errorf("encode profile: %w", err)
 			}
 		}
-		if rowCount > 0 {
-			page = append(page, ',')
-		}
-		rowCount++
 		// Kinds and ids need no escaping: they are constants, UUIDs and kebab-case catalogue ids.
-		page = fmt.Appendf(page, `{"kind":"%s","id":"%s","version":%d,"data":%s}`, []byte(kind), []byte(id), cursor, entity)
-		return nil
-	}, query, account.ID.String(), cursor, account.ChangeVersion, limit)
+		return fmt.Appendf(nil, `{"kind":"%s","id":"%s","version":%d,"data":%s}`, []byte(kind), []byte(id), cursor, entity), nil
+	})
 	if err != nil {
 		return nil, fmt.Errorf("read changes: %w", err)
 	}
-	if rowCount < limit {
+	if len(changes) < limit {
 		cursor = account.ChangeVersion
 	}
-	return appendPageEnd(page, cursor, cursor < account.ChangeVersion), nil
+	return joinPage(changes, cursor, cursor < account.ChangeVersion), nil
 }
 
-func appendPageEnd(page []byte, cursor int64, hasMore bool) []byte {
-	return fmt.Appendf(page, `],"cursor":%d,"hasMore":%t}`, cursor, hasMore)
+func joinPage(changes [][]byte, cursor int64, hasMore bool) []byte {
+	return fmt.Appendf(nil, `{"changes":[%s],"cursor":%d,"hasMore":%t}`, bytes.Join(changes, []byte(",")), cursor, hasMore)
 }

@@ -8,7 +8,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"spindrift/server/internal/crews"
 	"spindrift/server/internal/database"
@@ -87,32 +86,39 @@ func (s *service) buildMessage(row messageRow, senderName string, avatarKey *str
 	return message
 }
 
-const listMessagesQuery = `
-	SELECT messages.id, sequence_number, user_id, text, sent_at, is_hidden, coalesce(display_name, ''), avatar_key,
-		(user_id = ANY (ARRAY(SELECT blocked_id FROM blocks WHERE user_id = $2))) IS TRUE
-	FROM messages LEFT JOIN users ON users.id = user_id
-	WHERE crew_id = $1 AND sequence_number > $3 AND sequence_number < $4
-		AND EXISTS (SELECT FROM crew_members WHERE crew_id = $1 AND crew_members.user_id = $2)
-	ORDER BY sequence_number `
+var oldestFirstQuery, newestFirstQuery = newMessagesQuery("ASC"), newMessagesQuery("DESC")
+
+func newMessagesQuery(direction string) database.ListQuery {
+	return database.NewListQuery([]string{"crew_id uuid", "viewer_id uuid", "after bigint", "before bigint", "row_limit int"}, `
+		SELECT messages.id, sequence_number, user_id, text, sent_at, is_hidden, coalesce(display_name, ''), avatar_key,
+			(user_id = ANY (ARRAY(SELECT blocked_id FROM blocks WHERE user_id = request.viewer_id))) IS TRUE
+		FROM messages LEFT JOIN users ON users.id = user_id
+		WHERE crew_id = request.crew_id AND sequence_number > request.after AND sequence_number < request.before
+			AND EXISTS (SELECT FROM crew_members WHERE crew_id = request.crew_id AND crew_members.user_id = request.viewer_id)
+		ORDER BY sequence_number `+direction+` LIMIT request.row_limit`)
+}
 
 func (s *service) listMessages(ctx context.Context, userID, crewID uuid.UUID, pageRange MessageRange) (MessagePage, error) {
 	isAscending := pageRange.After >= 0
-	query := listMessagesQuery + "DESC LIMIT $5"
+	query := newestFirstQuery
 	if isAscending {
-		query = listMessagesQuery + "LIMIT $5"
+		query = oldestFirstQuery
 	}
 	if pageRange.Before == 0 {
 		pageRange.Before = math.MaxInt64
 	}
-	messages, err := database.QueryRows(ctx, s.Reader, func(result pgx.Row) (Message, error) {
-		row := messageRow{CrewID: crewID}
-		var senderName string
-		var avatarKey *string
-		var isBlocked bool
-		err := result.Scan(database.ScanUUID(&row.ID), &row.SequenceNumber, database.ScanNullableUUID(&row.UserID),
-			&row.Text, &row.SentAt, &row.IsHidden, &senderName, &avatarKey, &isBlocked)
-		return s.buildMessage(row, senderName, avatarKey, isBlocked), err
-	}, query, crewID.String(), userID.String(), pageRange.After, pageRange.Before, pageRange.Limit+1)
+	row := messageRow{CrewID: crewID}
+	var senderName string
+	var avatarKey *string
+	var isBlocked bool
+	arguments := []any{crewID, userID, pageRange.After, pageRange.Before, pageRange.Limit + 1}
+	destinations := []any{
+		database.ScanUUID(&row.ID), &row.SequenceNumber, database.ScanNullableUUID(&row.UserID),
+		&row.Text, &row.SentAt, &row.IsHidden, &senderName, &avatarKey, &isBlocked,
+	}
+	messages, err := database.QueryRows(ctx, s.Reader, query, arguments, destinations, func() (Message, error) {
+		return s.buildMessage(row, senderName, avatarKey, isBlocked), nil
+	})
 	if err == nil && len(messages) == 0 {
 		err = crews.RequireMember(s.DB.WithContext(ctx), crewID, userID)
 	}

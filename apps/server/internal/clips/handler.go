@@ -109,7 +109,7 @@ func (s *service) registerReadRoutes() {
 		OperationID: "listRiderClips", Method: http.MethodGet, Path: "/riders/{userId}/clips",
 		Summary: "List a rider's public clips, newest first",
 	}, func(ctx context.Context, input *riderClipsInput) (*httpapi.Response[ClipPage], error) {
-		page, err := s.listClips(ctx, auth.GetUserID(ctx), byRider, input.UserID.String(), input.Cursor)
+		page, err := s.listClips(ctx, auth.GetUserID(ctx), byRider, input.UserID, input.Cursor)
 		return &httpapi.Response[ClipPage]{Body: page}, err
 	})
 }

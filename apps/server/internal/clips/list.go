@@ -2,12 +2,13 @@ package clips
 
 import (
 	"context"
+	"fmt"
 	"math"
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
+	"spindrift/server/internal/database"
 	"spindrift/server/internal/media"
 	"spindrift/server/internal/user"
 )
@@ -25,54 +26,49 @@ var (
 	}
 )
 
-// listQuery selects the clips that the viewer $1 can see. A block hides clips in both directions.
-type listQuery string
+const pageSize = 20
 
-// The literal limit and the subqueries around $2 and $3 let PostgreSQL reuse one plan. Otherwise it
-// plans every call, which takes longer than running it.
-const (
-	queryStart = `
-		SELECT clips.id, trick_id, duration_s, clips.created_at, publish_order, user_id, display_name, avatar_key
-		FROM clips JOIN users ON users.id = user_id
-		WHERE status = 'ready' AND publish_order < (SELECT $2::bigint)
-			AND user_id <> ALL (ARRAY(
-				SELECT blocked_id FROM blocks WHERE user_id = $1 UNION ALL SELECT user_id FROM blocks WHERE blocked_id = $1))
-			AND `
-	// The row after the page shows that another page exists.
-	queryEnd = " ORDER BY publish_order DESC LIMIT 21"
-	pageSize = 20
-
-	byTrick listQuery = queryStart + "trick_id = (SELECT $3::text)" + queryEnd
-	byRider listQuery = queryStart + "user_id = (SELECT $3::uuid)" + queryEnd
-	byID    listQuery = queryStart + "clips.id = (SELECT $3::uuid)" + queryEnd
+var (
+	byTrick = newClipsQuery("trick_id", "text")
+	byRider = newClipsQuery("user_id", "uuid")
+	byID    = newClipsQuery("clips.id", "uuid")
 )
 
+// newClipsQuery selects the clips that the viewer can see and whose keyColumn has the request's key.
+// A block hides clips in both directions. The row after the page shows that another page exists.
+func newClipsQuery(keyColumn, keyType string) database.ListQuery {
+	return database.NewListQuery([]string{"viewer_id uuid", "cursor bigint", "key " + keyType}, fmt.Sprintf(`
+		SELECT clips.id, trick_id, duration_s, clips.created_at, publish_order, user_id, display_name, avatar_key
+		FROM clips JOIN users ON users.id = user_id
+		WHERE %s = request.key AND status = 'ready' AND publish_order < request.cursor
+			AND user_id <> ALL (ARRAY(
+				SELECT blocked_id FROM blocks WHERE user_id = request.viewer_id
+				UNION ALL SELECT user_id FROM blocks WHERE blocked_id = request.viewer_id))
+		ORDER BY publish_order DESC LIMIT %d`, keyColumn, pageSize+1))
+}
+
 // listClips returns the page after cursor, which is 0 for the first page.
-func (s *service) listClips(ctx context.Context, viewerID uuid.UUID, query listQuery, key string, cursor int64) (ClipPage, error) {
+func (s *service) listClips(ctx context.Context, viewerID uuid.UUID, query database.ListQuery, key any, cursor int64) (ClipPage, error) {
 	if cursor == 0 {
 		cursor = math.MaxInt64
 	}
-	page := ClipPage{Clips: make([]Clip, 0, pageSize)}
-	var publishOrder int64
-	err := s.Reader.ForEachRow(ctx, func(row pgx.Row) error {
-		if len(page.Clips) == pageSize {
-			page.NextCursor = &publishOrder
-			return nil
-		}
-		var clip Clip
-		var createdAt time.Time
-		var avatarKey *string
-		err := row.Scan(&clip.ID, &clip.TrickID, &clip.DurationS, &createdAt, &publishOrder, &clip.UserID, &clip.DisplayName, &avatarKey)
+	var clip Clip
+	var createdAt time.Time
+	var avatarKey *string
+	destinations := []any{&clip.ID, &clip.TrickID, &clip.DurationS, &createdAt, &clip.publishOrder, &clip.UserID, &clip.DisplayName, &avatarKey}
+	clips, err := database.QueryRows(ctx, s.Reader, query, []any{viewerID, cursor, key}, destinations, func() (Clip, error) {
 		clip.CreatedAt = createdAt.UnixMilli()
 		clip.PosterURL, clip.AvatarURL = s.files.SignURL(posterRoute, clip.ID), s.Users.BuildAvatarURL(avatarKey)
-		page.Clips = append(page.Clips, clip)
-		return err
-	}, string(query), viewerID.String(), cursor, key)
-	return page, err
+		return clip, nil
+	})
+	if len(clips) > pageSize {
+		return ClipPage{Clips: clips[:pageSize], NextCursor: &clips[pageSize-1].publishOrder}, err
+	}
+	return ClipPage{Clips: clips}, err
 }
 
 func (s *service) getPlayableClip(ctx context.Context, viewerID, id uuid.UUID) (PlayableClip, error) {
-	page, err := s.listClips(ctx, viewerID, byID, id.String(), 0)
+	page, err := s.listClips(ctx, viewerID, byID, id, 0)
 	if err != nil {
 		return PlayableClip{}, err
 	}

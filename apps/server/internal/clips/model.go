@@ -62,6 +62,8 @@ type Clip struct {
 	UserID      string  `json:"userId" format:"uuid"`
 	DisplayName string  `json:"displayName"`
 	AvatarURL   *string `json:"avatarUrl"`
+
+	publishOrder int64
 }
 
 // PlayableClip is a Clip with its video.

@@ -3,20 +3,20 @@ package crews
 import (
 	"cmp"
 	"context"
-	"fmt"
 	"slices"
 	"strconv"
 	"strings"
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"spindrift/server/internal/catalog"
 	"spindrift/server/internal/database"
 )
 
 const scoringPeriod = 30 * 24 * time.Hour
+
+var leaderboardQuery = newMembersQuery("recent_landings")
 
 // LeaderboardEntry is a member's result in the last 30 days.
 type LeaderboardEntry struct {
@@ -33,15 +33,15 @@ type Leaderboard struct {
 
 // getLeaderboard scores each distinct trick landed in a session once. An empty sport means all sports.
 func (s *service) getLeaderboard(ctx context.Context, userID, crewID uuid.UUID, sport catalog.Sport) (Leaderboard, error) {
-	periodStartMs := s.Clock.Now().Add(-scoringPeriod).UnixMilli()
-	entries, err := database.QueryRows(ctx, s.Reader, func(row pgx.Row) (entry LeaderboardEntry, err error) {
-		var recentLandings string
-		if entry.CrewMember, err = s.scanMember(row, &recentLandings); err != nil {
-			return entry, err
-		}
-		err = entry.addLandings(recentLandings, periodStartMs, sport)
-		return entry, err
-	}, "SELECT "+memberColumns+", recent_landings"+memberSource, crewID.String(), userID.String())
+	periodStartMs := strconv.FormatInt(s.Clock.Now().Add(-scoringPeriod).UnixMilli(), 10)
+	var row memberRow
+	var recentLandings string
+	destinations := append(row.listDestinations(), &recentLandings)
+	entries, err := database.QueryRows(ctx, s.Reader, leaderboardQuery, []any{crewID, userID}, destinations, func() (LeaderboardEntry, error) {
+		entry := LeaderboardEntry{CrewMember: s.buildMember(row)}
+		entry.addLandings(recentLandings, periodStartMs, sport)
+		return entry, nil
+	})
 	if err == nil && len(entries) == 0 {
 		err = errCrewNotFound
 	}
@@ -49,26 +49,19 @@ func (s *service) getLeaderboard(ctx context.Context, userID, crewID uuid.UUID, 
 	return Leaderboard{Entries: entries}, err
 }
 
-// addLandings reads the format of the SQL function summarize_recent_landings.
-func (e *LeaderboardEntry) addLandings(recentLandings string, periodStartMs int64, sport catalog.Sport) error {
-	if recentLandings == "" {
-		return nil
-	}
+// addLandings reads the format of the SQL function summarize_recent_landings. It compares the times
+// as decimal text, by length and then by digits, because parsing them costs more than the rest.
+func (e *LeaderboardEntry) addLandings(recentLandings, periodStartMs string, sport catalog.Sport) {
 	for landing := range strings.SplitSeq(recentLandings, " ") {
-		trickID, epochMs, _ := strings.Cut(landing, ":")
-		landedAtMs, err := strconv.ParseInt(epochMs, 10, 64)
-		if err != nil {
-			return fmt.Errorf("parse users.recent_landings: %w", err)
-		}
-		if landedAtMs < periodStartMs {
-			break
+		trickID, landedAtMs, _ := strings.Cut(landing, ":")
+		if cmp.Or(cmp.Compare(len(landedAtMs), len(periodStartMs)), strings.Compare(landedAtMs, periodStartMs)) < 0 {
+			return
 		}
 		if trick, err := catalog.FindTrick(trickID); err == nil && (sport == "" || trick.Sport == sport) {
 			e.Points += trick.Band.Weight()
 			e.TrickCount++
 		}
 	}
-	return nil
 }
 
 func rankEntries(entries []LeaderboardEntry) {

@@ -2,11 +2,11 @@ package crews
 
 import (
 	"context"
-	"slices"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
 
 	"spindrift/server/internal/bag"
 	"spindrift/server/internal/database"
@@ -52,54 +52,70 @@ type MemberList struct {
 	Members []CrewMember `json:"members"`
 }
 
-const listCrewsQuery = `
-	SELECT crews.id, name, owner_id, CASE WHEN owner_id = $1 THEN invite_code END,
+var listCrewsQuery = database.NewListQuery([]string{"viewer_id uuid"}, `
+	SELECT crews.id, name, owner_id, CASE WHEN owner_id = user_id THEN invite_code END,
 		member_count, is_muted, joined_at, last_sequence_number, unread_count,
-		last_sender_id, coalesce((SELECT display_name FROM users WHERE id = last_sender_id), ''),
-		coalesce(last_preview, ''), last_sent_at
+		last_sender_id, coalesce(last_sender_name, ''), coalesce(last_preview, ''), last_sent_at
 	FROM crew_members JOIN crews ON crews.id = crew_id
-	WHERE user_id = $1
-	ORDER BY join_order`
+	WHERE user_id = request.viewer_id
+	ORDER BY join_order`)
 
 func (s *service) listCrews(ctx context.Context, userID uuid.UUID) (CrewList, error) {
-	summaries, err := database.QueryRows(ctx, s.Reader, func(row pgx.Row) (crew CrewSummary, err error) {
-		var preview MessagePreview
-		var joinedAt time.Time
-		var sentAt *time.Time
-		err = row.Scan(database.ScanUUID(&crew.ID), &crew.Name, database.ScanUUID(&crew.OwnerID), &crew.InviteCode, &crew.MemberCount,
-			&crew.IsMuted, &joinedAt, &crew.LastSequenceNumber, &crew.UnreadCount,
-			database.ScanNullableUUID(&preview.SenderID), &preview.SenderName, &preview.Text, &sentAt)
-		crew.JoinedAt = joinedAt.UnixMilli()
-		if sentAt != nil {
-			preview.SentAt = sentAt.UnixMilli()
-			crew.LastMessage = &preview
+	var crew CrewSummary
+	var preview MessagePreview
+	var joinedAt time.Time
+	var sentAt pgtype.Timestamptz
+	destinations := []any{
+		database.ScanUUID(&crew.ID), &crew.Name, database.ScanUUID(&crew.OwnerID), &crew.InviteCode,
+		&crew.MemberCount, &crew.IsMuted, &joinedAt, &crew.LastSequenceNumber, &crew.UnreadCount,
+		database.ScanNullableUUID(&preview.SenderID), &preview.SenderName, &preview.Text, &sentAt,
+	}
+	summaries, err := database.QueryRows(ctx, s.Reader, listCrewsQuery, []any{userID}, destinations, func() (CrewSummary, error) {
+		crew.JoinedAt, crew.LastMessage = joinedAt.UnixMilli(), nil
+		if sentAt.Valid {
+			preview.SentAt = sentAt.Time.UnixMilli()
+			crew.LastMessage = new(preview)
 		}
-		return crew, err
-	}, listCrewsQuery, userID.String())
+		return crew, nil
+	})
 	return CrewList{Crews: summaries}, err
 }
 
-// memberColumns and memberSource select the members of crew $1, and no row unless $2 is one of them.
-const (
-	memberColumns = "users.id, display_name, avatar_key, points"
-	memberSource  = `
-		FROM crew_members JOIN users ON users.id = user_id
-		WHERE crew_id = $1 AND EXISTS (SELECT FROM crew_members WHERE crew_id = $1 AND user_id = $2)
-		ORDER BY join_order`
-)
-
-// scanMember scans memberColumns, and any further columns into otherColumns.
-func (s *service) scanMember(row pgx.Row, otherColumns ...any) (member CrewMember, err error) {
-	var avatarKey *string
-	var points float64
-	err = row.Scan(slices.Concat([]any{database.ScanUUID(&member.UserID), &member.DisplayName, &avatarKey, &points}, otherColumns)...)
-	member.AvatarURL, member.Level = s.Users.BuildAvatarURL(avatarKey), bag.ComputeLevel(points)
-	return member, err
+// memberRow holds the columns that every query from newMembersQuery starts with.
+type memberRow struct {
+	userID      uuid.UUID
+	displayName string
+	avatarKey   *string
+	points      float64
 }
 
+func (r *memberRow) listDestinations() []any {
+	return []any{database.ScanUUID(&r.userID), &r.displayName, &r.avatarKey, &r.points}
+}
+
+func (s *service) buildMember(row memberRow) CrewMember {
+	return CrewMember{
+		UserID: row.userID, DisplayName: row.displayName,
+		AvatarURL: s.Users.BuildAvatarURL(row.avatarKey), Level: bag.ComputeLevel(row.points),
+	}
+}
+
+// newMembersQuery selects a crew's members, and no row unless the viewer is one of them.
+func newMembersQuery(otherColumns ...string) database.ListQuery {
+	columns := append([]string{"users.id", "display_name", "avatar_key", "points"}, otherColumns...)
+	return database.NewListQuery([]string{"crew_id uuid", "viewer_id uuid"}, `
+		SELECT `+strings.Join(columns, ", ")+` FROM crew_members JOIN users ON users.id = user_id
+		WHERE crew_id = request.crew_id
+			AND EXISTS (SELECT FROM crew_members WHERE crew_id = request.crew_id AND user_id = request.viewer_id)
+		ORDER BY join_order`)
+}
+
+var listMembersQuery = newMembersQuery()
+
 func (s *service) listMembers(ctx context.Context, userID, crewID uuid.UUID) (MemberList, error) {
-	scanRow := func(row pgx.Row) (CrewMember, error) { return s.scanMember(row) }
-	members, err := database.QueryRows(ctx, s.Reader, scanRow, "SELECT "+memberColumns+memberSource, crewID.String(), userID.String())
+	var row memberRow
+	members, err := database.QueryRows(ctx, s.Reader, listMembersQuery, []any{crewID, userID}, row.listDestinations(),
+		func() (CrewMember, error) { return s.buildMember(row), nil })
 	if err == nil && len(members) == 0 {
 		err = errCrewNotFound
 	}

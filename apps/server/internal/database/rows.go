@@ -19,7 +19,13 @@ func ForEachRow(ctx context.Context, pool *sql.DB, scanRow func(row pgx.Row) err
 		if err != nil {
 			return fmt.Errorf("run query: %w", err)
 		}
-		return scanRows(rows, scanRow)
+		defer rows.Close()
+		for rows.Next() {
+			if err := scanRow(rows); err != nil {
+				return fmt.Errorf("scan row: %w", err)
+			}
+		}
+		return rows.Err()
 	})
 }
 
@@ -30,14 +36,4 @@ func useConnection(ctx context.Context, pool *sql.DB, use func(conn *pgx.Conn) e
 	}
 	defer conn.Close()
 	return conn.Raw(func(driverConn any) error { return use(driverConn.(*stdlib.Conn).Conn()) })
-}
-
-func scanRows(rows pgx.Rows, scanRow func(row pgx.Row) error) error {
-	defer rows.Close()
-	for rows.Next() {
-		if err := scanRow(rows); err != nil {
-			return fmt.Errorf("scan row: %w", err)
-		}
-	}
-	return rows.Err()
 }

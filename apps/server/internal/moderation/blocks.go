@@ -5,7 +5,6 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"spindrift/server/internal/apierror"
 	"spindrift/server/internal/crews"
@@ -57,15 +56,17 @@ func (s *service) unblockRider(ctx context.Context, blockerID, blockedID uuid.UU
 	})
 }
 
+var listBlocksQuery = database.NewListQuery([]string{"blocker_id uuid"}, `
+	SELECT id, display_name, avatar_key FROM blocks JOIN users ON id = blocked_id
+	WHERE user_id = request.blocker_id AND deleted_at IS NULL ORDER BY blocks.created_at DESC, blocked_id`)
+
 func (s *service) listBlocks(ctx context.Context, blockerID uuid.UUID) (BlockList, error) {
-	const query = `
-		SELECT id, display_name, avatar_key FROM blocks JOIN users ON id = blocked_id
-		WHERE user_id = $1 AND deleted_at IS NULL ORDER BY blocks.created_at DESC, blocked_id`
-	riders, err := database.QueryRows(ctx, s.Reader, func(row pgx.Row) (rider BlockedRider, err error) {
-		var avatarKey *string
-		err = row.Scan(database.ScanUUID(&rider.UserID), &rider.DisplayName, &avatarKey)
+	var rider BlockedRider
+	var avatarKey *string
+	destinations := []any{database.ScanUUID(&rider.UserID), &rider.DisplayName, &avatarKey}
+	riders, err := database.QueryRows(ctx, s.Reader, listBlocksQuery, []any{blockerID}, destinations, func() (BlockedRider, error) {
 		rider.AvatarURL = s.Users.BuildAvatarURL(avatarKey)
-		return rider, err
-	}, query, blockerID.String())
+		return rider, nil
+	})
 	return BlockList{Riders: riders}, err
 }

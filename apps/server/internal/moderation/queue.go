@@ -7,7 +7,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
 
 	"spindrift/server/internal/database"
 	"spindrift/server/internal/user"
@@ -43,42 +43,43 @@ type ReportRange struct {
 	Limit  int       `query:"limit" default:"50" minimum:"1" maximum:"50"`
 }
 
-// buildReportsQuery joins each report to its content. The subqueries around the parameters let
-// PostgreSQL reuse one plan, and LIMIT 1 lets it skip the tables of the other target types.
-// The unique report_id stops it from memoizing the content, which costs more than it saves.
-func buildReportsQuery(targets Targets) string {
+// buildReportsQuery joins each report to its content. LIMIT 1 lets PostgreSQL skip the tables of the
+// other target types. The unique report_id stops it from memoizing the content, which costs more than it saves.
+func buildReportsQuery(targets Targets) database.ListQuery {
 	var contentQueries []string
 	for targetType, target := range targets {
 		contentQueries = append(contentQueries, fmt.Sprintf("%s AND target_type = '%s'", target.ContentQuery, targetType))
 	}
-	return `
+	return database.NewListQuery([]string{"status text", "after_id uuid", "row_limit int"}, `
 		SELECT id, user_id, target_type, target_id, reason, created_at, content.author_id, text, media_key
 		FROM reports LEFT JOIN LATERAL (
-			SELECT reports.id AS report_id, * FROM (` + strings.Join(contentQueries, " UNION ALL ") + `) candidates LIMIT 1
+			SELECT reports.id AS report_id, * FROM (`+strings.Join(contentQueries, " UNION ALL ")+`) candidates LIMIT 1
 		) content ON true
-		WHERE status = (SELECT $1::text) AND id > (SELECT $2::uuid) ORDER BY id LIMIT (SELECT $3::int)`
+		WHERE status = request.status AND id > request.after_id ORDER BY id LIMIT request.row_limit`)
 }
 
 func (s *service) listReports(ctx context.Context, moderator *user.User, pageRange ReportRange) (ReportPage, error) {
 	if !moderator.IsModerator {
 		return ReportPage{}, errNotStaff
 	}
-	reports, err := database.QueryRows(ctx, s.Reader, s.scanReport, s.reportsQuery, pageRange.Status, pageRange.After.String(), pageRange.Limit+1)
-	return ReportPage{Reports: reports[:min(len(reports), pageRange.Limit)], HasMore: len(reports) > pageRange.Limit}, err
-}
-
-func (s *service) scanReport(row pgx.Row) (entry Report, err error) {
+	var entry Report
 	var createdAt time.Time
-	var content ReportedContent
-	var text, mediaKey *string
-	err = row.Scan(database.ScanUUID(&entry.ID), database.ScanUUID(&entry.ReporterID), (*string)(&entry.TargetType),
-		database.ScanUUID(&entry.TargetID), &entry.Reason, &createdAt, database.ScanNullableUUID(&content.AuthorID), &text, &mediaKey)
-	entry.CreatedAt = createdAt.UnixMilli()
-	if text != nil {
-		content.Text, entry.Content = *text, &content
+	var authorID *uuid.UUID
+	var text, mediaKey pgtype.Text
+	arguments := []any{pageRange.Status, pageRange.After, pageRange.Limit + 1}
+	destinations := []any{
+		database.ScanUUID(&entry.ID), database.ScanUUID(&entry.ReporterID), (*string)(&entry.TargetType),
+		database.ScanUUID(&entry.TargetID), &entry.Reason, &createdAt, database.ScanNullableUUID(&authorID), &text, &mediaKey,
 	}
-	if mediaKey != nil {
-		content.MediaURL = new(s.targets[entry.TargetType].SignMediaURL(*mediaKey))
-	}
-	return entry, err
+	reports, err := database.QueryRows(ctx, s.Reader, s.reportsQuery, arguments, destinations, func() (Report, error) {
+		entry.CreatedAt, entry.Content = createdAt.UnixMilli(), nil
+		if text.Valid {
+			entry.Content = &ReportedContent{AuthorID: authorID, Text: text.String}
+			if mediaKey.Valid {
+				entry.Content.MediaURL = new(s.targets[entry.TargetType].SignMediaURL(mediaKey.String))
+			}
+		}
+		return entry, nil
+	})
+	return ReportPage{Reports: reports[:min(len(reports), pageRange.Limit)], HasMore: len(reports) > pageRange.Limit}, err
 }

@@ -11,6 +11,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"spindrift/server/internal/apierror"
+	"spindrift/server/internal/database"
 	"spindrift/server/internal/httpapi"
 	"spindrift/server/internal/platform"
 	"spindrift/server/internal/ratelimit"
@@ -49,7 +50,7 @@ type report struct {
 type service struct {
 	*platform.Platform
 	targets      Targets
-	reportsQuery string
+	reportsQuery database.ListQuery
 }
 
 // createReport ignores a report of a target on which the reporter already has an open one.

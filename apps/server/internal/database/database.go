@@ -25,7 +25,12 @@ const (
 // Open returns GORM and its connection pool. It connects on first use. url can also be a name from
 // pgx's stdlib.RegisterConnConfig.
 func Open(url string, poolSize int) (*gorm.DB, *sql.DB, error) {
-	db, err := gorm.Open(postgres.New(postgres.Config{DriverName: "pgx", DSN: url}), &gorm.Config{
+	poolConnector, err := newConnector(url)
+	if err != nil {
+		return nil, nil, fmt.Errorf("open DATABASE_URL: %w", err)
+	}
+	pool := sql.OpenDB(poolConnector)
+	db, err := gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
 		// GORM's log can contain parameter values. Errors are logged with their request or job.
 		Logger:                 logger.Discard,
 		DisableAutomaticPing:   true,
@@ -34,11 +39,7 @@ func Open(url string, poolSize int) (*gorm.DB, *sql.DB, error) {
 		CreateBatchSize:        insertBatchSize,
 	})
 	if err != nil {
-		return nil, nil, fmt.Errorf("open DATABASE_URL: %w", err)
-	}
-	pool, err := db.DB()
-	if err != nil {
-		return nil, nil, fmt.Errorf("get connection pool: %w", err)
+		return nil, nil, fmt.Errorf("open GORM: %w", err)
 	}
 	pool.SetMaxOpenConns(poolSize)
 	pool.SetMaxIdleConns(poolSize)

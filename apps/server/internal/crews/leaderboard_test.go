@@ -44,6 +44,17 @@ func TestLeaderboardIgnoresMarksBailsAndOldLandings(t *testing.T) {
 	assert.Zero(t, f.listEntries("")[0].Points)
 }
 
+// Before September 2001 an epoch time has 12 digits, and as text it sorts after every later time.
+func TestLeaderboardIgnoresALandingWithAShorterEpochTime(t *testing.T) {
+	f := newFixture(t)
+	upload := f.server.BuildSession(test.KiteTrickID)
+	startedAt := time.Date(2001, time.January, 1, 0, 0, 0, 0, time.UTC).UnixMilli()
+	upload.StartedAt, upload.EndedAt, upload.Attempts[0].At, upload.Track = startedAt, startedAt+1000, startedAt, upload.Track[:0]
+	f.member.Post("/sessions", upload).RequireSuccess()
+
+	assert.Zero(t, f.listEntries("")[0].Points)
+}
+
 func TestLeaderboardFiltersBySport(t *testing.T) {
 	f := newFixture(t)
 	f.member.UploadSession(test.KiteTrickID)

@@ -45,6 +45,15 @@ func TestListOmitsMessagesOfABlockedRider(t *testing.T) {
 	assert.Nil(t, summary.LastMessage)
 }
 
+func TestCrewWithoutMessagesDoesNotGetThePreviousCrewsPreview(t *testing.T) {
+	f := newFixture(t)
+	f.owner.SendMessage(f.crew, "Hello")
+
+	f.member.CreateCrew()
+
+	assert.Nil(t, f.member.ListCrews()[1].LastMessage)
+}
+
 func TestUnreadCountStopsAt100(t *testing.T) {
 	f := newFixture(t)
 	other := f.server.CreateRider()
@@ -65,6 +74,26 @@ func TestPreviewHasTheSendersCurrentName(t *testing.T) {
 	renameRider(f.owner, "Noor")
 
 	assert.Equal(t, "Noor", f.member.ListCrews()[0].LastMessage.SenderName)
+}
+
+func TestPreviewHasAFormerMembersCurrentName(t *testing.T) {
+	f := newFixture(t)
+	f.member.SendMessage(f.crew, "Goodbye")
+	f.member.RemoveMember(f.crew, f.member).RequireSuccess()
+
+	renameRider(f.member, "Noor")
+
+	assert.Equal(t, "Noor", f.owner.ListCrews()[0].LastMessage.SenderName)
+}
+
+func TestPreviewLosesTheNameOfADeletedFormerMember(t *testing.T) {
+	f := newFixture(t)
+	message := f.member.SendMessage(f.crew, "Goodbye")
+	f.member.RemoveMember(f.crew, f.member).RequireSuccess()
+
+	f.member.Delete("/me").RequireSuccess()
+
+	assert.Equal(t, &crews.MessagePreview{Text: "Goodbye", SentAt: message.SentAt}, f.owner.ListCrews()[0].LastMessage)
 }
 
 // computeSummary derives a member's summary from the chat and the member list as they see them.

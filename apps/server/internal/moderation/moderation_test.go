@@ -90,6 +90,18 @@ func TestReportOfADeletedTargetHasNoContent(t *testing.T) {
 	assert.Nil(t, f.listReports("")[0].Content)
 }
 
+func TestReportOfADeletedTargetDoesNotGetThePreviousReportsContent(t *testing.T) {
+	f := newFixture(t)
+	crew := f.reported.CreateCrew(f.reporter)
+	message := f.reported.SendMessage(crew, "Buy my kite")
+	reportRider(f.reporter, f.reported.UserID).RequireSuccess()
+	f.reporter.Post("/reports", test.JSON{"targetType": "message", "targetId": message.ID, "reason": "spam"}).RequireSuccess()
+
+	f.reported.Delete(crew.Path).RequireSuccess()
+
+	assert.Nil(t, f.listReports("")[1].Content)
+}
+
 func TestDismissingResolvesEveryReportOfTheTarget(t *testing.T) {
 	f := newFixture(t)
 	reportRider(f.reporter, f.reported.UserID).RequireSuccess()

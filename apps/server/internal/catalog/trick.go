@@ -20,10 +20,21 @@ const (
 	Pro      Band = "pro"
 )
 
-var weightByBand = map[Band]float64{Grom: 1, Am: 3, Advanced: 6, Pro: 10}
-
 // Weight returns the points of a landed trick in the band.
-func (b Band) Weight() float64 { return weightByBand[b] }
+func (b Band) Weight() float64 {
+	switch b {
+	case Grom:
+		return 1
+	case Am:
+		return 3
+	case Advanced:
+		return 6
+	case Pro:
+		return 10
+	default:
+		return 0
+	}
+}
 
 // Trick is the part of a catalogue entry that the server needs.
 type Trick struct {

@@ -5,7 +5,6 @@ import (
 	"crypto/hmac"
 	"crypto/sha256"
 	"encoding/base64"
-	"hash"
 	"net/http"
 	"strconv"
 	"time"
@@ -21,7 +20,6 @@ import (
 
 const (
 	signatureLength = 16
-	urlCapacity     = 128
 	lookupTimeout   = 10 * time.Second
 )
 
@@ -46,34 +44,30 @@ type FindFile func(ctx context.Context, id uuid.UUID) (string, error)
 // route.MinLifetime, so a refreshed list does not reload its images.
 func (s *Store) SignURL(route Route, id string) string {
 	expiresAt := s.clock.Now().Truncate(route.MinLifetime).Add(2 * route.MinLifetime)
-	return s.buildSignedURL(route, id, expiresAt.UnixMilli())
+	key := urlKey{prefix: route.Prefix, id: id, expiresAtMs: expiresAt.UnixMilli()}
+	url, isCached := s.signedURLs.Peek(key)
+	if !isCached {
+		url = s.buildSignedURL(key)
+		s.signedURLs.Add(key, url)
+	}
+	return url
 }
 
-// urlSigner is reused, because a list signs up to two URLs in each row, and allocating a signer
-// costs more than signing.
-type urlSigner struct {
-	mac    hash.Hash
-	url    [urlCapacity]byte
-	digest [sha256.Size]byte
+// urlKey is everything that a signed URL depends on.
+type urlKey struct {
+	prefix, id  string
+	expiresAtMs int64
 }
 
-func (s *Store) buildSignedURL(route Route, id string, expiresAtMs int64) string {
-	signer := s.signerPool.Get().(*urlSigner)
-	defer s.signerPool.Put(signer)
-
-	url := append(signer.url[:0], route.Prefix...)
-	url = append(url, id...)
-	url = append(url, "?expires="...)
-	url = strconv.AppendInt(url, expiresAtMs, 10)
-
-	signer.mac.Reset()
-	signer.mac.Write(url)
-	url = append(url, "&signature="...)
-	return string(base64.RawURLEncoding.AppendEncode(url, signer.mac.Sum(signer.digest[:0])[:signatureLength]))
+func (s *Store) buildSignedURL(key urlKey) string {
+	url := key.prefix + key.id + "?expires=" + strconv.FormatInt(key.expiresAtMs, 10)
+	mac := hmac.New(sha256.New, s.signingKey)
+	mac.Write([]byte(url))
+	return url + "&signature=" + base64.RawURLEncoding.EncodeToString(mac.Sum(nil)[:signatureLength])
 }
 
 func (s *Store) isValidURL(c fiber.Ctx, route Route) bool {
-	expected := s.buildSignedURL(route, c.Params("id"), fiber.Query[int64](c, "expires"))
+	expected := s.buildSignedURL(urlKey{prefix: route.Prefix, id: c.Params("id"), expiresAtMs: fiber.Query[int64](c, "expires")})
 	actual := route.Prefix + c.Params("id") + "?expires=" + c.Query("expires") + "&signature=" + c.Query("signature")
 	return hmac.Equal([]byte(expected), []byte(actual)) && s.clock.Now().UnixMilli() < fiber.Query[int64](c, "expires")
 }

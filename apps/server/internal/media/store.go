@@ -6,17 +6,15 @@ package media
 
 import (
 	"context"
-	"crypto/hmac"
-	"crypto/sha256"
 	"errors"
 	"fmt"
 	"io/fs"
 	"os"
 	"path/filepath"
-	"sync"
 	"time"
 
 	"github.com/google/uuid"
+	lru "github.com/hashicorp/golang-lru/v2"
 
 	"spindrift/server/internal/clock"
 	"spindrift/server/internal/platform"
@@ -29,20 +27,22 @@ const SweepName = "media:sweep"
 const (
 	directoryMode       = 0o750
 	maxTemporaryFileAge = time.Hour
+	signedURLCacheSize  = 20_000
 )
 
 // Store is the media directory and the key that signs its URLs.
 type Store struct {
 	directory  string
-	signerPool sync.Pool
+	signingKey []byte
+	// signedURLs saves signing the same avatars and posters for each rider who lists them.
+	signedURLs *lru.Cache[urlKey, string]
 	clock      clock.Clock
 }
 
 // Register returns the store, and adds its sweep and its step of the account purge.
 func Register(p *platform.Platform) *Store {
-	store := &Store{directory: p.Config.MediaDirectory, clock: p.Clock}
-	signingKey := p.Config.DeriveKey("media-url")
-	store.signerPool.New = func() any { return &urlSigner{mac: hmac.New(sha256.New, signingKey)} }
+	signedURLs, _ := lru.New[urlKey, string](signedURLCacheSize) // It fails only for a size below 1.
+	store := &Store{directory: p.Config.MediaDirectory, signingKey: p.Config.DeriveKey("media-url"), signedURLs: signedURLs, clock: p.Clock}
 	p.Jobs.RegisterSweep(SweepName, time.Hour, store.removeStaleTemporaryFiles)
 	p.UserData.RegisterPurgeStep(func(_ context.Context, userID uuid.UUID) error {
 		return os.RemoveAll(store.GetPath(userID, ""))
